@@ -468,7 +468,7 @@ components:
         id: { type: string, format: uuid }
         updatedAt: { type: string, format: date-time }
         deletedAt: { type: string, format: date-time, nullable: true }
-        ownerId: { type: string, description: Ignored. The session determines the owner. }
+        ownerId: { type: string, x-ignored: true, description: Ignored. The session determines the owner. }
         parentId: { type: string, format: uuid, nullable: true }
         title: { type: string }
         tags: { type: array, items: { type: string } }
@@ -533,7 +533,7 @@ components:
         id: { type: string, format: uuid }
         updatedAt: { type: string, format: date-time }
         deletedAt: { type: string, format: date-time, nullable: true }
-        ownerId: { type: string, description: Ignored. The session determines the owner. }
+        ownerId: { type: string, x-ignored: true, description: Ignored. The session determines the owner. }
         kind: { $ref: '#/components/schemas/MediaKind' }
         storageKey: { type: string }
         bytes: { type: integer, format: int64, minimum: 0 }
@@ -552,7 +552,7 @@ components:
         name: { type: string }
         type: { type: string, enum: [text, number, select, multiSelect, date, checkbox, url] }
         order: { type: number, format: double, default: 0 }
-        options: { type: array, items: { type: string }, description: Ignored. Each option is a PropertyOption record. }
+        options: { type: array, items: { type: string }, x-ignored: true, description: Ignored. Each option is a PropertyOption record. }
     PropertyOption:
       type: object
       additionalProperties: false
@@ -636,7 +636,7 @@ components:
         id: { type: string, format: uuid }
         updatedAt: { type: string, format: date-time }
         deletedAt: { type: string, format: date-time, nullable: true }
-        ownerId: { type: string, description: Ignored. The session determines the owner. }
+        ownerId: { type: string, x-ignored: true, description: Ignored. The session determines the owner. }
         type: { type: string, enum: [writing, filing, earnings, research, summary, podcast, synthesis, transcription, translation] }
         status: { type: string, enum: [queued, waiting, running, done, failed, cancelled] }
         progress: { type: number, format: double, minimum: 0, maximum: 100 }
