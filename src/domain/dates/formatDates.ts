@@ -1,0 +1,21 @@
+import dayjs, { type ConfigType } from 'dayjs';
+
+/** Returns the calendar day of `time` in the device's time zone, as `YYYY-MM-DD`. */
+export function formatCalendarDay(time: ConfigType): string {
+  return dayjs(time).format('YYYY-MM-DD');
+}
+
+/** Returns "Just now", "5 min ago", "3 h ago", "Yesterday", a weekday or a date, for a `time` before `now`. */
+export function formatRelativeTime(time: ConfigType, now: ConfigType = Date.now()): string {
+  const past = dayjs(time);
+  const present = dayjs(now);
+  const minuteCount = present.diff(past, 'minute');
+  const dayCount = present.startOf('day').diff(past.startOf('day'), 'day');
+
+  if (minuteCount < 1) return 'Just now';
+  if (minuteCount < 60) return `${minuteCount} min ago`;
+  if (dayCount === 0) return `${present.diff(past, 'hour')} h ago`;
+  if (dayCount === 1) return 'Yesterday';
+  if (dayCount < 7) return past.format('dddd');
+  return past.format(past.isSame(present, 'year') ? 'MMM D' : 'MMM D, YYYY');
+}

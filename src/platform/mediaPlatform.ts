@@ -1,0 +1,1 @@
+export type MediaPlatform = Record<never, never>;

@@ -1,0 +1,5 @@
+import type { AiPlatform } from '../../aiPlatform';
+
+export function createAiPlatform(): AiPlatform {
+  return {};
+}

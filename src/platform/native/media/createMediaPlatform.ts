@@ -1,0 +1,5 @@
+import type { MediaPlatform } from '../../mediaPlatform';
+
+export function createMediaPlatform(): MediaPlatform {
+  return {};
+}

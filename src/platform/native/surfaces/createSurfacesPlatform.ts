@@ -1,0 +1,5 @@
+import type { SurfacesPlatform } from '../../surfacesPlatform';
+
+export function createSurfacesPlatform(): SurfacesPlatform {
+  return {};
+}

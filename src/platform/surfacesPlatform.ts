@@ -1,0 +1,1 @@
+export type SurfacesPlatform = Record<never, never>;

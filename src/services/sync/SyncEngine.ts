@@ -1,0 +1,113 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { ServerUnreachableError } from '../../api/apiErrors';
+import { getUserMessage, UserFacingError } from '../../domain/errors';
+import { getBackoffDelayMs } from './getBackoffDelayMs';
+import { pullChanges } from './pullChanges';
+import { pushActions } from './pushActions';
+import type { SyncDependencies } from './syncTypes';
+import type { SyncStatus } from '../../domain/sync/summarizeSync';
+
+/** Runs one serial loop: push the queue, then pull the change feed. `startAutomaticSync` decides when. */
+export class SyncEngine {
+  readonly status: StoreApi<SyncStatus>;
+  private readonly mutex = new Mutex();
+  /** The cycle that waits for the running one. Further requests share it. */
+  private waitingCycle: Promise<void> | null = null;
+  private backoffTimer: ReturnType<typeof setTimeout> | undefined;
+  private failureCount = 0;
+  private isStopped = false;
+
+  constructor(private readonly dependencies: SyncDependencies) {
+    const hasPulled = dependencies.store.getCursor() !== null;
+    this.status = createStore<SyncStatus>(() => ({ phase: 'idle', progress: null, errorMessage: null, hasPulled }));
+  }
+
+  /** Runs a cycle that starts after this call. It never rejects: a failure is reported through `status`. */
+  synchronize(): Promise<void> {
+    this.waitingCycle ??= this.mutex.runExclusive(() => {
+      this.waitingCycle = null;
+      return this.runCycle();
+    });
+    return this.waitingCycle;
+  }
+
+  /** Starts a cycle unless a retry is already scheduled. */
+  requestSync(): void {
+    if (this.backoffTimer === undefined) void this.synchronize();
+  }
+
+  /** Resets the attempts of the actions with `counters`, by default all failed ones, and runs a cycle. */
+  async retryActions(counters: readonly number[] = this.dependencies.queue.getFailedCounters()): Promise<void> {
+    if (this.isStopped) return;
+    await this.dependencies.queue.updateDeliveryState(counters, () => ({ attempts: 0, failureMessage: null }));
+    await this.synchronize();
+  }
+
+  /** Drops an action and rebuilds the replica. It rejects, and drops nothing, when the server is unreachable. */
+  async discardAction(counter: number): Promise<void> {
+    await this.mutex.runExclusive(async () => {
+      // The pull proves that the server still holds this device's records, or queues them again.
+      await pullChanges(this.dependencies, progress => this.status.setState({ progress }));
+      await this.dependencies.store.discardAction(counter);
+      this.status.setState({ hasPulled: false });
+    });
+    await this.synchronize();
+  }
+
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    this.cancelBackoff();
+    await this.mutex.waitForUnlock();
+  }
+
+  private async runCycle(): Promise<void> {
+    const { platform, queue, store } = this.dependencies;
+    if (this.isStopped) return;
+    this.cancelBackoff();
+    if (!platform.network.getState().isConnected) return this.setPhase('offline');
+
+    try {
+      // Without a cursor, a device could not detect that a restore lost what it pushed.
+      if (store.getCursor() === null) await this.pull();
+      do {
+        await this.push();
+        await this.pull();
+      } while (!this.isStopped && queue.entries.getState().some(entry => entry.failureMessage === null));
+      this.failureCount = 0;
+      this.setPhase('idle');
+    } catch (error) {
+      if (!this.isStopped) this.handleFailure(error);
+    }
+  }
+
+  private async push(): Promise<void> {
+    // During retries the status keeps showing the failure, so that banners do not flicker.
+    if (this.failureCount === 0) this.setPhase('pushing');
+    await pushActions(this.dependencies, progress => this.status.setState({ phase: 'pushing', progress }));
+  }
+
+  private async pull(): Promise<void> {
+    if (this.failureCount === 0) this.setPhase('pulling');
+    await pullChanges(this.dependencies, progress => this.status.setState({ phase: 'pulling', progress }));
+    this.status.setState({ hasPulled: true });
+  }
+
+  private handleFailure(error: unknown): void {
+    if (error instanceof ServerUnreachableError) this.setPhase('unreachable');
+    else this.setPhase('error', getUserMessage(error));
+    if (!(error instanceof UserFacingError)) this.dependencies.platform.logError('Sync cycle failed', error);
+
+    this.failureCount += 1;
+    this.backoffTimer = setTimeout(() => void this.synchronize(), getBackoffDelayMs(this.failureCount));
+  }
+
+  private cancelBackoff(): void {
+    clearTimeout(this.backoffTimer);
+    this.backoffTimer = undefined;
+  }
+
+  private setPhase(phase: SyncStatus['phase'], errorMessage: string | null = null): void {
+    this.status.setState({ phase, progress: null, errorMessage });
+  }
+}

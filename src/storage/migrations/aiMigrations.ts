@@ -1,0 +1,3 @@
+import type { Migration } from './runMigrations';
+
+export const aiMigrations: Migration[] = [];

@@ -1,0 +1,143 @@
+import { Mutex } from 'async-mutex';
+import { chunk } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Action, QueuedAction } from '../../domain/sync/actionTypes';
+import { describeAction, type ActionDescription } from '../../domain/sync/describeAction';
+import { getBlockEditKey, mergeBlockEdits } from '../../domain/sync/mergeBlockEdits';
+import type { KeyValueStore } from '../../platform/storage';
+
+/** The in-memory summary of a queued action. Payloads stay on disk, so a long queue costs little memory. */
+export interface QueueEntry extends Omit<QueuedAction, 'payload'>, ActionDescription {
+  /** The length of the stored JSON in UTF-16 code units. */
+  jsonLength: number;
+  blockEditKey: string | null;
+}
+
+export type DeliveryState = Pick<QueuedAction, 'attempts' | 'failureMessage'>;
+
+const MAX_BATCH_ACTIONS = 200;
+/** A code unit is at most 3 bytes of UTF-8, which keeps a batch under the server's 10 MB limit. */
+const MAX_BATCH_JSON_LENGTH = 2_000_000;
+const ACTIONS_PER_READ = 20;
+
+function buildEntry(action: QueuedAction, json: string): QueueEntry {
+  const { payload: _payload, ...fields } = action;
+  return { ...fields, ...describeAction(action), jsonLength: json.length, blockEditKey: getBlockEditKey(action) };
+}
+
+/** The durable queue of unsent actions: one key an action, named by its counter. */
+export class ActionQueue {
+  /** Entries in counter order. */
+  readonly entries: StoreApi<readonly QueueEntry[]>;
+  private readonly mutex = new Mutex();
+  /** The counter of the last action if it was appended by this process and never read for sending. */
+  private mergeableCounter: number | null = null;
+
+  private constructor(
+    private readonly storage: KeyValueStore,
+    entries: readonly QueueEntry[],
+    private lastCounter: number,
+  ) {
+    this.entries = createStore(() => entries);
+  }
+
+  /** `appliedCounter` is the last counter that the replica has seen; new counters follow it. */
+  static async open(storage: KeyValueStore, appliedCounter: number): Promise<ActionQueue> {
+    const entries: QueueEntry[] = [];
+    for (const keys of chunk(await storage.getAllKeys(), ACTIONS_PER_READ)) {
+      for (const json of Object.values(await storage.getMany(keys))) {
+        if (json !== null) entries.push(buildEntry(JSON.parse(json) as QueuedAction, json));
+      }
+    }
+    entries.sort((left, right) => left.counter - right.counter);
+    return new ActionQueue(storage, entries, Math.max(appliedCounter, entries.at(-1)?.counter ?? 0));
+  }
+
+  getFailedCounters(): number[] {
+    return this.entries
+      .getState()
+      .filter(entry => entry.failureMessage !== null)
+      .map(entry => entry.counter);
+  }
+
+  /** Appends `actions` in one transaction. A block edit replaces the unsent edit of that block before it. */
+  append(actions: readonly Action[]): Promise<QueuedAction[]> {
+    return this.mutex.runExclusive(async () => {
+      const mergedAction = actions.length === 1 && actions[0] ? await this.mergeWithLastAction(actions[0]) : null;
+      const firstCounter = mergedAction ? this.lastCounter : this.lastCounter + 1;
+      const queuedActions = (mergedAction ? [mergedAction] : actions).map((action, index): QueuedAction => ({
+        ...action,
+        counter: firstCounter + index,
+        attempts: 0,
+        failureMessage: null,
+      }));
+      await this.write(queuedActions);
+      this.lastCounter = firstCounter + queuedActions.length - 1;
+      this.mergeableCounter = this.lastCounter;
+      return queuedActions;
+    });
+  }
+
+  /** Returns the next actions to send. An action that is being retried goes alone, so that it cannot fail others. */
+  readNextBatch(): Promise<QueuedAction[]> {
+    return this.mutex.runExclusive(() => {
+      const counters: number[] = [];
+      let jsonLength = 0;
+      for (const entry of this.entries.getState()) {
+        if (entry.failureMessage !== null) continue;
+        jsonLength += entry.jsonLength;
+        if (counters.length > 0 && (entry.attempts > 0 || jsonLength > MAX_BATCH_JSON_LENGTH)) break;
+        counters.push(entry.counter);
+        if (entry.attempts > 0 || counters.length === MAX_BATCH_ACTIONS) break;
+      }
+      if (counters.at(-1) === this.mergeableCounter) this.mergeableCounter = null;
+      return this.read(counters);
+    });
+  }
+
+  async read(counters: readonly number[]): Promise<QueuedAction[]> {
+    if (counters.length === 0) return [];
+    const values = await this.storage.getMany(counters.map(String));
+    return counters.flatMap(counter => {
+      const json = values[counter];
+      return json ? [JSON.parse(json) as QueuedAction] : [];
+    });
+  }
+
+  updateDeliveryState(counters: readonly number[], getState: (action: QueuedAction) => DeliveryState): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      for (const chunkCounters of chunk(counters, ACTIONS_PER_READ)) {
+        const actions = await this.read(chunkCounters);
+        await this.write(actions.map(action => ({ ...action, ...getState(action) })));
+      }
+    });
+  }
+
+  remove(counters: readonly number[]): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await this.storage.removeMany(counters.map(String));
+      const removedCounters = new Set(counters);
+      this.entries.setState(entries => entries.filter(entry => !removedCounters.has(entry.counter)), true);
+    });
+  }
+
+  private async mergeWithLastAction(action: Action): Promise<Action | null> {
+    const lastEntry = this.entries.getState().at(-1);
+    if (!lastEntry?.blockEditKey || lastEntry.counter !== this.mergeableCounter) return null;
+    if (lastEntry.blockEditKey !== getBlockEditKey(action)) return null;
+    const [lastAction] = await this.read([lastEntry.counter]);
+    return lastAction ? mergeBlockEdits(lastAction, action) : null;
+  }
+
+  private async write(actions: readonly QueuedAction[]): Promise<void> {
+    const values: Record<string, string> = {};
+    const entries = new Map(this.entries.getState().map(entry => [entry.counter, entry]));
+    for (const action of actions) {
+      const json = JSON.stringify(action);
+      values[action.counter] = json;
+      entries.set(action.counter, buildEntry(action, json));
+    }
+    await this.storage.setMany(values);
+    this.entries.setState([...entries.values()], true);
+  }
+}
