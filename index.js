@@ -1,9 +1,13 @@
-/**
- * @format
- */
-
+import './src/platform/native/polyfills';
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { createNativePlatform } from './src/platform/native/createNativePlatform';
 
-AppRegistry.registerComponent(appName, () => App);
+const platform = createNativePlatform();
+
+function Root() {
+  return <App platform={platform} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

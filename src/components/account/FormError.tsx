@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../common';
+
+export function FormError({ message }: { message: string | undefined }): ReactElement | null {
+  return message ? <Banner tone="rose" message={message} /> : null;
+}

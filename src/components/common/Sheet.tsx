@@ -1,0 +1,104 @@
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { BACKDROP_OPACITY, radius, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { ToastHost } from './ToastHost';
+
+export interface SheetController {
+  ref: RefObject<ActionSheetRef | null>;
+  /** Slides the sheet out. `afterClose` runs once it is unmounted, because iOS presents one modal at a time. */
+  close(afterClose?: () => void): void;
+  handleClosed(): void;
+}
+
+/** `onClose` must unmount the sheet. */
+export function useSheet(onClose: () => void): SheetController {
+  const ref = useRef<ActionSheetRef>(null);
+  const afterCloseRef = useRef<() => void>(undefined);
+  const onCloseRef = useRef(onClose);
+
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  });
+  useEffect(() => () => afterCloseRef.current?.(), []);
+
+  return {
+    ref,
+    close(afterClose) {
+      afterCloseRef.current = afterClose;
+      ref.current?.hide();
+    },
+    handleClosed: () => onCloseRef.current(),
+  };
+}
+
+interface SheetProps {
+  sheet: SheetController;
+  title: string;
+  /** Stays above the scrolling content, such as a search field. */
+  header?: ReactNode;
+  /** Stays below the scrolling content, such as the main button. */
+  footer?: ReactNode;
+  /** Gives the sheet a fixed height, for content whose length changes as the user types. */
+  isTall?: boolean;
+  children?: ReactNode;
+}
+
+/** A bottom sheet that opens when it mounts. */
+export function Sheet({ sheet, title, header, footer, isTall, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { ref } = sheet;
+  useEffect(() => ref.current?.show(), [ref]);
+
+  return (
+    <ActionSheet
+      ref={ref}
+      onClose={sheet.handleClosed}
+      gestureEnabled
+      drawUnderStatusBar={false}
+      disableElevation
+      defaultOverlayOpacity={BACKDROP_OPACITY}
+      containerStyle={{ ...styles.container, ...(isTall && styles.tall) }}
+      indicatorStyle={styles.indicator}
+      backdropProps={{ accessible: false, focusable: false }}
+      ExtraOverlayComponent={<ToastHost />}
+    >
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton icon="close" label="Close" variant="muted" onPress={sheet.close} />
+      </View>
+      {header ? <View style={styles.section}>{header}</View> : null}
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.section}>{footer}</View> : null}
+    </ActionSheet>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  container: {
+    maxWidth: 560,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  tall: { height: 600 },
+  indicator: { width: 36, height: 5, marginTop: spacing.sm, backgroundColor: colors.border },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.gutter,
+    paddingRight: 10,
+    paddingBottom: spacing.sm,
+  },
+  title: { flex: 1 },
+  section: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  scroller: { flexShrink: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+}));

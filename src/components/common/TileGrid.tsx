@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../constants/icons';
+import { radius, sizes, spacing, type Tone } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+import { GroupLabel } from './ListGroup';
+import { Touchable } from './Touchable';
+
+export interface GridTile {
+  label: string;
+  /** A second line under the label. */
+  detail?: string;
+  icon: IconName;
+  tone?: Tone;
+  onPress(): void;
+}
+
+/** A labelled two-column grid of small cards. */
+export function TileGrid({ label, tiles }: { label: string; tiles: readonly GridTile[] }): ReactElement {
+  return (
+    <View style={styles.group}>
+      <GroupLabel>{label}</GroupLabel>
+      <View style={styles.grid}>
+        {tiles.map(tile => (
+          <Touchable key={tile.label} onPress={() => tile.onPress()} style={styles.cell}>
+            <Card isPadded={false} style={styles.tile}>
+              <IconTile icon={tile.icon} tone={tile.tone} />
+              <View style={styles.texts}>
+                <AppText variant="secondaryStrong">{tile.label}</AppText>
+                {tile.detail ? (
+                  <AppText variant="badge" color="textSecondary">
+                    {tile.detail}
+                  </AppText>
+                ) : null}
+              </View>
+            </Card>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '50%', padding: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: spacing.sm,
+    borderRadius: radius.button,
+  },
+  texts: { flex: 1 },
+});

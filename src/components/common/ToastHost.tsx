@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import type { IconName } from '../../constants/icons';
+import { radius, shadows, sizes, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import type { ToastAction } from '../../hooks/core/toasts';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
+
+function ToastCard({ icon, params }: { icon: IconName; params: ToastParams }): ReactElement | null {
+  const styles = useStyles();
+  const { action } = params.props;
+  if (!params.text1) return null;
+  return (
+    <View aria-hidden={!params.isVisible} style={styles.card}>
+      <Icon name={icon} size={20} color="surface" />
+      <AppText role="alert" variant="secondaryStrong" color="surface" style={styles.message}>
+        {params.text1}
+      </AppText>
+      {action && params.isVisible && (
+        <Touchable
+          onPress={() => {
+            params.hide();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <AppText variant="button" color="primaryTint">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  info: (params: ToastParams) => <ToastCard icon="information-outline" params={params} />,
+  success: (params: ToastParams) => <ToastCard icon="check-circle-outline" params={params} />,
+  error: (params: ToastParams) => <ToastCard icon="alert-circle-outline" params={params} />,
+};
+
+/** Shows toasts below the header's buttons. A modal covers the app's host, so each modal mounts its own. */
+export function ToastHost(): ReactElement {
+  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + sizes.header} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    width: '92%',
+    maxWidth: sizes.formColumn,
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.button,
+    backgroundColor: colors.text,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+}));

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatCalendarDay } from '../../domain/dates/formatDates';
+import { useTodosForDay } from '../../hooks/pages/usePageQueries';
+import { Button, ListGroup, ListRow, ListSkeleton, QueryBoundary, SectionHeader } from '../common';
+import { TodayTodoRow } from './TodayTodoRow';
+
+const TODOS_PER_STEP = 12;
+const TITLE_INSET = 50;
+
+export function TodaySection({ nowMs }: { nowMs: number }): ReactElement {
+  const today = formatCalendarDay(nowMs);
+  const todosQuery = useTodosForDay(today);
+  const [visibleCount, setVisibleCount] = useState(TODOS_PER_STEP);
+
+  return (
+    <QueryBoundary query={todosQuery} loadingState={<ListSkeleton rowCount={2} />}>
+      {todos => (
+        <View>
+          <SectionHeader
+            title="Today"
+            detail={
+              todos.length > 0 ? `${todos.filter(todo => todo.checked).length} of ${todos.length} done` : undefined
+            }
+          />
+          <ListGroup dividerInset={TITLE_INSET}>
+            {todos.slice(0, visibleCount).map(todo => (
+              <TodayTodoRow key={todo.id} todo={todo} today={today} />
+            ))}
+            {todos.length > visibleCount && (
+              <Button
+                variant="plain"
+                isCompact
+                label="Show more"
+                onPress={() => setVisibleCount(visibleCount + TODOS_PER_STEP)}
+              />
+            )}
+            {todos.length === 0 && (
+              <ListRow
+                icon="weather-sunny"
+                tone="amber"
+                title="Nothing is due today"
+                subtitle="Give a todo a due date and it shows up here."
+              />
+            )}
+          </ListGroup>
+        </View>
+      )}
+    </QueryBoundary>
+  );
+}

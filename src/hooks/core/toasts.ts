@@ -1,0 +1,32 @@
+import Toast from 'react-native-toast-message';
+import { getUserMessage } from '../../domain/errors';
+
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+export type ToastKind = 'info' | 'success' | 'error';
+
+const VISIBLE_DURATION_MS = 3000;
+const EXTENDED_VISIBLE_DURATION_MS = 6000;
+
+export function showToast(
+  message: string,
+  { kind = 'info', action }: { kind?: ToastKind; action?: ToastAction } = {},
+): void {
+  Toast.show({
+    type: kind,
+    text1: message,
+    props: { action },
+    visibilityTime: action || kind === 'error' ? EXTENDED_VISIBLE_DURATION_MS : VISIBLE_DURATION_MS,
+  });
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showToast(message, { kind: 'success', action: { label: 'Undo', onPress: onUndo } });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getUserMessage(error), { kind: 'error' });
+}

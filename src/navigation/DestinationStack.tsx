@@ -1,0 +1,59 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ComponentType, ReactElement } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '../components/common';
+import { destinations, type DestinationName } from '../constants/destinations';
+import { sizes } from '../constants/theme';
+import { createThemedStyles } from '../context/ThemeContext';
+import { useLayout } from '../hooks/core/useLayout';
+import { destinationScreens } from './destinationScreens';
+import { stackScreens } from './stackScreens';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createStackNavigator();
+
+/** A destination's stack. It keeps its position in the tree at every width, so resizing preserves its screens. */
+export function DestinationStack({ route }: { route: { name: DestinationName } }): ReactElement {
+  const styles = useStyles();
+  const screenOptions = useStackOptions();
+  const { hasThreePanes } = useLayout();
+  const { icon, emptyDetailTitle } = destinations[route.name];
+  const RootScreen = destinationScreens[route.name]();
+  const hasListPane = hasThreePanes && emptyDetailTitle !== undefined;
+
+  return (
+    <View style={styles.panes}>
+      {hasListPane && (
+        <View style={styles.listPane}>
+          <RootScreen />
+        </View>
+      )}
+      <View style={styles.detailPane}>
+        <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Screen name="Root">
+            {() =>
+              hasListPane ? (
+                <EmptyState
+                  icon={icon}
+                  title={emptyDetailTitle}
+                  message="Choose something from the list to see it here."
+                />
+              ) : (
+                <RootScreen />
+              )
+            }
+          </Stack.Screen>
+          {Object.entries(stackScreens).map(([name, getComponent]) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent as () => ComponentType} />
+          ))}
+        </Stack.Navigator>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  listPane: { width: sizes.listPane, borderRightWidth: 1, borderColor: colors.border },
+  detailPane: { flex: 1, overflow: 'hidden' },
+}));

@@ -1,0 +1,15 @@
+import type { AccountAddress } from '../../services/session/authenticate';
+
+export type AuthRoutes = {
+  Welcome: undefined;
+  CreateAccount: undefined;
+  /** `expiredAccount` is the account whose session ended. */
+  SignIn: { expiredAccount: AccountAddress | null } | undefined;
+  RequestCode: AccountAddress & { resetsPassword: boolean };
+  EnterCode: AccountAddress & { resetsPassword: boolean };
+};
+
+export type OnboardingRoutes = {
+  AiSourceStep: { isNewAccount: boolean };
+  MascotStep: undefined;
+};

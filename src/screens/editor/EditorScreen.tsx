@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/common';
+import { getPageTitle } from '../../domain/pages/pageText';
+import type { Page } from '../../domain/records/recordTypes';
+
+export function EditorScreen({ page }: { page: Page; blockId?: string; isNew?: boolean }): ReactElement {
+  return <Screen title={getPageTitle(page)} background="surface" />;
+}

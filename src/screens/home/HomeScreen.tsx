@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DestinationScreen, ListSkeleton, QueryBoundary } from '../../components/common';
+import { CaptureBar } from '../../components/home/CaptureBar';
+import { HomeEmptyState } from '../../components/home/HomeEmptyState';
+import { HomeGreeting } from '../../components/home/HomeGreeting';
+import { RecentPagesSection } from '../../components/home/RecentPagesSection';
+import { TodaySection } from '../../components/home/TodaySection';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { SyncIndicator } from '../../components/sync/SyncIndicator';
+import { spacing } from '../../constants/theme';
+import { useCurrentTime } from '../../hooks/core/useCurrentTime';
+import { useRecentPages } from '../../hooks/pages/usePageQueries';
+import { useIsAwaitingFirstPull } from '../../hooks/sync/useSyncStatus';
+
+export function HomeScreen(): ReactElement {
+  const nowMs = useCurrentTime();
+  const recentPagesQuery = useRecentPages();
+  const isAwaitingFirstPull = useIsAwaitingFirstPull();
+
+  return (
+    <DestinationScreen actions={<SyncIndicator />} footer={<CaptureBar />}>
+      <View style={styles.sections}>
+        <HomeGreeting nowMs={nowMs} hasMascot={Boolean(recentPagesQuery.data?.length)} />
+        <SyncBanner />
+        <QueryBoundary
+          query={recentPagesQuery}
+          emptyState={isAwaitingFirstPull ? <ListSkeleton /> : <HomeEmptyState />}
+        >
+          {recentPages => (
+            <>
+              <RecentPagesSection pages={recentPages} nowMs={nowMs} />
+              <TodaySection nowMs={nowMs} />
+            </>
+          )}
+        </QueryBoundary>
+      </View>
+    </DestinationScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { flexGrow: 1, gap: spacing.sm },
+});

@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import {
+  Badge,
+  Button,
+  ConfirmSheet,
+  ListGroup,
+  ListRow,
+  ListSkeleton,
+  QueryBoundary,
+  Screen,
+} from '../../components/common';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { formatRelativeTime } from '../../domain/dates/formatDates';
+import { useAccountSessions, useRevokeSession } from '../../hooks/settings/useAccount';
+import { openScreen } from '../../navigation/navigator';
+
+export function AccountScreen(): ReactElement {
+  const { account } = useWorkspace();
+  const sessionsQuery = useAccountSessions();
+  const revokeSession = useRevokeSession();
+  const [revokedSessionId, setRevokedSessionId] = useState<string | null>(null);
+
+  return (
+    <Screen title="Account">
+      <ListGroup>
+        <ListRow icon="email-outline" title={account.email} subtitle="Email" />
+        <ListRow icon="server-outline" tone="blue" title={account.serverUrl} subtitle="Server" />
+        <ListRow
+          icon="lock-outline"
+          tone="violet"
+          title="Change password"
+          onPress={() => openScreen('ChangePassword')}
+        />
+      </ListGroup>
+      <QueryBoundary query={sessionsQuery} loadingState={<ListSkeleton rowCount={2} />}>
+        {sessions => (
+          <ListGroup label="Signed-in devices">
+            {sessions.map(({ id, deviceName, lastUsedAt, isCurrent }) => (
+              <ListRow
+                key={id}
+                icon="cellphone"
+                tone="teal"
+                title={deviceName || 'Unnamed device'}
+                subtitle={isCurrent ? undefined : `Last active: ${formatRelativeTime(lastUsedAt)}`}
+                trailing={isCurrent && <Badge label="This device" tone="green" />}
+                control={
+                  !isCurrent && (
+                    <Button isCompact variant="plain" label="Remove" onPress={() => setRevokedSessionId(id)} />
+                  )
+                }
+              />
+            ))}
+          </ListGroup>
+        )}
+      </QueryBoundary>
+      <ListGroup>
+        <ListRow
+          isDestructive
+          icon="account-remove-outline"
+          title="Delete account"
+          onPress={() => openScreen('DeleteAccount')}
+        />
+      </ListGroup>
+      {revokedSessionId !== null && (
+        <ConfirmSheet
+          isDestructive
+          title="Remove this device?"
+          message="It stops syncing and has to sign in again. Changes it hasn’t sent stay on it until then."
+          confirmLabel="Remove device"
+          onConfirm={() => revokeSession.mutate(revokedSessionId)}
+          onClose={() => setRevokedSessionId(null)}
+        />
+      )}
+    </Screen>
+  );
+}
