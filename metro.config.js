@@ -1,11 +1,14 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { escapeRegExp } = require('es-toolkit');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const projectRoot = escapeRegExp(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    // These directories hold no app modules. Skipping them shortens start-up and saves file watchers.
+    blockList: [
+      new RegExp(`^${projectRoot}/(\\.cache|\\.data|bench|build|screenshots|server|test-results)(/|$)`),
+      /\/node_modules\/(@[^/]+\/)?[^/]+\/(android|apple|cpp|ios|macos|windows|React|ReactAndroid|ReactCommon)(\/|$)/,
+    ],
+  },
+});

@@ -1,0 +1,57 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Sheaf</title>
+    <link rel="icon" href="data:," />
+    <style>
+      @font-face {
+        font-family: 'MaterialDesignIcons';
+        src: url('/MaterialDesignIcons.ttf');
+      }
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      body,
+      #root {
+        display: flex;
+        flex-direction: column;
+      }
+      #root {
+        flex: 1;
+        min-height: 0;
+      }
+      /* A phone draws no focus ring on text fields, and hides a decorative view completely. */
+      input,
+      textarea {
+        outline: none;
+      }
+      [aria-hidden='true'] input[type='checkbox'] {
+        display: none;
+      }
+      #controls {
+        display: flex;
+        flex-wrap: wrap;
+        gap: 4px 16px;
+        padding: 6px 12px;
+        background: #12131a;
+        color: #eceef5;
+        font: 12px Inter-Regular;
+      }
+      @media (max-width: 699px) {
+        #controls {
+          display: none;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <main id="root"></main>
+    <aside id="controls" aria-label="Simulated device"></aside>
+    <script src="/dev/preview/main.bundle?platform=web&dev=false&minify=false"></script>
+  </body>
+</html>

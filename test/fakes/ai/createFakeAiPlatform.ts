@@ -1,0 +1,5 @@
+import type { AiPlatform } from '../../../src/platform/aiPlatform';
+
+export function createFakeAiPlatform() {
+  return {} satisfies AiPlatform;
+}

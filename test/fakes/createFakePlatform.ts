@@ -1,0 +1,16 @@
+import { createFakeAiPlatform } from './ai/createFakeAiPlatform';
+import { createFakeCorePlatform } from './core/createFakeCorePlatform';
+import { createFakeMediaPlatform } from './media/createFakeMediaPlatform';
+import { createFakeSurfacesPlatform } from './surfaces/createFakeSurfacesPlatform';
+
+export type FakePlatform = ReturnType<typeof createFakePlatform>;
+
+/** One in-memory device. Its stores outlive a closed workspace, as they outlive an app restart. */
+export function createFakePlatform() {
+  return {
+    ...createFakeCorePlatform(),
+    ...createFakeAiPlatform(),
+    ...createFakeMediaPlatform(),
+    ...createFakeSurfacesPlatform(),
+  };
+}

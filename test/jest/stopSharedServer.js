@@ -1,0 +1,3 @@
+module.exports = async function stopSharedServer() {
+  await globalThis.sharedServer.stop();
+};

@@ -1,0 +1,33 @@
+import type { Device } from '../e2e/Device';
+
+const viewports = {
+  phone: { width: 390, height: 844 },
+  narrow: { width: 320, height: 640 },
+  tablet: { width: 820, height: 1100 },
+  desktop: { width: 1280, height: 820 },
+};
+
+const SETTLE_DELAY_MS = 200;
+
+async function saveScreenshot({ page }: Device, fileName: string) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: `screenshots/${fileName}.png` });
+}
+
+/** Saves `screenshots/<name>.light.png` and `screenshots/<name>.dark.png` at phone size. */
+export async function captureScreen(device: Device, name: string) {
+  await saveScreenshot(device, `${name}.light`);
+  await device.page.emulateMedia({ colorScheme: 'dark' });
+  await saveScreenshot(device, `${name}.dark`);
+  await device.page.emulateMedia({ colorScheme: 'light' });
+}
+
+/** Also saves the screen at 320 points and at tablet and desktop widths. */
+export async function captureScreenAtAllWidths(device: Device, name: string) {
+  await captureScreen(device, name);
+  for (const size of ['narrow', 'tablet', 'desktop'] as const) {
+    await device.page.setViewportSize(viewports[size]);
+    await saveScreenshot(device, `${name}.${size}`);
+  }
+  await device.page.setViewportSize(viewports.phone);
+}
