@@ -1,1 +1,7 @@
-export type MediaPlatform = Record<never, never>;
+import type { FilePickers, FileStore, ShareSheet } from './files';
+
+export interface MediaPlatform {
+  files: FileStore;
+  pickers: FilePickers;
+  shareSheet: ShareSheet;
+}
