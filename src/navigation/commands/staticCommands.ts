@@ -1,0 +1,93 @@
+import { destinationNames, destinations } from '../../constants/destinations';
+import { ensureInbox, INBOX_PAGE_ID } from '../../domain/pages/inbox';
+import { createPage } from '../../services/pages/createPage';
+import { activeRoute, openDestination, openPage, openScreen, replaceScreen } from '../navigator';
+import type { AppRoutes } from '../routeTypes';
+import type { Command } from './commandTypes';
+
+function openSearch(params: AppRoutes['Search']): void {
+  const showScreen = activeRoute.getState().route?.name === 'Search' ? replaceScreen : openScreen;
+  showScreen('Search', params);
+}
+
+export const newPageCommand: Command = {
+  id: 'page.create',
+  title: 'New page',
+  icon: 'plus',
+  tone: 'neutral',
+  group: 'General',
+  keywords: 'create add note',
+  shortcut: { key: 'n', modifiers: 'command' },
+  acceptsQuery: true,
+  async run({ workspace, query }) {
+    openScreen('Page', { pageId: await createPage(workspace, { title: query }), isNew: true });
+  },
+};
+
+const destinationCommands = destinationNames.map((name, index): Command => ({
+  id: `destination.${name}`,
+  title: destinations[name].label,
+  icon: destinations[name].icon,
+  group: 'Go to',
+  shortcut: { key: String(index + 1), modifiers: 'command' },
+  run: () => openDestination(name),
+}));
+
+/** The commands that are available on every screen. */
+export const staticCommands: Command[] = [
+  newPageCommand,
+  {
+    id: 'search.open',
+    title: 'Search',
+    icon: 'magnify',
+    tone: 'neutral',
+    group: 'General',
+    shortcut: { key: 'k', modifiers: 'command' },
+    run: () => openSearch(undefined),
+  },
+  {
+    id: 'search.openPalette',
+    title: 'Show all actions',
+    icon: 'lightning-bolt-outline',
+    tone: 'neutral',
+    group: 'General',
+    keywords: 'command palette',
+    shortcut: { key: 'p', modifiers: 'commandShift' },
+    run: () => openSearch({ filter: 'actions' }),
+  },
+  ...destinationCommands,
+  {
+    id: 'inbox.open',
+    title: 'Inbox',
+    icon: 'inbox-outline',
+    group: 'Go to',
+    async run({ workspace }) {
+      await workspace.store.commitAction('inbox.create', [ensureInbox()]);
+      openPage(INBOX_PAGE_ID);
+    },
+  },
+  {
+    id: 'trash.open',
+    title: 'Trash',
+    icon: 'trash-can-outline',
+    group: 'Go to',
+    keywords: 'deleted restore',
+    run: () => openScreen('Trash'),
+  },
+  {
+    id: 'appearance.open',
+    title: 'Appearance',
+    icon: 'palette-outline',
+    group: 'Go to',
+    keywords: 'theme font dark light mode',
+    run: () => openScreen('Appearance'),
+  },
+  {
+    id: 'queue.open',
+    title: 'Offline queue',
+    icon: 'cloud-sync-outline',
+    group: 'Go to',
+    keywords: 'sync changes',
+    run: () => openScreen('Queue'),
+  },
+];
