@@ -1,9 +1,16 @@
 import type { MediaPlatform } from '../../../src/platform/mediaPlatform';
-import { getPreviewFileStore } from './getPreviewFileStore';
+import { BrowserAudioOutput, BrowserVideoPlayer } from './browserPlayers';
 import { createPreviewPickers } from './createPreviewPickers';
 import { createPreviewShareSheet } from './createPreviewShareSheet';
+import { getPreviewFileStore } from './getPreviewFileStore';
 
 export function createPreviewMediaPlatform(): MediaPlatform {
   const files = getPreviewFileStore();
-  return { files, pickers: createPreviewPickers(files), shareSheet: createPreviewShareSheet(files) };
+  return {
+    files,
+    pickers: createPreviewPickers(files),
+    shareSheet: createPreviewShareSheet(files),
+    AudioOutput: BrowserAudioOutput,
+    VideoPlayer: BrowserVideoPlayer,
+  };
 }

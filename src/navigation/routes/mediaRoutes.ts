@@ -1,5 +1,10 @@
+import { ImageViewerScreen } from '../../screens/media/ImageViewerScreen';
 import type { ScreenLoaders } from '../routeTypes';
 
-export type MediaRoutes = Record<never, undefined>;
+export type MediaRoutes = {
+  ImageViewer: { mediaId: string };
+};
 
-export const mediaScreens: ScreenLoaders<MediaRoutes> = {};
+export const mediaScreens: ScreenLoaders<MediaRoutes> = {
+  ImageViewer: () => ImageViewerScreen,
+};

@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { createElement } from 'react';
 import { assertFileSize } from '../../../src/domain/media/fileSizes';
 import type { FilePickers, LocalFile, PickedFile, ShareSheet } from '../../../src/platform/files';
 import type { MediaPlatform } from '../../../src/platform/mediaPlatform';
+import type { AudioOutputProps, VideoPlayerProps } from '../../../src/platform/players';
 import { createBlobFileStore, type BlobFileStore } from './createBlobFileStore';
 import { storePickedBlob } from './storePickedBlob';
 
@@ -47,5 +49,11 @@ export function createFakeMediaPlatform() {
     getUri: async filePath => `file://${filePath}`,
     readAssetBytes: async assetPath => new Uint8Array(await readFile(path.join(ASSET_DIRECTORY, assetPath))),
   });
-  return { files, pickers: createFakePickers(files), shareSheet: createFakeShareSheet(files) } satisfies MediaPlatform;
+  return {
+    files,
+    pickers: createFakePickers(files),
+    shareSheet: createFakeShareSheet(files),
+    AudioOutput: (props: AudioOutputProps) => createElement('AudioOutput', props),
+    VideoPlayer: (props: VideoPlayerProps) => createElement('VideoPlayer', props),
+  } satisfies MediaPlatform;
 }

@@ -1,8 +1,16 @@
 import type { MediaPlatform } from '../../mediaPlatform';
+import { SystemAudioOutput } from './SystemAudioOutput';
 import { systemFileStore } from './systemFileStore';
 import { systemPickers } from './systemPickers';
 import { systemShareSheet } from './systemShareSheet';
+import { SystemVideoPlayer } from './SystemVideoPlayer';
 
 export function createMediaPlatform(): MediaPlatform {
-  return { files: systemFileStore, pickers: systemPickers, shareSheet: systemShareSheet };
+  return {
+    files: systemFileStore,
+    pickers: systemPickers,
+    shareSheet: systemShareSheet,
+    AudioOutput: SystemAudioOutput,
+    VideoPlayer: SystemVideoPlayer,
+  };
 }
