@@ -14,6 +14,7 @@
       body {
         height: 100%;
         margin: 0;
+        text-rendering: geometricPrecision;
         overflow: hidden;
       }
       body,

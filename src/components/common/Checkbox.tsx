@@ -28,8 +28,8 @@ export function Checkbox({ label, isChecked, onChange, disabled }: CheckboxProps
       onPress={() => onChange(!isChecked)}
       style={styles.target}
     >
-      <View aria-hidden style={[styles.size, styles.box, !isChecked && styles.outline]}>
-        {isChecked && <ExpoCheckbox value color={colors.controlFill} style={styles.size} />}
+      <View aria-hidden style={[styles.box, isChecked ? styles.filled : styles.outline]}>
+        {isChecked && <ExpoCheckbox value color={colors.controlFill} style={styles.mark} />}
       </View>
     </Touchable>
   );
@@ -37,7 +37,15 @@ export function Checkbox({ label, isChecked, onChange, disabled }: CheckboxProps
 
 const useStyles = createThemedStyles(colors => ({
   target: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  size: { width: BOX_SIZE, height: BOX_SIZE },
-  box: { overflow: 'hidden', borderRadius: 7, pointerEvents: 'none' },
+  box: {
+    width: BOX_SIZE,
+    height: BOX_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 7,
+    pointerEvents: 'none',
+  },
+  mark: { width: 17, height: 17 },
+  filled: { backgroundColor: colors.controlFill },
   outline: { borderWidth: 1.5, borderColor: colors.textSecondary },
 }));

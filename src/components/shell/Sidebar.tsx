@@ -9,6 +9,7 @@ import { AccountMascot, AppText } from '../common';
 import { SyncStatusLine } from '../sync/SyncStatusLine';
 import { PinnedPages } from './PinnedPages';
 import { SidebarItem } from './SidebarItem';
+import { SidebarSearchButton } from './SidebarSearchButton';
 
 export function Sidebar({ activeDestination }: { activeDestination: DestinationName }): ReactElement {
   const insets = useSafeAreaInsets();
@@ -26,6 +27,7 @@ export function Sidebar({ activeDestination }: { activeDestination: DestinationN
             </AppText>
           </View>
         </View>
+        <SidebarSearchButton />
         <View>
           {destinationNames.map(name => (
             <SidebarItem

@@ -6,6 +6,7 @@ import { HomeEmptyState } from '../../components/home/HomeEmptyState';
 import { HomeGreeting } from '../../components/home/HomeGreeting';
 import { RecentPagesSection } from '../../components/home/RecentPagesSection';
 import { TodaySection } from '../../components/home/TodaySection';
+import { SearchButton } from '../../components/search/SearchButton';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { spacing } from '../../constants/theme';
@@ -19,7 +20,15 @@ export function HomeScreen(): ReactElement {
   const isAwaitingFirstPull = useIsAwaitingFirstPull();
 
   return (
-    <DestinationScreen actions={<SyncIndicator />} footer={<CaptureBar />}>
+    <DestinationScreen
+      actions={
+        <>
+          <SyncIndicator />
+          <SearchButton />
+        </>
+      }
+      footer={<CaptureBar />}
+    >
       <View style={styles.sections}>
         <HomeGreeting nowMs={nowMs} hasMascot={Boolean(recentPagesQuery.data?.length)} />
         <SyncBanner />

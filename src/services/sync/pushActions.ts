@@ -26,6 +26,13 @@ async function sendBatch(
   }
 }
 
+/** A schema violation is described for API clients, so the user gets a general message instead. */
+function getRejectionMessage(error: Schemas['Error'] | undefined): string {
+  return error && error.code !== 'invalid_request'
+    ? error.message
+    : 'The server didn’t accept this change. Sheaf or its server may need an update.';
+}
+
 /** Sends the queue in order until only failed actions remain. */
 export async function pushActions(dependencies: SyncDependencies, onProgress: ProgressListener): Promise<void> {
   const { queue, store } = dependencies;
@@ -45,7 +52,7 @@ export async function pushActions(dependencies: SyncDependencies, onProgress: Pr
     await store.acknowledgeActions(appliedCounters);
     await queue.updateDeliveryState(rejectedCounters, ({ id, attempts }) => ({
       attempts: attempts + 1,
-      failureMessage: results.get(id)?.error?.message ?? 'The server didn’t accept this change.',
+      failureMessage: getRejectionMessage(results.get(id)?.error),
     }));
 
     sentCount += actions.length;
