@@ -31,6 +31,10 @@
       textarea {
         outline: none;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       [aria-hidden='true'] input[type='checkbox'] {
         display: none;
       }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
-import { getBlockText, getPageTitle } from '../../domain/pages/pageText';
+import { getBlockPlainText } from '../../domain/blocks/blockText';
+import { getPageTitle } from '../../domain/pages/pageText';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { openPage } from '../../navigation/navigator';
 import { setTodoChecked } from '../../services/pages/todos';
@@ -10,7 +11,7 @@ import { AppText, Badge, Checkbox, Touchable } from '../common';
 
 export function TodayTodoRow({ todo, today }: { todo: DueTodo; today: string }): ReactElement {
   const runOperation = useRunOperation();
-  const text = getBlockText(todo) || 'Untitled todo';
+  const text = getBlockPlainText(todo) || 'Untitled todo';
   const isChecked = todo.checked === true;
 
   return (

@@ -1,4 +1,5 @@
 import { isPlainObject } from 'es-toolkit';
+import { readTableRows } from '../blocks/blockContent';
 import type { EntityName, SyncedRecord } from '../records/recordTypes';
 import type { Action, Mutation } from './actionTypes';
 
@@ -37,6 +38,10 @@ const entityLabels: Record<EntityName, string> = {
 
 function getRecordText(record: SyncedRecord): string {
   const fields = isPlainObject(record.content) ? record.content : record;
+  if ('rows' in fields)
+    return readTableRows(fields)
+      .map(row => row.join('\t'))
+      .join('\n');
   const texts = TEXT_FIELDS.map((field): unknown => fields[field]).filter(value => typeof value === 'string');
   return texts.find(text => text !== '') ?? '';
 }
