@@ -1,0 +1,14 @@
+import { Linking } from 'react-native';
+import { createLinkSource } from '../../createLinkSource';
+
+export const systemLinks = createLinkSource();
+
+/**
+ * Forwards the launch URL and later ones to `systemLinks`, and returns a function that stops. The root component calls
+ * it on each mount, because on Android the JavaScript runtime outlives the activity.
+ */
+export function forwardSystemLinks(): () => void {
+  void Linking.getInitialURL().then(url => url && systemLinks.emitUrl(url));
+  const subscription = Linking.addEventListener('url', ({ url }) => systemLinks.emitUrl(url));
+  return () => subscription.remove();
+}
