@@ -1,8 +1,10 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { OnboardingScreen } from '../../components/account/OnboardingScreen';
+import { AiSourceList } from '../../components/ai/AiSourceList';
 import { Button } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
+import { useAiSource } from '../../hooks/ai/useAiSource';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import type { OnboardingRoutes } from '../../navigation/routes/onboardingRoutes';
 
@@ -12,6 +14,7 @@ export function AiSourceStepScreen({
 }: StackScreenProps<OnboardingRoutes, 'AiSourceStep'>): ReactElement {
   const { isNewAccount } = route.params;
   const { session } = useServices();
+  const { isConfigured } = useAiSource();
   const runOperation = useRunOperation();
 
   function finishStep(): void {
@@ -25,7 +28,15 @@ export function AiSourceStepScreen({
       stepNumber={isNewAccount ? 2 : undefined}
       title="Choose your AI"
       subtitle="You can change this in Settings at any time."
-      footer={<Button variant="secondary" label="Skip for now" onPress={finishStep} />}
-    />
+      footer={
+        isConfigured ? (
+          <Button label="Continue" onPress={finishStep} />
+        ) : (
+          <Button variant="secondary" label="Skip for now" onPress={finishStep} />
+        )
+      }
+    >
+      <AiSourceList />
+    </OnboardingScreen>
   );
 }

@@ -1,0 +1,14 @@
+import type { Responder } from '../answers/Responder';
+import { audioResponders } from './audioResponders';
+import { mediaResponders } from './mediaResponders';
+import { studyResponders } from './studyResponders';
+import { trackersResponders } from './trackersResponders';
+import { writingResponders } from './writingResponders';
+
+export const responders: Responder[] = [
+  ...audioResponders,
+  ...mediaResponders,
+  ...studyResponders,
+  ...trackersResponders,
+  ...writingResponders,
+];

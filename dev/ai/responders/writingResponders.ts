@@ -1,0 +1,3 @@
+import type { Responder } from '../answers/Responder';
+
+export const writingResponders: Responder[] = [];

@@ -1,0 +1,60 @@
+import { deriveId } from '../domain/records/recordIds';
+import { AiError } from './AiError';
+import { BYTES_PER_TOKEN, estimateTokens, getInputTokenBudget, type ModelLimits } from './tokenBudget';
+
+export interface TextPart {
+  text: string;
+  index: number;
+  partCount: number;
+  /** A job step key. It depends on the text, so a retry with another model never reuses another split's checkpoint. */
+  key: string;
+}
+
+export interface PartOptions {
+  /** The size of the prompt's other variables. */
+  reservedTokens?: number;
+  /** A lower limit for a part, for a task whose output is as long as its input. */
+  maxPartTokens?: number;
+}
+
+const MIN_PART_TOKENS = 50;
+const SEPARATORS = ['\n\n', '\n', '. ', '。', ' '];
+
+/** Returns the length of the first part of `text`, which ends at the strongest separator in its second half. */
+function findPartLength(text: string, maxTokens: number): number {
+  let length = Math.min(text.length, maxTokens * BYTES_PER_TOKEN);
+  while (estimateTokens(text.slice(0, length)) > maxTokens) length = Math.floor(length * 0.9);
+  if (length === text.length) return length;
+
+  for (const separator of SEPARATORS) {
+    const separatorIndex = text.lastIndexOf(separator, length - separator.length);
+    if (separatorIndex > length / 2) return separatorIndex + separator.length;
+  }
+  const splitsSurrogatePair = (text.codePointAt(length - 1) ?? 0) > 0xffff;
+  return splitsSurrogatePair ? length - 1 : length;
+}
+
+/** Calls `processPart` in order on parts of `text` that each fit the model's context. The parts concatenate to `text`. */
+export async function processInParts<Result>(
+  limits: ModelLimits,
+  text: string,
+  processPart: (part: TextPart) => Promise<Result>,
+  { reservedTokens = 0, maxPartTokens = Infinity }: PartOptions = {},
+): Promise<Result[]> {
+  const maxTokens = Math.floor(Math.min(getInputTokenBudget(limits) - reservedTokens, maxPartTokens));
+  if (maxTokens < MIN_PART_TOKENS) throw new AiError('input_too_long');
+
+  const partTexts: string[] = [];
+  for (let remainder = text; remainder !== ''; ) {
+    const length = findPartLength(remainder, maxTokens);
+    partTexts.push(remainder.slice(0, length));
+    remainder = remainder.slice(length);
+  }
+
+  const results: Result[] = [];
+  for (const [index, partText] of partTexts.entries()) {
+    const key = deriveId('textPart', String(index), partText);
+    results.push(await processPart({ text: partText, index, partCount: partTexts.length, key }));
+  }
+  return results;
+}

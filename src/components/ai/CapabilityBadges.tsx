@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { AiCapabilities } from '../../agent/AiClient';
+import { Badge } from '../common';
+
+export type SourceCapabilities = AiCapabilities & { text: boolean };
+
+const capabilityLabels: [keyof SourceCapabilities, string][] = [
+  ['text', 'Text'],
+  ['embeddings', 'Embeddings'],
+  ['transcription', 'Speech'],
+  ['webSearch', 'Web search'],
+];
+
+/** Lists what a source can do. */
+export function CapabilityBadges({ capabilities }: { capabilities: SourceCapabilities }): ReactElement {
+  return (
+    <View style={styles.badges}>
+      {capabilityLabels.map(([name, label]) => capabilities[name] && <Badge key={name} tone="neutral" label={label} />)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 6 },
+});

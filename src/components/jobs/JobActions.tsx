@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { canRetryJob, isJobActive } from '../../domain/jobs/jobStatus';
+import type { Job } from '../../domain/records/recordTypes';
+import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { openPage } from '../../navigation/navigator';
+import { cancelJob, retryJob, takeOverJob } from '../../services/jobs/jobCommands';
+import { useAiFixAction } from '../ai/useAiFixAction';
+import { Button, ButtonRow, type ButtonProps } from '../common';
+
+function useJobActions(job: Job): ButtonProps[] {
+  const { deviceId } = useWorkspace();
+  const runOperation = useRunOperation();
+  const fixAction = useAiFixAction(job.errorCode);
+  const { resultPageId } = job;
+
+  function buildAction(label: string, command: typeof cancelJob): ButtonProps {
+    return { label, onPress: () => runOperation(workspace => command(workspace, job.id)) };
+  }
+
+  if (isJobActive(job)) {
+    const cancelAction = buildAction('Cancel', cancelJob);
+    return job.deviceId === deviceId ? [cancelAction] : [cancelAction, buildAction('Run here', takeOverJob)];
+  }
+  if (canRetryJob(job)) {
+    const retryAction = buildAction(job.status === 'failed' ? 'Retry' : 'Resume', retryJob);
+    return fixAction ? [retryAction, { ...fixAction, variant: 'primary' }] : [retryAction];
+  }
+  return resultPageId ? [{ label: 'Open page', onPress: () => openPage(resultPageId) }] : [];
+}
+
+export function JobActions({ job }: { job: Job }): ReactElement | null {
+  const actions = useJobActions(job);
+  if (actions.length === 0) return null;
+  return (
+    <ButtonRow>
+      {actions.map(action => (
+        <Button key={action.label} isCompact variant="secondary" {...action} />
+      ))}
+    </ButtonRow>
+  );
+}

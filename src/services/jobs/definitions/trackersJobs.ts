@@ -1,0 +1,3 @@
+import type { JobDefinitionLoaders } from '../JobDefinition';
+
+export const trackersJobs: JobDefinitionLoaders = {};

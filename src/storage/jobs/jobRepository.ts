@@ -1,0 +1,39 @@
+import type { JobType } from '../../domain/jobs/jobStatus';
+import type { Job, JobCheckpoint } from '../../domain/records/recordTypes';
+import type { SqlDatabase } from '../../platform/storage';
+import { queryRecords } from '../replica/recordQueries';
+
+export interface JobFilter {
+  type?: JobType;
+  pageId?: string;
+}
+
+export type CompletedStep = Pick<JobCheckpoint, 'id' | 'stepKey' | 'label'>;
+
+/** Returns the matching jobs of all devices, newest first. */
+export function listJobs(database: SqlDatabase, { type, pageId }: JobFilter = {}): Promise<Job[]> {
+  return queryRecords(
+    database,
+    'job',
+    `SELECT * FROM jobs WHERE deleted_at IS NULL ${type ? 'AND type = ?' : ''} ${pageId ? 'AND page_id = ?' : ''}
+     ORDER BY created_at DESC, rowid DESC`,
+    [type, pageId].filter(value => value !== undefined),
+  );
+}
+
+/** Returns the queued, waiting and running jobs of all devices, oldest first. */
+export function listActiveJobs(database: SqlDatabase): Promise<Job[]> {
+  return queryRecords(
+    database,
+    'job',
+    `SELECT * FROM jobs WHERE status IN ('queued', 'waiting', 'running') AND deleted_at IS NULL
+     ORDER BY created_at, rowid`,
+  );
+}
+
+export function listCompletedSteps(database: SqlDatabase, jobId: string): Promise<CompletedStep[]> {
+  return database.query<CompletedStep>(
+    'SELECT id, step_key AS stepKey, label FROM job_checkpoints WHERE job_id = ? AND deleted_at IS NULL ORDER BY "order"',
+    [jobId],
+  );
+}
