@@ -29,7 +29,17 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 
 module.exports = defineConfig(
   {
-    ignores: ['.cache', 'assets', 'build', 'server', 'test-results', 'vendor', 'ios', 'android', 'src/api/schema.d.ts'],
+    ignores: [
+      '.cache',
+      'assets',
+      '**/build',
+      'server',
+      'test-results',
+      'vendor',
+      'ios',
+      'android',
+      'src/api/schema.d.ts',
+    ],
   },
   js.configs.recommended,
   {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
+import { usePlatform } from '../../context/ServicesContext';
 import { emailSchema, passwordSchema, serverUrlSchema } from '../../domain/account/accountFields';
 import type { ServerForm } from '../../hooks/core/useServerForm';
 import type { PasswordCredentials } from '../../services/session/authenticate';
-import { usePlatform } from '../../context/ServicesContext';
 import { Button, FormTextField } from '../common';
 import { currentPasswordFieldProps, emailFieldProps, newPasswordFieldProps, serverUrlFieldProps } from './fieldProps';
 import { FormError } from './FormError';

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { CardListItem } from './CardListItem';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 
 type PassedListProps<Item> = Pick<
   FlashListProps<Item>,

@@ -1,9 +1,9 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useServices } from '../../context/ServicesContext';
+import { useWorkspace } from '../../context/WorkspaceContext';
 import type { KeyValueStore } from '../../platform/storage';
 import { readPreference, writePreference, type Preference } from '../../storage/preferences';
 import { showErrorToast } from './toasts';
-import { useServices } from '../../context/ServicesContext';
-import { useWorkspace } from '../../context/WorkspaceContext';
 
 export interface PreferenceState<Value> {
   /** The default value until `isLoaded`. */

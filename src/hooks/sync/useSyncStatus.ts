@@ -2,6 +2,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { summarizeSync, type QueueCounts, type SyncStatus, type SyncSummary } from '../../domain/sync/summarizeSync';
 import type { QueueEntry } from '../../storage/queue/ActionQueue';
 import { useObservable } from '../core/useObservable';
+import { useUploadCounts } from '../media/useUploads';
 
 export function useSyncStatus(): SyncStatus {
   return useObservable(useWorkspace().sync.status, status => status);
@@ -16,11 +17,13 @@ export function useQueueEntries(): readonly QueueEntry[] {
   return useObservable(useWorkspace().queue.entries, entries => entries);
 }
 
+/** Counts queued actions and file uploads together. */
 export function useQueueCounts(): QueueCounts {
   const { queue } = useWorkspace();
+  const uploads = useUploadCounts();
   return {
-    queuedCount: useObservable(queue.entries, entries => entries.length),
-    failedCount: useObservable(queue.entries, () => queue.getFailedCounters().length),
+    queuedCount: useObservable(queue.entries, entries => entries.length) + uploads.unsentCount,
+    failedCount: useObservable(queue.entries, () => queue.getFailedCounters().length) + uploads.failedCount,
   };
 }
 

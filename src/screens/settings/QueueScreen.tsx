@@ -1,14 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { Banner, CardList, ConfirmSheet, EmptyState, IconButton, ProgressBar, Screen } from '../../components/common';
+import { UploadQueueSection } from '../../components/media/UploadQueueSection';
 import { QueueEntryRow } from '../../components/sync/QueueEntryRow';
 import { formatCount } from '../../domain/text/formatCount';
 import { showToast } from '../../hooks/core/toasts';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
-import { useQueueEntries, useSyncStatus, useSyncSummary } from '../../hooks/sync/useSyncStatus';
+import { useQueueCounts, useQueueEntries, useSyncStatus, useSyncSummary } from '../../hooks/sync/useSyncStatus';
 import { copyActionText } from '../../services/sync/copyActionText';
 
 export function QueueScreen(): ReactElement {
   const entries = useQueueEntries();
+  const { queuedCount } = useQueueCounts();
   const { progress } = useSyncStatus();
   const { icon, tone, message } = useSyncSummary();
   const runOperation = useRunOperation();
@@ -24,7 +26,7 @@ export function QueueScreen(): ReactElement {
   return (
     <Screen
       title="Offline queue"
-      subtitle={entries.length > 0 ? `${formatCount(entries.length, 'item')} to send` : undefined}
+      subtitle={queuedCount > 0 ? `${formatCount(queuedCount, 'item')} to send` : undefined}
       isScrollable={false}
       actions={
         <IconButton icon="sync" label="Sync now" onPress={() => runOperation(({ sync }) => sync.retryActions())} />
@@ -32,7 +34,7 @@ export function QueueScreen(): ReactElement {
     >
       <Banner icon={icon} tone={tone} message={message} />
       {progress !== null && <ProgressBar fraction={progress} label="Sync progress" />}
-      {entries.length === 0 ? (
+      {queuedCount === 0 ? (
         <EmptyState
           icon="cloud-check-outline"
           tone="teal"
@@ -42,6 +44,7 @@ export function QueueScreen(): ReactElement {
       ) : (
         <CardList
           items={entries}
+          ListHeaderComponent={UploadQueueSection}
           getKey={entry => String(entry.counter)}
           renderRow={entry => (
             <QueueEntryRow

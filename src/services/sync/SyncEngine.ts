@@ -2,11 +2,11 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ServerUnreachableError } from '../../api/apiErrors';
 import { getUserMessage, UserFacingError } from '../../domain/errors';
+import type { SyncStatus } from '../../domain/sync/summarizeSync';
 import { getBackoffDelayMs } from './getBackoffDelayMs';
 import { pullChanges } from './pullChanges';
 import { pushActions } from './pushActions';
 import type { SyncDependencies } from './syncTypes';
-import type { SyncStatus } from '../../domain/sync/summarizeSync';
 
 /** Runs one serial loop: push the queue, then pull the change feed. `startAutomaticSync` decides when. */
 export class SyncEngine {

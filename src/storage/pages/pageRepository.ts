@@ -1,9 +1,9 @@
+import { uniqBy } from 'es-toolkit';
 import { MAX_PAGE_DEPTH } from '../../constants/limits';
 import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
 import type { Page } from '../../domain/records/recordTypes';
 import type { SqlDatabase } from '../../platform/storage';
 import { decodeRecord, queryRecords } from '../replica/recordQueries';
-import { uniqBy } from 'es-toolkit';
 
 export interface RecentPage extends Page {
   /** The time of the last change to the page's title or blocks. */
