@@ -8,7 +8,7 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
     // These directories hold no app modules. Skipping them shortens start-up and saves file watchers.
     blockList: [
       new RegExp(`^${projectRoot}/(\\.cache|\\.data|bench|build|screenshots|server|test-results)(/|$)`),
-      /\/node_modules\/(@[^/]+\/)?[^/]+\/(android|apple|cpp|ios|macos|windows|React|ReactAndroid|ReactCommon)(\/|$)/,
+      /\/node_modules\/(@[^/]+\/)?[^@/][^/]*\/(android|apple|cpp|ios|macos|windows|React|ReactAndroid|ReactCommon)(\/|$)/,
     ],
   },
 });

@@ -3,7 +3,7 @@ const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 const Metro = require('metro');
 const serveStatic = require('serve-static');
-const { previewPort, serverPort } = require('../ports');
+const { aiStubPort, previewPort, serverPort } = require('../ports');
 const metroConfig = require('./metro.config');
 
 const projectRoot = path.resolve(__dirname, '../..');
@@ -19,7 +19,10 @@ function renderPage() {
   const fontFaces = readdirSync(path.join(projectRoot, 'assets/fonts'))
     .filter(fileName => fileName.endsWith('.ttf'))
     .map(fileName => `@font-face { font-family: '${path.parse(fileName).name}'; src: url('/fonts/${fileName}'); }`);
-  const head = `<meta name="server-url" content="http://127.0.0.1:${serverPort}" /><style>${fontFaces.join('\n')}</style>`;
+  const head = `
+    <meta name="server-url" content="http://127.0.0.1:${serverPort}" />
+    <meta name="ai-stub-url" content="http://127.0.0.1:${aiStubPort}" />
+    <style>${fontFaces.join('\n')}</style>`;
   return readFileSync(path.join(__dirname, 'index.html'), 'utf8').replace('</head>', `${head}</head>`);
 }
 

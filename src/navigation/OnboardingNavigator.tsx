@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { AiSourceScreen } from '../screens/ai/AiSourceScreen';
 import { AiSourceStepScreen } from '../screens/onboarding/AiSourceStepScreen';
 import { MascotStepScreen } from '../screens/onboarding/MascotStepScreen';
 import { NavigationRoot } from './NavigationRoot';
@@ -14,6 +15,7 @@ export function OnboardingNavigator({ isNewAccount }: { isNewAccount: boolean })
     <NavigationRoot>
       <Stack.Navigator screenOptions={useStackOptions()}>
         <Stack.Screen name="AiSourceStep" component={AiSourceStepScreen} initialParams={{ isNewAccount }} />
+        <Stack.Screen name="AiSource" component={AiSourceScreen} />
         <Stack.Screen name="MascotStep" component={MascotStepScreen} />
       </Stack.Navigator>
     </NavigationRoot>

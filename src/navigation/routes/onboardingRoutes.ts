@@ -1,4 +1,5 @@
 import type { AccountAddress } from '../../services/session/authenticate';
+import type { AiRoutes } from './aiRoutes';
 
 export type AuthRoutes = {
   Welcome: undefined;
@@ -11,5 +12,6 @@ export type AuthRoutes = {
 
 export type OnboardingRoutes = {
   AiSourceStep: { isNewAccount: boolean };
+  AiSource: AiRoutes['AiSource'];
   MascotStep: undefined;
 };

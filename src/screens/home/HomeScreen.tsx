@@ -6,6 +6,7 @@ import { HomeEmptyState } from '../../components/home/HomeEmptyState';
 import { HomeGreeting } from '../../components/home/HomeGreeting';
 import { RecentPagesSection } from '../../components/home/RecentPagesSection';
 import { TodaySection } from '../../components/home/TodaySection';
+import { RunningJobsSection } from '../../components/jobs/RunningJobsSection';
 import { SearchButton } from '../../components/search/SearchButton';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
@@ -43,6 +44,7 @@ export function HomeScreen(): ReactElement {
             </>
           )}
         </QueryBoundary>
+        <RunningJobsSection />
       </View>
     </DestinationScreen>
   );

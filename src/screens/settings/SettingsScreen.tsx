@@ -44,6 +44,7 @@ export function SettingsScreen(): ReactElement {
         />
       </ListGroup>
       <ListGroup label="Notebook">
+        <SettingsLink route="AiSettings" icon="key-outline" tone="violet" title="AI providers and keys" />
         <SettingsLink route="Appearance" icon="format-font" title="Theme" value={pageThemes[theme].label} />
         <SettingsLink
           route="Mascot"
