@@ -341,12 +341,235 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/WebArticle' }
         default: { $ref: '#/components/responses/Error' }
+  /market/sources:
+    get:
+      operationId: getMarketSources
+      tags: [market]
+      summary: Describe the configured market sources
+      responses:
+        '200':
+          description: Without a sources file, the other GET routes under /market answer 409 `market_not_configured`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MarketSources' }
+        default: { $ref: '#/components/responses/Error' }
+  /market/symbols:
+    get:
+      operationId: searchSymbols
+      tags: [market]
+      summary: Search securities by symbol or name
+      parameters:
+        - { name: q, in: query, required: true, schema: { type: string, minLength: 1, maxLength: 100 } }
+      responses:
+        '200':
+          description: At most 25 securities, best match first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SecurityList' }
+        default: { $ref: '#/components/responses/Error' }
+  /market/quote:
+    get:
+      operationId: getQuote
+      tags: [market]
+      summary: Return the latest price
+      parameters:
+        - $ref: '#/components/parameters/MarketSymbol'
+        - $ref: '#/components/parameters/MarketAssetClass'
+      responses:
+        '200':
+          description: The quote. An unknown symbol is 404 `symbol_not_found` on every market route.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Quote' }
+        default: { $ref: '#/components/responses/Error' }
+  /market/history:
+    get:
+      operationId: getPriceHistory
+      tags: [market]
+      summary: Return five years of closing prices
+      parameters:
+        - $ref: '#/components/parameters/MarketSymbol'
+        - $ref: '#/components/parameters/MarketAssetClass'
+      responses:
+        '200':
+          description: Prices, oldest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PriceHistory' }
+        default: { $ref: '#/components/responses/Error' }
+  /market/news:
+    get:
+      operationId: getNews
+      tags: [market]
+      summary: Return the news about a security from every feed
+      parameters:
+        - $ref: '#/components/parameters/MarketSymbol'
+        - $ref: '#/components/parameters/MarketAssetClass'
+      responses:
+        '200':
+          description: Deduplicated items, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NewsList' }
+        default: { $ref: '#/components/responses/Error' }
+  /market/sentiment:
+    get:
+      operationId: getSentiment
+      tags: [market]
+      summary: Return the daily news sentiment of the last 30 days
+      parameters:
+        - $ref: '#/components/parameters/MarketSymbol'
+        - $ref: '#/components/parameters/MarketAssetClass'
+      responses:
+        '200':
+          description: One entry for each UTC day, oldest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SentimentTrend' }
+        default: { $ref: '#/components/responses/Error' }
+  /market/statements:
+    get:
+      operationId: getStatements
+      tags: [market]
+      summary: Return the income, balance and cash-flow statements
+      parameters:
+        - $ref: '#/components/parameters/MarketSymbol'
+        - $ref: '#/components/parameters/MarketAssetClass'
+        - { name: period, in: query, description: The default is annual., schema: { $ref: '#/components/schemas/StatementFrequency' } }
+      responses:
+        '200':
+          description: The statements that the company reports.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StatementSet' }
+        default: { $ref: '#/components/responses/Error' }
+  /market/ratings:
+    get:
+      operationId: getRatings
+      tags: [market]
+      summary: Return the analyst consensus and price targets
+      parameters:
+        - $ref: '#/components/parameters/MarketSymbol'
+        - $ref: '#/components/parameters/MarketAssetClass'
+      responses:
+        '200':
+          description: The latest rating of each firm within a year.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RatingSummary' }
+        default: { $ref: '#/components/responses/Error' }
+  /market/filings:
+    get:
+      operationId: getFilings
+      tags: [market]
+      summary: List the 10-K, 10-Q and 8-K filings
+      parameters:
+        - $ref: '#/components/parameters/MarketSymbol'
+        - $ref: '#/components/parameters/MarketAssetClass'
+      responses:
+        '200':
+          description: Filings and their amendments, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FilingList' }
+        default: { $ref: '#/components/responses/Error' }
+  /market/filings/{accessionNumber}/sections:
+    get:
+      operationId: getFilingSections
+      tags: [market]
+      summary: Return the text of a filing by part and item
+      parameters:
+        - { name: accessionNumber, in: path, required: true, schema: { type: string, maxLength: 20 } }
+        - $ref: '#/components/parameters/MarketSymbol'
+        - $ref: '#/components/parameters/MarketAssetClass'
+      responses:
+        '200':
+          description: The sections in document order, then the exhibits of an 8-K.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FilingDocument' }
+        default: { $ref: '#/components/responses/Error' }
+  /market/calls:
+    get:
+      operationId: getEarningsCalls
+      tags: [market]
+      summary: List the earnings calls
+      parameters:
+        - $ref: '#/components/parameters/MarketSymbol'
+        - $ref: '#/components/parameters/MarketAssetClass'
+      responses:
+        '200':
+          description: Calls, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EarningsCallList' }
+        default: { $ref: '#/components/responses/Error' }
+  /market/calls/{callId}:
+    get:
+      operationId: getCallTranscript
+      tags: [market]
+      summary: Return the transcript of an earnings call
+      parameters:
+        - { name: callId, in: path, required: true, schema: { type: string, maxLength: 64 } }
+        - $ref: '#/components/parameters/MarketSymbol'
+        - $ref: '#/components/parameters/MarketAssetClass'
+      responses:
+        '200':
+          description: The transcript by speaker.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CallTranscript' }
+        default: { $ref: '#/components/responses/Error' }
+  /market/transcripts/split:
+    post:
+      operationId: splitTranscript
+      tags: [market]
+      summary: Split a transcript into presentation and Q&A without storing it
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TranscriptText' }
+      responses:
+        '200':
+          description: The transcript by speaker.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Transcript' }
+        default: { $ref: '#/components/responses/Error' }
+  /market/topic-feed:
+    get:
+      operationId: getTopicFeed
+      tags: [market]
+      summary: Return the items that match any of the keywords
+      parameters:
+        - name: keyword
+          in: query
+          required: true
+          schema: { type: array, minItems: 1, maxItems: 10, items: { type: string, minLength: 1, maxLength: 80 } }
+        - name: source
+          in: query
+          description: Feed ids. The default is every feed that supports topics.
+          schema: { type: array, maxItems: 200, items: { type: string, maxLength: 100 } }
+      responses:
+        '200':
+          description: Deduplicated items, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NewsList' }
+        default: { $ref: '#/components/responses/Error' }
 
 components:
   securitySchemes:
     sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }
   parameters:
     Id: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    MarketSymbol: { name: symbol, in: query, required: true, schema: { type: string, minLength: 1, maxLength: 40 } }
+    MarketAssetClass:
+      name: assetClass
+      in: query
+      description: Without it, the symbol CSV wins over the EDGAR list, and then stock, etf, crypto, index in that order.
+      schema: { $ref: '#/components/schemas/AssetClass' }
   responses:
     Error:
       description: The request failed.
@@ -967,3 +1190,243 @@ components:
         siteName: { type: string }
         excerpt: { type: string }
         text: { type: string, description: Plain text with a blank line between paragraphs. }
+
+    # Market data. `asOf` is when the source last confirmed the data; for prices it is the time of the last bar.
+    # `isStale` is true when a refresh is due and has not succeeded.
+    FeedKind:
+      type: string
+      enum: [news, social]
+    MarketFeed:
+      type: object
+      required: [id, name, kind, supportsTopics]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        kind: { $ref: '#/components/schemas/FeedKind' }
+        supportsTopics: { type: boolean }
+    MarketSources:
+      type: object
+      required: [isConfigured, isSample, feeds]
+      properties:
+        isConfigured: { type: boolean }
+        isSample: { type: boolean }
+        feeds: { type: array, items: { $ref: '#/components/schemas/MarketFeed' } }
+    Security:
+      type: object
+      required: [symbol, name, assetClass, currency]
+      properties:
+        symbol: { type: string }
+        name: { type: string }
+        assetClass: { $ref: '#/components/schemas/AssetClass' }
+        currency: { type: string, description: 'Empty if the symbol list gives none.' }
+    SecurityList:
+      type: object
+      required: [asOf, isStale, securities]
+      properties:
+        asOf: { type: string, format: date-time }
+        isStale: { type: boolean }
+        securities: { type: array, items: { $ref: '#/components/schemas/Security' } }
+    Quote:
+      type: object
+      required: [asOf, isStale, symbol, name, assetClass, currency, price, previousClose, change, changePercent, isDateOnly, sparkline]
+      properties:
+        asOf: { type: string, format: date-time }
+        isStale: { type: boolean }
+        symbol: { type: string }
+        name: { type: string }
+        assetClass: { $ref: '#/components/schemas/AssetClass' }
+        currency: { type: string }
+        price: { type: number, format: double }
+        previousClose: { type: number, format: double, nullable: true }
+        change: { type: number, format: double, nullable: true }
+        changePercent: { type: number, format: double, nullable: true }
+        isDateOnly: { type: boolean, description: 'The source gives only dates, which are encoded as midnight UTC.' }
+        sparkline: { type: array, items: { type: number, format: double }, description: 'The last 30 daily closes.' }
+    PricePoint:
+      type: object
+      required: [time, close]
+      properties:
+        time: { type: string, format: date-time }
+        close: { type: number, format: double }
+    PriceHistory:
+      type: object
+      required: [asOf, isStale, isDateOnly, points]
+      properties:
+        asOf: { type: string, format: date-time }
+        isStale: { type: boolean }
+        isDateOnly: { type: boolean, description: 'The source gives only dates, which are encoded as midnight UTC.' }
+        points: { type: array, items: { $ref: '#/components/schemas/PricePoint' } }
+    NewsItem:
+      type: object
+      required: [id, source, kind, title, summary, url, publishedAt, sentiment]
+      properties:
+        id: { type: string }
+        source: { type: string, description: 'The name of the feed.' }
+        kind: { $ref: '#/components/schemas/FeedKind' }
+        title: { type: string }
+        summary: { type: string }
+        url: { type: string, description: 'An http or https URL, or empty.' }
+        publishedAt: { type: string, format: date-time }
+        sentiment: { type: number, format: double, minimum: -1, maximum: 1 }
+    NewsList:
+      type: object
+      required: [asOf, isStale, items, failedSources]
+      properties:
+        asOf: { type: string, format: date-time }
+        isStale: { type: boolean }
+        items: { type: array, items: { $ref: '#/components/schemas/NewsItem' } }
+        failedSources: { type: array, items: { type: string }, description: 'The names of the feeds that could not be refreshed.' }
+    SentimentDay:
+      type: object
+      required: [date, score, itemCount]
+      properties:
+        date: { type: string, description: 'YYYY-MM-DD.' }
+        score: { type: number, format: double, nullable: true, description: 'Null on a day without news.' }
+        itemCount: { type: integer }
+    SentimentTrend:
+      type: object
+      required: [asOf, isStale, average, days]
+      properties:
+        asOf: { type: string, format: date-time }
+        isStale: { type: boolean }
+        average: { type: number, format: double, nullable: true, description: 'The mean over all items.' }
+        days: { type: array, items: { $ref: '#/components/schemas/SentimentDay' } }
+    StatementFrequency:
+      type: string
+      enum: [annual, quarterly]
+    StatementPeriod:
+      type: object
+      required: [start, end]
+      properties:
+        start: { type: string, description: 'YYYY-MM-DD.' }
+        end: { type: string, description: 'YYYY-MM-DD.' }
+    StatementLine:
+      type: object
+      required: [id, label, unit, isTotal, values, derivedIndexes]
+      properties:
+        id: { type: string }
+        label: { type: string }
+        unit: { type: string, enum: [currency, perShare, shares] }
+        isTotal: { type: boolean }
+        values: { type: array, items: { type: number, format: double, nullable: true }, description: 'One for each period.' }
+        derivedIndexes: { type: array, items: { type: integer }, description: 'The indexes of the values that are calculated and not reported.' }
+    Statement:
+      type: object
+      required: [kind, periods, lines]
+      properties:
+        kind: { type: string, enum: [income, balance, cashFlow] }
+        periods: { type: array, items: { $ref: '#/components/schemas/StatementPeriod' }, description: 'Newest first.' }
+        lines: { type: array, items: { $ref: '#/components/schemas/StatementLine' } }
+    StatementSet:
+      type: object
+      required: [asOf, isStale, currency, statements]
+      properties:
+        asOf: { type: string, format: date-time }
+        isStale: { type: boolean }
+        currency: { type: string }
+        statements: { type: array, items: { $ref: '#/components/schemas/Statement' } }
+    RatingValue:
+      type: string
+      enum: [strong_buy, buy, hold, sell, strong_sell]
+    AnalystRating:
+      type: object
+      required: [date, firm, rating, target, currency, url]
+      properties:
+        date: { type: string, description: 'YYYY-MM-DD.' }
+        firm: { type: string }
+        rating: { $ref: '#/components/schemas/RatingValue' }
+        target: { type: number, format: double, nullable: true }
+        currency: { type: string }
+        url: { type: string }
+    PriceTargets:
+      type: object
+      required: [currency, count, low, mean, median, high]
+      properties:
+        currency: { type: string }
+        count: { type: integer }
+        low: { type: number, format: double }
+        mean: { type: number, format: double }
+        median: { type: number, format: double }
+        high: { type: number, format: double }
+    RatingSummary:
+      type: object
+      required: [asOf, isStale, ratings]
+      properties:
+        asOf: { type: string, format: date-time }
+        isStale: { type: boolean }
+        ratings: { type: array, items: { $ref: '#/components/schemas/AnalystRating' } }
+        consensus: { $ref: '#/components/schemas/RatingValue' }
+        targets: { $ref: '#/components/schemas/PriceTargets' }
+    Filing:
+      type: object
+      required: [accessionNumber, form, filingDate, reportDate, itemTitles, url]
+      properties:
+        accessionNumber: { type: string }
+        form: { type: string }
+        filingDate: { type: string, description: 'YYYY-MM-DD.' }
+        reportDate: { type: string, description: 'YYYY-MM-DD, or empty.' }
+        itemTitles: { type: array, items: { type: string }, description: 'The subjects of an 8-K.' }
+        url: { type: string }
+    FilingList:
+      type: object
+      required: [asOf, isStale, filings]
+      properties:
+        asOf: { type: string, format: date-time }
+        isStale: { type: boolean }
+        filings: { type: array, items: { $ref: '#/components/schemas/Filing' } }
+    FilingSection:
+      type: object
+      required: [part, item, label, title, text]
+      properties:
+        part: { type: string, description: 'A Roman numeral, or empty.' }
+        item: { type: string, description: 'Such as 1A, 2.02 or EX-99.1. Empty for text outside every item.' }
+        label: { type: string, description: 'How to cite the section.' }
+        title: { type: string }
+        text: { type: string, description: 'One line for each paragraph or table row.' }
+    FilingDocument:
+      type: object
+      required: [asOf, isStale, filing, sections]
+      properties:
+        asOf: { type: string, format: date-time }
+        isStale: { type: boolean }
+        filing: { $ref: '#/components/schemas/Filing' }
+        sections: { type: array, items: { $ref: '#/components/schemas/FilingSection' } }
+    EarningsCall:
+      type: object
+      required: [id, title, publishedAt]
+      properties:
+        id: { type: string }
+        title: { type: string }
+        publishedAt: { type: string, format: date-time, nullable: true }
+    EarningsCallList:
+      type: object
+      required: [asOf, isStale, calls]
+      properties:
+        asOf: { type: string, format: date-time }
+        isStale: { type: boolean }
+        calls: { type: array, items: { $ref: '#/components/schemas/EarningsCall' } }
+    SpeakerTurn:
+      type: object
+      required: [speaker, text]
+      properties:
+        speaker: { type: string }
+        text: { type: string }
+    Transcript:
+      type: object
+      required: [presentation, questionsAndAnswers]
+      properties:
+        presentation: { type: array, items: { $ref: '#/components/schemas/SpeakerTurn' } }
+        questionsAndAnswers: { type: array, items: { $ref: '#/components/schemas/SpeakerTurn' } }
+    CallTranscript:
+      type: object
+      required: [asOf, isStale, call, transcript]
+      properties:
+        asOf: { type: string, format: date-time }
+        isStale: { type: boolean }
+        call: { $ref: '#/components/schemas/EarningsCall' }
+        transcript: { $ref: '#/components/schemas/Transcript' }
+    TranscriptText:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string, minLength: 1, maxLength: 400000 }

@@ -2,12 +2,15 @@
 package stubs
 
 import (
+	"errors"
 	"io"
 	"net/http"
 	"net/http/httptest"
+	"os"
 	"strconv"
 
 	"sheaf/server/dev/mailstub"
+	"sheaf/server/dev/marketstub"
 	"sheaf/server/dev/webstub"
 )
 
@@ -17,6 +20,7 @@ type Stubs struct {
 	// Environment holds the variables that point a server at the stubs.
 	Environment map[string]string
 	httpServers []*httptest.Server
+	sourcesPath string
 }
 
 // Start starts the stubs. The mail stub prints to mailOutput.
@@ -37,7 +41,25 @@ func Start(mailOutput io.Writer) (*Stubs, error) {
 		"SMTP_FROM":     "Sheaf <no-reply@sheaf.test>",
 		"SEARXNG_URL":   stubs.serveHandler(webHandler),
 	}
+	if err := stubs.serveMarketSources(); err != nil {
+		return nil, errors.Join(err, stubs.Close())
+	}
 	return stubs, nil
+}
+
+// serveMarketSources starts the market stub and writes a temporary sources file that points at it.
+func (s *Stubs) serveMarketSources() error {
+	content, err := marketstub.RenderSourcesFile(s.serveHandler(marketstub.NewHandler()))
+	if err != nil {
+		return err
+	}
+	file, err := os.CreateTemp("", "sheaf-sources-*.json")
+	if err != nil {
+		return err
+	}
+	s.sourcesPath, s.Environment["MARKET_SOURCES_FILE"] = file.Name(), file.Name()
+	_, err = file.Write(content)
+	return errors.Join(err, file.Close())
 }
 
 // Close stops the stubs.
@@ -45,7 +67,7 @@ func (s *Stubs) Close() error {
 	for _, server := range s.httpServers {
 		server.Close()
 	}
-	return s.Mail.Close()
+	return errors.Join(s.Mail.Close(), os.RemoveAll(s.sourcesPath))
 }
 
 // serveHandler starts an HTTP server for handler and returns its URL.

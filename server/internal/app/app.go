@@ -16,6 +16,7 @@ import (
 	"sheaf/server/internal/fetch"
 	"sheaf/server/internal/httpapi"
 	"sheaf/server/internal/mail"
+	"sheaf/server/internal/market"
 	"sheaf/server/internal/media"
 	"sheaf/server/internal/notify"
 	"sheaf/server/internal/replication"
@@ -99,6 +100,10 @@ func newHandlers(pool *pgxpool.Pool, hub *notify.Hub, options Options) (*httpapi
 		return nil, err
 	}
 	fetcher := fetch.New(options.AddressPolicy)
+	marketService, err := market.NewService(pool, fetcher, options.Logger, settings.MarketSourcesFile)
+	if err != nil {
+		return nil, err
+	}
 
 	return &httpapi.Handlers{
 		Logger:          options.Logger,
@@ -107,6 +112,7 @@ func newHandlers(pool *pgxpool.Pool, hub *notify.Hub, options Options) (*httpapi
 		Auth:            auth.NewService(pool, mailSender, settings.JWTSecret, options.AuthPolicy),
 		Replication:     replication.NewService(pool),
 		Media:           mediaStore,
+		Market:          marketService,
 		Web:             web.NewService(fetcher, settings.SearXNGURL),
 		IsOriginAllowed: options.IsOriginAllowed,
 	}, nil
@@ -117,5 +123,7 @@ func getScheduledTasks(services *httpapi.Handlers) []scheduler.Task {
 		{Name: "purge_expired_pages", Schedule: "10 * * * *", Run: services.Replication.PurgeExpiredPages},
 		{Name: "remove_deleted_files", Schedule: "20 * * * *", Run: services.Media.RemoveDeletedFiles},
 		{Name: "delete_expired_credentials", Schedule: "30 * * * *", Run: services.Auth.DeleteExpiredCredentials},
+		{Name: "refresh_market_data", Schedule: "*/15 * * * *", Run: services.Market.RefreshTracked},
+		{Name: "delete_unused_market_data", Schedule: "40 3 * * *", Run: services.Market.DeleteUnusedCacheRows},
 	}
 }

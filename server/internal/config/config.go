@@ -15,14 +15,15 @@ const minJWTSecretBytes = 32
 
 // Config holds every setting. docs/server.md describes them.
 type Config struct {
-	DatabaseURL    string      `env:"DATABASE_URL,notEmpty"`
-	JWTSecret      string      `env:"JWT_SECRET,notEmpty"`
-	ListenAddress  string      `env:"LISTEN_ADDRESS" envDefault:":8080"`
-	MediaDirectory string      `env:"MEDIA_DIRECTORY" envDefault:"media"`
-	TrustedProxies []string    `env:"TRUSTED_PROXIES"`
-	SearXNGURL     *url.URL    `env:"SEARXNG_URL"`
-	LogLevel       slog.Level  `env:"LOG_LEVEL" envDefault:"info"`
-	SMTP           mail.Config `envPrefix:"SMTP_"`
+	DatabaseURL       string      `env:"DATABASE_URL,notEmpty"`
+	JWTSecret         string      `env:"JWT_SECRET,notEmpty"`
+	ListenAddress     string      `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	MediaDirectory    string      `env:"MEDIA_DIRECTORY" envDefault:"media"`
+	TrustedProxies    []string    `env:"TRUSTED_PROXIES"`
+	SearXNGURL        *url.URL    `env:"SEARXNG_URL"`
+	MarketSourcesFile string      `env:"MARKET_SOURCES_FILE"`
+	LogLevel          slog.Level  `env:"LOG_LEVEL" envDefault:"info"`
+	SMTP              mail.Config `envPrefix:"SMTP_"`
 }
 
 // Load parses environment, a map from variable name to value.

@@ -14,6 +14,7 @@ import (
 	"sheaf/server/api"
 	"sheaf/server/internal/apperror"
 	"sheaf/server/internal/auth"
+	"sheaf/server/internal/market"
 	"sheaf/server/internal/media"
 	"sheaf/server/internal/notify"
 	"sheaf/server/internal/replication"
@@ -30,6 +31,7 @@ type Handlers struct {
 	Auth        *auth.Service
 	Replication *replication.Service
 	Media       *media.Store
+	Market      *market.Service
 	Web         *web.Service
 	// IsOriginAllowed admits WebSockets from other origins than the server's own. It may be nil.
 	IsOriginAllowed func(origin string) bool

@@ -1,0 +1,2 @@
+DROP INDEX tracker_records;
+DROP TABLE market_cache;
