@@ -20,3 +20,21 @@ export async function findPagesByTitles(
   );
   return new Map(rows.map(({ target, id, title }) => [target, { id, title }]));
 }
+
+export async function findPageByTitle(database: SqlDatabase, title: string): Promise<LinkedPage | undefined> {
+  return (await findPagesByTitles(database, [title])).get(title);
+}
+
+export async function findHeadingBlockId(
+  database: SqlDatabase,
+  pageId: string,
+  heading: string,
+): Promise<string | undefined> {
+  const [row] = await database.query<{ id: string }>(
+    `SELECT id FROM blocks
+     WHERE page_id = ? AND deleted_at IS NULL AND type IN ('h1', 'h2', 'h3') AND content ->> 'text' = ? COLLATE NOCASE
+     ORDER BY "order" LIMIT 1`,
+    [pageId, heading],
+  );
+  return row?.id;
+}
