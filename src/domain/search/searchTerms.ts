@@ -13,7 +13,7 @@ const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 
 // Memoized, because `normalize` is a slow native call on Hermes.
 const foldCharacter = memoize((character: string) =>
-  deburr(character.normalize('NFKC').toLowerCase()).replace(OPTIONAL_MARK, '').replace('ς', 'σ').normalize('NFC'),
+  deburr(character.normalize('NFKD').toLowerCase()).replace(OPTIONAL_MARK, '').replace('ς', 'σ').normalize('NFC'),
 );
 
 /** Removes the differences of case, accent and character width. */

@@ -13,7 +13,11 @@ export function SearchScreen({ route }: RouteProps<'Search'>): ReactElement {
         {pages => (
           <ListGroup>
             {pages.map(page => (
-              <ListRow key={page.id} title={getPageTitle(page)} onPress={() => replaceScreen('Page', { pageId: page.id })} />
+              <ListRow
+                key={page.id}
+                title={getPageTitle(page)}
+                onPress={() => replaceScreen('Page', { pageId: page.id })}
+              />
             ))}
           </ListGroup>
         )}

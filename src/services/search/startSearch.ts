@@ -1,3 +1,34 @@
+import { throttle } from 'es-toolkit';
+import { indexStages, type IndexStage } from '../../storage/search/indexQueue';
+import { getWorkspaceQueryClient } from '../workspace/queryClient';
 import type { Workspace } from '../workspace/Workspace';
+import { getIndexer } from './Indexer';
+import { getIndexQueryKey } from './indexQueryKeys';
+import { getIndexScheduler } from './IndexScheduler';
 
-export function startSearch(_workspace: Workspace): void {}
+const TEXT_REFRESH_INTERVAL_MS = 1000;
+const DERIVED_REFRESH_INTERVAL_MS = 3000;
+
+function refreshQueriesAfterSlices(workspace: Workspace, stage: IndexStage): void {
+  const filters = { queryKey: getIndexQueryKey(stage) };
+  const refreshQueries = throttle(
+    () => void getWorkspaceQueryClient(workspace).invalidateQueries(filters),
+    stage === 'text' ? TEXT_REFRESH_INTERVAL_MS : DERIVED_REFRESH_INTERVAL_MS,
+    { signal: workspace.closeSignal },
+  );
+  getIndexer(workspace).lastSlice.subscribe(slice => {
+    if (slice.stage === stage) refreshQueries();
+  });
+}
+
+export function startSearch(workspace: Workspace): void {
+  const scheduler = getIndexScheduler(workspace);
+  for (const stage of indexStages) refreshQueriesAfterSlices(workspace, stage);
+  workspace.onClose(
+    workspace.store.subscribe(({ origin }) => {
+      if (origin === 'local') scheduler.recordActivity();
+      scheduler.requestRun();
+    }),
+  );
+  scheduler.requestRun();
+}

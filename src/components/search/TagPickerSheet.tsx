@@ -1,0 +1,59 @@
+import { sortBy } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { spacing } from '../../constants/theme';
+import { normalizeTag } from '../../domain/search/tagPaths';
+import { formatCount } from '../../domain/text/formatCount';
+import type { TagCount } from '../../storage/search/tagRepository';
+import { ListGroup, ListRow, SearchField, Sheet, useSheet } from '../common';
+
+const MAX_TAGS_WITHOUT_SEARCH = 10;
+const MAX_LISTED_TAGS = 60;
+
+interface TagPickerSheetProps {
+  /** Most used first. */
+  tags: readonly TagCount[];
+  selectedTag: string | null;
+  /** Null clears the filter. */
+  onSelect(tag: string | null): void;
+  onClose(): void;
+}
+
+export function TagPickerSheet({ tags, selectedTag, onSelect, onClose }: TagPickerSheetProps): ReactElement {
+  const sheet = useSheet(onClose);
+  const [searchText, setSearchText] = useState('');
+  const hasSearch = tags.length > MAX_TAGS_WITHOUT_SEARCH;
+  const searchedTag = normalizeTag(searchText);
+  const matchingTags = tags.filter(({ tag }) => tag.includes(searchedTag));
+
+  function selectTag(tag: string | null): void {
+    onSelect(tag);
+    sheet.close();
+  }
+
+  return (
+    <Sheet
+      sheet={sheet}
+      title="Filter by tag"
+      isTall={hasSearch}
+      header={hasSearch && <SearchField placeholder="Search tags" value={searchText} onChangeText={setSearchText} />}
+    >
+      <ListGroup
+        dividerInset={spacing.lg}
+        footnote={
+          matchingTags.length > MAX_LISTED_TAGS ? 'These are your most used tags. Search to find others.' : undefined
+        }
+      >
+        <ListRow title="All pages" isChecked={selectedTag === null} onPress={() => selectTag(null)} />
+        {sortBy(matchingTags.slice(0, MAX_LISTED_TAGS), ['tag']).map(({ tag, pageCount }) => (
+          <ListRow
+            key={tag}
+            title={`#${tag}`}
+            value={formatCount(pageCount, 'page')}
+            isChecked={tag === selectedTag}
+            onPress={() => selectTag(tag)}
+          />
+        ))}
+      </ListGroup>
+    </Sheet>
+  );
+}

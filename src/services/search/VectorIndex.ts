@@ -1,0 +1,74 @@
+import { findCandidateIds, type SignatureSet } from '../../domain/vectors/signatures';
+import { getDotProduct, getNorm } from '../../domain/vectors/vectorMath';
+import type { SqlDatabase } from '../../platform/storage';
+import { isScopeRestricted, type PageScope } from '../../storage/search/pageScope';
+import {
+  findVectors,
+  loadSignatures,
+  type StoredVector,
+  type VectorLevel,
+} from '../../storage/search/vectorRepository';
+import { defineWorkspaceService } from '../workspace/Workspace';
+
+const CANDIDATES_PER_RESULT = 30;
+
+export interface VectorMatch extends Pick<StoredVector, 'pageId' | 'passageId'> {
+  /** Cosine similarity. */
+  similarity: number;
+}
+
+interface NearestOptions {
+  modelId: string;
+  level: VectorLevel;
+  scope?: PageScope;
+  limit: number;
+}
+
+export function rankBySimilarity(queryVector: Int8Array, vectors: readonly StoredVector[]): VectorMatch[] {
+  const queryNorm = getNorm(queryVector);
+  return vectors
+    .map(({ pageId, passageId, vector, norm }) => ({
+      pageId,
+      passageId,
+      similarity: Math.min(1, getDotProduct(queryVector, vector) / (queryNorm * norm)),
+    }))
+    .sort((left, right) => right.similarity - left.similarity);
+}
+
+/** Nearest-neighbour search. Only signatures stay in memory; the full vectors of the candidates are read from SQLite. */
+class VectorIndex {
+  private signatureSets = new Map<string, SignatureSet>();
+
+  constructor(private readonly database: SqlDatabase) {}
+
+  /** Must be called after vectors are written, and after a page enters or leaves the trash. */
+  invalidate(): void {
+    this.signatureSets = new Map();
+  }
+
+  async findNearest(queryVector: Int8Array, options: NearestOptions): Promise<VectorMatch[]> {
+    const signatureSet = await this.getSignatures(options);
+    const candidateIds = findCandidateIds(signatureSet, queryVector, options.limit * CANDIDATES_PER_RESULT);
+    return rankBySimilarity(queryVector, await findVectors(this.database, candidateIds)).slice(0, options.limit);
+  }
+
+  private async getSignatures({ modelId, level, scope = {} }: NearestOptions): Promise<SignatureSet> {
+    if (isScopeRestricted(scope)) return loadSignatures(this.database, { modelId, level, scope });
+    // A load that overlaps `invalidate` stores its result in the discarded map.
+    const { signatureSets } = this;
+    const key = `${level} ${modelId}`;
+    const signatureSet = signatureSets.get(key) ?? (await loadSignatures(this.database, { modelId, level, scope }));
+    signatureSets.set(key, signatureSet);
+    return signatureSet;
+  }
+}
+
+export const getVectorIndex = defineWorkspaceService(({ database, store, onClose }) => {
+  const vectorIndex = new VectorIndex(database);
+  onClose(
+    store.subscribe(({ records }) => {
+      if (records.some(({ entity }) => entity === 'page')) vectorIndex.invalidate();
+    }),
+  );
+  return vectorIndex;
+});

@@ -1,0 +1,52 @@
+import { difference, uniq } from 'es-toolkit';
+import { buildPassages, groupSources, type SourceGroup } from '../../../domain/search/buildPassages';
+import type { PassageDraft } from '../../../domain/search/passageTypes';
+import { buildAdvanceStatement, type QueuedPage } from '../../../storage/search/indexQueue';
+import { buildPassageStatements, listSourceKeys, type PassageUpdate } from '../../../storage/search/passageWrites';
+import { listTextSources } from '../../../storage/search/textSourceRepository';
+import type { Workspace } from '../../workspace/Workspace';
+
+const MAX_SLICE_CONTENT_LENGTH = 40_000;
+
+/** One unparsable block must not stop the queue. */
+function parseGroup({ platform }: Workspace, pageId: string, group: SourceGroup): PassageDraft[] {
+  try {
+    return buildPassages(group);
+  } catch (error) {
+    platform.logError(`Build passages of page ${pageId}`, error);
+    return [];
+  }
+}
+
+/** Updates passages, keywords, links and tags. Only the source groups that changed are parsed. */
+export async function indexText(workspace: Workspace, queuedPages: readonly QueuedPage[]): Promise<void> {
+  const { database } = workspace;
+  const updates: (PassageUpdate & QueuedPage)[] = [];
+  let contentLength = 0;
+
+  for (const page of queuedPages) {
+    const { pageId } = page;
+    const [sources, storedKeys] = await Promise.all([
+      listTextSources(database, pageId),
+      listSourceKeys(database, pageId),
+    ]);
+    const groups = new Map(groupSources(sources).map(group => [group.key, group]));
+    const staleSourceKeys = uniq(difference(storedKeys, [...groups.keys()]));
+    for (const key of storedKeys) groups.delete(key);
+
+    const newPassages: PassageDraft[] = [];
+    for (const group of groups.values()) {
+      if (contentLength >= MAX_SLICE_CONTENT_LENGTH) break;
+      newPassages.push(...parseGroup(workspace, pageId, group));
+      contentLength += group.contentLength;
+      groups.delete(group.key);
+    }
+    updates.push({ ...page, staleSourceKeys, newPassages, isComplete: groups.size === 0 });
+    if (contentLength >= MAX_SLICE_CONTENT_LENGTH) break;
+  }
+
+  await database.executeBatch([
+    ...buildPassageStatements(updates),
+    ...updates.filter(({ isComplete }) => isComplete).map(page => buildAdvanceStatement(page, 'text')),
+  ]);
+}

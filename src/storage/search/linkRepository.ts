@@ -1,0 +1,44 @@
+import type { Block } from '../../domain/records/recordTypes';
+import type { SqlDatabase, SqlStatement } from '../../platform/storage';
+import { buildInsertStatements } from '../buildInsertStatements';
+import { decodeRecord } from '../replica/recordQueries';
+
+export interface LinkingBlocks {
+  /** The number of other pages that link to the page. */
+  pageCount: number;
+  /** The first linking block of each page, with the link's target as that block spells it. */
+  links: { block: Block; target: string }[];
+}
+
+export async function listLinkingBlocks(database: SqlDatabase, pageId: string, limit: number): Promise<LinkingBlocks> {
+  const rows = await database.query(
+    `SELECT blocks.*, target, min(blocks."order"), count(*) OVER () AS page_count
+     FROM wiki_links CROSS JOIN blocks ON blocks.id = block_id
+     WHERE to_page_id = ? AND from_page_id <> to_page_id AND from_page_id NOT IN trashed_page_ids
+     GROUP BY from_page_id ORDER BY blocks.updated_at DESC LIMIT ?`,
+    [pageId, limit],
+  );
+  return {
+    pageCount: Number(rows[0]?.page_count ?? 0),
+    links: rows.map(row => ({ block: decodeRecord('block', row), target: String(row.target) })),
+  };
+}
+
+/** Returns the pages that list `pageId` among their most similar pages. */
+export async function listSimilarSourceIds(database: SqlDatabase, pageId: string): Promise<string[]> {
+  const rows = await database.query<{ id: string }>(
+    'SELECT from_page_id AS id FROM semantic_links WHERE to_page_id = ?',
+    [pageId],
+  );
+  return rows.map(({ id }) => id);
+}
+
+export type SemanticLink = [fromPageId: string, toPageId: string, weight: number];
+
+/** Replaces the semantic links from and to `pageId`. */
+export function buildSemanticLinkStatements(pageId: string, links: readonly SemanticLink[]): SqlStatement[] {
+  return [
+    { sql: 'DELETE FROM semantic_links WHERE from_page_id = ? OR to_page_id = ?', parameters: [pageId, pageId] },
+    ...buildInsertStatements('INSERT INTO semantic_links (from_page_id, to_page_id, weight)', links),
+  ];
+}
