@@ -1,5 +1,16 @@
+import { ConvertDatabaseScreen } from '../../screens/databases/ConvertDatabaseScreen';
+import { DatabasePropertiesScreen } from '../../screens/databases/DatabasePropertiesScreen';
+import { DatabasePropertyScreen } from '../../screens/databases/DatabasePropertyScreen';
 import type { ScreenLoaders } from '../routeTypes';
 
-export type DatabasesRoutes = Record<never, undefined>;
+export type DatabasesRoutes = {
+  ConvertDatabase: { pageId: string };
+  DatabaseProperties: { databaseId: string };
+  DatabaseProperty: { databaseId: string; propertyId: string };
+};
 
-export const databasesScreens: ScreenLoaders<DatabasesRoutes> = {};
+export const databasesScreens: ScreenLoaders<DatabasesRoutes> = {
+  ConvertDatabase: () => ConvertDatabaseScreen,
+  DatabaseProperties: () => DatabasePropertiesScreen,
+  DatabaseProperty: () => DatabasePropertyScreen,
+};

@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius, spacing } from '../../../constants/theme';
+import { createThemedStyles } from '../../../context/ThemeContext';
+import type { DatabaseRow } from '../../../domain/databases/databaseTypes';
+import { getOptionTone } from '../../../domain/databases/options';
+import type { BoardColumn } from '../../../domain/databases/views/viewLayouts';
+import { AppText, Badge, FLOATING_BUTTON_CLEARANCE, IconButton } from '../../common';
+import { COLUMN_GAP, COLUMN_WIDTH } from './boardGeometry';
+
+interface BoardColumnListProps {
+  column: BoardColumn;
+  isDropTarget: boolean;
+  renderCard(row: DatabaseRow): ReactElement;
+  onAddRow(): void;
+}
+
+/** A virtualized column. Each card draws a slice of the background, so the column ends after its last card. */
+export function BoardColumnList({
+  column: { option, rows },
+  isDropTarget,
+  renderCard,
+  onAddRow,
+}: BoardColumnListProps): ReactElement {
+  const styles = useStyles();
+  const name = option?.name ?? 'No value';
+  const sliceStyle = [styles.slice, isDropTarget && styles.dropTarget];
+
+  const footer = (
+    <View style={[sliceStyle, styles.footer]}>
+      {rows.length === 0 && (
+        <AppText variant="caption" color="textSecondary" isCentered style={styles.emptyLabel}>
+          No cards
+        </AppText>
+      )}
+    </View>
+  );
+
+  return (
+    <View role="group" aria-label={`${name} column`} style={styles.column}>
+      <View style={[sliceStyle, styles.header]}>
+        <View style={styles.name}>
+          <Badge label={name} tone={option ? getOptionTone(option) : 'neutral'} />
+        </View>
+        <AppText variant="caption" color="textSecondary" isNumeric style={styles.count}>
+          {rows.length}
+        </AppText>
+        <IconButton icon="plus" label={`Add a row to ${name}`} size={22} color="textSecondary" onPress={onAddRow} />
+      </View>
+      <FlashList
+        data={rows}
+        keyExtractor={row => row.id}
+        renderItem={({ item, index }) => (
+          <View style={[sliceStyle, index > 0 && styles.cardGap]}>{renderCard(item)}</View>
+        )}
+        ListFooterComponent={footer}
+        showsVerticalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.listContent}
+      />
+    </View>
+  );
+}
+
+const BORDER_WIDTH = 1.5;
+
+const useStyles = createThemedStyles(colors => ({
+  column: { width: COLUMN_WIDTH, marginRight: COLUMN_GAP },
+  slice: {
+    paddingHorizontal: spacing.sm,
+    borderLeftWidth: BORDER_WIDTH,
+    borderRightWidth: BORDER_WIDTH,
+    borderColor: colors.surfaceMuted,
+    backgroundColor: colors.surfaceMuted,
+  },
+  dropTarget: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: 0,
+    borderTopWidth: BORDER_WIDTH,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  name: { flexShrink: 1 },
+  count: { flexGrow: 1 },
+  cardGap: { paddingTop: spacing.sm },
+  footer: {
+    minHeight: spacing.md,
+    borderBottomWidth: BORDER_WIDTH,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  emptyLabel: { paddingTop: spacing.lg, paddingBottom: spacing.xxl },
+  listContent: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+}));

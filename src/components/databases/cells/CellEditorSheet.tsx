@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { getCellValue } from '../../../domain/databases/buildRow';
+import type { CellValue, DatabaseRow, PropertyDefinition } from '../../../domain/databases/databaseTypes';
+import { hasOptions } from '../../../domain/databases/properties';
+import { useRunOperation } from '../../../hooks/core/useRunOperation';
+import { setCellValue } from '../../../services/databases/rows';
+import { Button, Sheet, useSheet } from '../../common';
+import { DayPicker } from './DayPicker';
+import { OptionPickerSheet } from './OptionPickerSheet';
+import { ValueField } from './ValueField';
+
+interface CellEditorSheetProps {
+  databaseId: string;
+  row: DatabaseRow;
+  property: PropertyDefinition;
+  onClose(): void;
+}
+
+/** Edits a cell whose editor does not fit in place: options, a date or long text. Each change is saved at once. */
+export function CellEditorSheet({ databaseId, row, property, onClose }: CellEditorSheetProps): ReactElement {
+  const sheet = useSheet(onClose);
+  const runOperation = useRunOperation();
+  const value = getCellValue(row, property.id);
+
+  function saveValue(newValue: CellValue): void {
+    runOperation(workspace => setCellValue(workspace, row.id, property, newValue));
+  }
+
+  function saveAndClose(newValue: CellValue): void {
+    saveValue(newValue);
+    sheet.close();
+  }
+
+  if (hasOptions(property.type)) {
+    return (
+      <OptionPickerSheet
+        sheet={sheet}
+        databaseId={databaseId}
+        property={property}
+        initialValue={value}
+        onSave={saveValue}
+      />
+    );
+  }
+
+  if (property.type === 'date') {
+    const clearButton = <Button label="Clear date" variant="secondary" onPress={() => saveAndClose(null)} />;
+    return (
+      <Sheet sheet={sheet} title={property.name} footer={value !== null && clearButton}>
+        <DayPicker day={typeof value === 'string' ? value : null} onSelect={saveAndClose} onAdjust={saveValue} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet sheet={sheet} title="Edit text" footer={<Button label="Done" onPress={sheet.close} />}>
+      <ValueField
+        autoFocus
+        multiline
+        label={property.name}
+        type={property.type}
+        initialValue={value}
+        onSave={saveValue}
+      />
+    </Sheet>
+  );
+}

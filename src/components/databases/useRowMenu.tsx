@@ -1,0 +1,80 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import type { DatabaseRow, PropertyDefinition } from '../../domain/databases/databaseTypes';
+import { getPageTitle } from '../../domain/pages/pageText';
+import type { DatabaseView } from '../../domain/records/recordTypes';
+import { useRunUndoable } from '../../hooks/databases/useRunUndoable';
+import { openPage } from '../../navigation/navigator';
+import { restorePage, trashPage } from '../../services/pages/trash';
+import { updatePage } from '../../services/pages/updatePage';
+import { MenuSheet, TextPromptSheet, type MenuItem } from '../common';
+import { CellEditorSheet } from './cells/CellEditorSheet';
+import { viewKindIcons } from './databaseIcons';
+
+interface RowMenu {
+  /** The same function on every render, so that rows can be memoized. */
+  openRowMenu(row: DatabaseRow): void;
+  /** The open sheet, if any. The caller renders it. */
+  menuSheet: ReactNode;
+}
+
+type SheetName = 'menu' | 'move' | 'rename';
+
+export function useRowMenu({ kind, databaseId }: DatabaseView, groupProperty: PropertyDefinition | undefined): RowMenu {
+  const workspace = useWorkspace();
+  const runUndoable = useRunUndoable();
+  const [openSheet, setOpenSheet] = useState<{ name: SheetName; row: DatabaseRow } | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const openRowMenu = useCallback(
+    (row: DatabaseRow) => {
+      workspace.platform.playHaptic('selection');
+      setOpenSheet({ name: 'menu', row });
+    },
+    [workspace],
+  );
+
+  function trashRow(rowId: string): void {
+    runUndoable('Moved to the trash', async () => {
+      await trashPage(workspace, rowId);
+      return () => restorePage(workspace, rowId);
+    });
+  }
+
+  function getItems(row: DatabaseRow): (MenuItem | false)[] {
+    return [
+      { title: 'Open', icon: 'file-document-outline', onPress: () => openPage(row.id) },
+      kind !== 'table' && {
+        title: kind === 'board' ? 'Move to another column' : 'Move to another day',
+        icon: viewKindIcons[kind],
+        onPress: () => setOpenSheet({ name: 'move', row }),
+      },
+      { title: 'Rename', icon: 'pencil-outline', onPress: () => setOpenSheet({ name: 'rename', row }) },
+      { title: 'Move to trash', icon: 'trash-can-outline', isDestructive: true, onPress: () => trashRow(row.id) },
+    ];
+  }
+
+  function renderSheet(name: SheetName, row: DatabaseRow): ReactNode {
+    switch (name) {
+      case 'menu':
+        return <MenuSheet title={getPageTitle(row)} items={getItems(row)} onClose={closeSheet} />;
+      case 'move':
+        return (
+          groupProperty && (
+            <CellEditorSheet databaseId={databaseId} row={row} property={groupProperty} onClose={closeSheet} />
+          )
+        );
+      case 'rename':
+        return (
+          <TextPromptSheet
+            title="Rename row"
+            field={{ label: 'Title', selectTextOnFocus: true }}
+            initialText={row.title}
+            onSubmit={title => updatePage(workspace, row.id, { title })}
+            onClose={closeSheet}
+          />
+        );
+    }
+  }
+
+  return { openRowMenu, menuSheet: openSheet && renderSheet(openSheet.name, openSheet.row) };
+}

@@ -1,0 +1,16 @@
+import type { UndoOperation } from '../../services/databases/commitUndoable';
+import type { Workspace } from '../../services/workspace/Workspace';
+import { showUndoToast } from '../core/toasts';
+import { useRunOperation } from '../core/useRunOperation';
+
+type RunUndoable = (message: string, operation: (workspace: Workspace) => Promise<UndoOperation>) => void;
+
+/** Returns a function that runs `operation` and then shows `message` in a toast with Undo. */
+export function useRunUndoable(): RunUndoable {
+  const runOperation = useRunOperation();
+  return (message, operation) =>
+    runOperation(async workspace => {
+      const undoOperation = await operation(workspace);
+      showUndoToast(message, () => runOperation(undoOperation));
+    });
+}
