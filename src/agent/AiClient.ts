@@ -24,7 +24,6 @@ export interface TextResult {
   finishReason: FinishReason;
 }
 
-
 export interface TranscriptSegment {
   text: string;
   /** The offset in the file. A source without timestamps returns one segment at 0. */

@@ -45,7 +45,7 @@ export async function processInParts<Result>(
   if (maxTokens < MIN_PART_TOKENS) throw new AiError('input_too_long');
 
   const partTexts: string[] = [];
-  for (let remainder = text; remainder !== ''; ) {
+  for (let remainder = text; remainder !== '';) {
     const length = findPartLength(remainder, maxTokens);
     partTexts.push(remainder.slice(0, length));
     remainder = remainder.slice(length);

@@ -25,7 +25,10 @@ export function listSentences(text: string): string[] {
 
 /** Returns the distinct lower-case words of `text` that carry meaning, in order. */
 export function listKeywords(text: string): string[] {
-  const words = removeDataTags(text).toLowerCase().match(/\p{L}{4,}/gu) ?? [];
+  const words =
+    removeDataTags(text)
+      .toLowerCase()
+      .match(/\p{L}{4,}/gu) ?? [];
   return uniq(words.filter(word => !STOP_WORDS.has(word)));
 }
 

@@ -49,7 +49,9 @@ function handleRequest({ path, headers, body, origin }: StubRequest): StubRespon
     text,
     citations: [{ type: 'web_search_result_location', url, title, cited_text: text }],
   }));
-  return { json: { content: [{ type: 'server_tool_use', name: 'web_search' }, ...textBlocks], stop_reason: 'end_turn' } };
+  return {
+    json: { content: [{ type: 'server_tool_use', name: 'web_search' }, ...textBlocks], stop_reason: 'end_turn' },
+  };
 }
 
 function buildError(status: number, type: string, message: string): StubResponse {

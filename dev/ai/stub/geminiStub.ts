@@ -38,7 +38,10 @@ function getContentText({ parts }: Content): string {
 }
 
 function buildTextStream(text: string, isTruncated: boolean): StubResponse {
-  const parts = [{ text: 'Reading the input.', thought: true }, ...splitIntoChunks(text).map(chunk => ({ text: chunk }))];
+  const parts = [
+    { text: 'Reading the input.', thought: true },
+    ...splitIntoChunks(text).map(chunk => ({ text: chunk })),
+  ];
   return {
     events: [
       ...parts.map(part => ({ candidates: [{ content: { role: 'model', parts: [part] } }] })),
@@ -54,9 +57,10 @@ function generateContentText(body: string): string {
     const lines = generateTranscript(Buffer.byteLength(audio.data, 'base64')).map(({ text }) => text);
     return lines.join(' ');
   }
-  const turns = contents.map(
-    (content): AiMessage => ({ role: content.role === 'model' ? 'assistant' : 'user', content: getContentText(content) }),
-  );
+  const turns = contents.map((content): AiMessage => ({
+    role: content.role === 'model' ? 'assistant' : 'user',
+    content: getContentText(content),
+  }));
   return generateAnswer([{ role: 'system', content: getContentText(systemInstruction) }, ...turns]);
 }
 

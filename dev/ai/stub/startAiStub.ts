@@ -43,7 +43,11 @@ function deriveResponse(providerId: ProviderId, request: StubRequest): StubRespo
   }
 }
 
-async function writeResponse(response: ServerResponse, stubResponse: StubResponse, eventDelayMs: number): Promise<void> {
+async function writeResponse(
+  response: ServerResponse,
+  stubResponse: StubResponse,
+  eventDelayMs: number,
+): Promise<void> {
   const { status = 200, headers, json, events, isStalled } = stubResponse;
   response.writeHead(status, { 'Content-Type': events ? 'text/event-stream' : 'application/json', ...headers });
   for (const event of events ?? []) {

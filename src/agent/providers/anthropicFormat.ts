@@ -18,12 +18,10 @@ const outcomes: Record<string, TextDelta['outcome']> = {
 /** Only text deltas have `text`, and only `message_delta` has `stop_reason`. */
 const deltaSchema = z
   .object({ delta: z.object({ text: z.string().optional(), stop_reason: z.string().nullish() }).optional() })
-  .transform(
-    ({ delta }): TextDelta => ({
-      text: delta?.text,
-      outcome: delta?.stop_reason ? (outcomes[delta.stop_reason] ?? 'stop') : undefined,
-    }),
-  );
+  .transform(({ delta }): TextDelta => ({
+    text: delta?.text,
+    outcome: delta?.stop_reason ? (outcomes[delta.stop_reason] ?? 'stop') : undefined,
+  }));
 
 const modelSchema = z.object({
   id: z.string(),

@@ -18,12 +18,12 @@ const choiceSchema = z.object({
   finish_reason: z.string().nullish(),
 });
 
-const deltaSchema = z.object({ choices: z.array(choiceSchema).default([]) }).transform(
-  ({ choices: [choice] }): TextDelta => ({
+const deltaSchema = z
+  .object({ choices: z.array(choiceSchema).default([]) })
+  .transform(({ choices: [choice] }): TextDelta => ({
     text: choice?.delta?.content,
     outcome: choice?.finish_reason ? (outcomes[choice.finish_reason] ?? 'stop') : undefined,
-  }),
-);
+  }));
 
 const embeddingsSchema = z.object({ data: z.array(z.object({ index: z.number(), embedding: z.array(z.number()) })) });
 

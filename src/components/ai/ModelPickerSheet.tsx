@@ -34,7 +34,9 @@ export function ModelPickerSheet(props: ModelPickerSheetProps): ReactElement {
   const allModels = modelsQuery.data ?? [];
   const typedId = searchText.trim();
   const options = allModels
-    .filter(({ id, label, kinds }) => kinds.includes(kind) && `${id} ${label}`.toLowerCase().includes(typedId.toLowerCase()))
+    .filter(
+      ({ id, label, kinds }) => kinds.includes(kind) && `${id} ${label}`.toLowerCase().includes(typedId.toLowerCase()),
+    )
     .slice(0, MAX_VISIBLE_MODELS);
   if (typedId !== '' && !options.some(({ id }) => id === typedId)) {
     options.push({ id: typedId, label: `Use “${typedId}”`, kinds: [kind] });

@@ -9,7 +9,11 @@ export function JobStepsCard({ job, title = 'Steps' }: { job: Job; title?: strin
   const { status, stepLabel } = job;
   const steps: StepItem[] = completedSteps.map(({ id, label }) => ({ key: id, label, status: 'done' }));
   if (stepLabel !== null && stepLabel !== steps.at(-1)?.label) {
-    steps.push({ key: job.id, label: stepLabel, status: status === 'running' || status === 'failed' ? status : 'paused' });
+    steps.push({
+      key: job.id,
+      label: stepLabel,
+      status: status === 'running' || status === 'failed' ? status : 'paused',
+    });
   }
   return steps.length > 0 ? <StepsCard title={title} steps={steps} isInitiallyExpanded={status !== 'done'} /> : null;
 }

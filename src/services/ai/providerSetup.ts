@@ -16,7 +16,10 @@ export interface ProviderSetup {
   newApiKey?: string;
 }
 
-async function resolveApiKey(workspace: Workspace, { providerId, settings, newApiKey }: ProviderSetup): Promise<string> {
+async function resolveApiKey(
+  workspace: Workspace,
+  { providerId, settings, newApiKey }: ProviderSetup,
+): Promise<string> {
   return newApiKey || readApiKey(workspace, providerId, settings.endpointUrl);
 }
 

@@ -114,7 +114,11 @@ export class JobRunner {
       // A request can fail on lost Wi-Fi before the pause aborts it.
       if (control.controller.signal.aborted || this.mustWait(job)) return { status: 'waiting' };
       if (!(error instanceof UserFacingError)) this.workspace.platform.logError(`Run ${job.type} job ${job.id}`, error);
-      return { status: 'failed', error: getUserMessage(error), errorCode: error instanceof AiError ? error.code : null };
+      return {
+        status: 'failed',
+        error: getUserMessage(error),
+        errorCode: error instanceof AiError ? error.code : null,
+      };
     }
   }
 }

@@ -1,0 +1,81 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import { z } from 'zod';
+import { fonts, shadows, sizes, spacing, typography } from '../../constants/theme';
+import { createThemedStyles, useColors, useColorSchemeName } from '../../context/ThemeContext';
+import { showErrorToast } from '../../hooks/core/toasts';
+import { usePreference } from '../../hooks/core/usePreference';
+import type { Preference } from '../../storage/preferences';
+import { IconButton } from '../common';
+
+interface ChatComposerProps {
+  initialText?: string;
+  onSend(text: string): Promise<void>;
+  /** Given while an answer is being generated. */
+  onStop?(): void;
+}
+
+const draftPreference: Preference<string> = { key: 'chatDraft', schema: z.string(), defaultValue: '' };
+
+/** The draft is stored as it is typed, and cleared only after the question is saved. */
+export function ChatComposer({ initialText, onSend, onStop }: ChatComposerProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const scheme = useColorSchemeName();
+  const storedDraft = usePreference(draftPreference);
+  const [typedText, setTypedText] = useState(initialText || null);
+  const text = typedText ?? storedDraft.value;
+
+  function changeText(newText: string): void {
+    setTypedText(newText);
+    storedDraft.setValue(newText);
+  }
+  const submission = useMutation({ mutationFn: onSend, onSuccess: () => changeText(''), onError: showErrorToast });
+
+  function sendQuestion(): void {
+    if (text.trim() !== '' && !onStop && !submission.isPending) submission.mutate(text.trim());
+  }
+
+  return (
+    <View style={styles.bar}>
+      <TextInput
+        aria-label="Ask your notes"
+        placeholder="Ask your notes"
+        value={text}
+        onChangeText={changeText}
+        onSubmitEditing={sendQuestion}
+        returnKeyType="send"
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primary}
+        keyboardAppearance={scheme}
+        style={styles.input}
+      />
+      {onStop ? (
+        <IconButton variant="filled" icon="stop" label="Stop" onPress={onStop} />
+      ) : (
+        <IconButton variant="filled" icon="arrow-up" label="Send" onPress={sendQuestion} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {
+    flexDirection: 'row',
+    padding: spacing.xs,
+    borderRadius: sizes.row / 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: spacing.md,
+    fontFamily: fonts.regular,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
+}));

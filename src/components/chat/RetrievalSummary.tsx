@@ -1,0 +1,58 @@
+import { uniq } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius, sizes, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import type { NoteSource } from '../../domain/chat/chatMessages';
+import { formatCount } from '../../domain/text/formatCount';
+import { AppText, Icon, Touchable } from '../common';
+import { StepStatusIcon } from '../jobs/StepsCard';
+import { SourceList } from './SourceList';
+
+interface RetrievalSummaryProps {
+  sources: readonly NoteSource[];
+  isReading: boolean;
+}
+
+function describeRetrieval({ sources, isReading }: RetrievalSummaryProps): string {
+  if (sources.length === 0) return 'Searching your notes';
+  const pageCount = uniq(sources.map(({ pageId }) => pageId)).length;
+  return `${isReading ? 'Reading' : 'Read'} ${formatCount(sources.length, 'passage')} in ${formatCount(pageCount, 'page')}`;
+}
+
+/** Counts the passages that the model was given, and expands to list them. */
+export function RetrievalSummary(props: RetrievalSummaryProps): ReactElement {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.target}>
+        <View style={styles.pill}>
+          <StepStatusIcon status={props.isReading ? 'running' : 'done'} />
+          <AppText variant="control" color="textSecondary" style={styles.label}>
+            {describeRetrieval(props)}
+          </AppText>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
+        </View>
+      </Touchable>
+      {isExpanded && props.sources.length > 0 && <SourceList sources={props.sources} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  target: { minHeight: sizes.touchTarget, maxWidth: '100%', alignSelf: 'flex-start', justifyContent: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 6,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  label: { flexShrink: 1 },
+}));

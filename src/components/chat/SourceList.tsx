@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { spacing } from '../../constants/theme';
+import type { NoteSource } from '../../domain/chat/chatMessages';
+import { openPage } from '../../navigation/navigator';
+import { Badge, ListGroup, ListRow } from '../common';
+
+const NUMBERED_TITLE_INSET = 48;
+
+export function openSource({ pageId, blockId }: NoteSource): void {
+  openPage(pageId, blockId ?? undefined);
+}
+
+/** Passages that each open their block. */
+export function SourceList({
+  sources,
+  isNumbered,
+}: {
+  sources: readonly NoteSource[];
+  isNumbered?: boolean;
+}): ReactElement {
+  return (
+    <ListGroup dividerInset={isNumbered ? NUMBERED_TITLE_INSET : spacing.lg}>
+      {sources.map((source, index) => (
+        <ListRow
+          key={index}
+          leading={isNumbered && <Badge label={String(index + 1)} />}
+          title={source.pageTitle}
+          subtitle={source.pdfPageNumber === null ? `“${source.excerpt}”` : `PDF · page ${source.pdfPageNumber}`}
+          lineCount={1}
+          onPress={() => openSource(source)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

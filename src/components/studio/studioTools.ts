@@ -1,0 +1,30 @@
+import type { IconName } from '../../constants/icons';
+import type { Tone } from '../../constants/theme';
+import type { ParameterlessRouteName } from '../../navigation/routeTypes';
+
+export interface StudioTool {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  route: ParameterlessRouteName;
+  /** True for a tool that does nothing without an AI source. */
+  needsAi?: boolean;
+}
+
+export const studioToolGroups: { label: string; tools: StudioTool[] }[] = [
+  {
+    label: 'Explore',
+    tools: [{ label: 'Synthesis', icon: 'set-merge', tone: 'teal', route: 'Synthesis', needsAi: true }],
+  },
+  {
+    label: 'Write',
+    tools: [
+      { label: 'Summarizer', icon: 'creation-outline', tone: 'violet', route: 'Summarizer', needsAi: true },
+      { label: 'Roles', icon: 'drama-masks', tone: 'primary', route: 'Roles' },
+    ],
+  },
+  {
+    label: 'Keep track',
+    tools: [{ label: 'Jobs', icon: 'progress-check', tone: 'green', route: 'Jobs' }],
+  },
+];

@@ -1,0 +1,44 @@
+import { uniq } from 'es-toolkit';
+
+export interface CitedText<Source> {
+  /** Its markers are numbered from 1 in reading order. */
+  text: string;
+  /** The source of marker n is at index n - 1. */
+  citedSources: Source[];
+}
+
+/** Matches code, which is skipped, or a marker such as `[2]`, `[^2]` or `[1, 3]` with the space before it. */
+const CODE_OR_MARKER_PATTERN = /```[\s\S]*?(?:```|$)|`[^`\n]*`|( ?)\[\^?(\d{1,3}(?: *[,;] *\d{1,3})*)\](?!\()/g;
+const IMAGE_PATTERN = /!\[([^\]\n]*)\]\([^)\n]*\)/g;
+
+/** Renumbers the markers in `text`, which count from 1 into `sources`, and removes each that points at no source. */
+export function resolveCitations<Source>(
+  text: string,
+  sources: readonly Source[],
+  formatMarker: (number: number) => string = number => `[${number}]`,
+): CitedText<Source> {
+  const citedSources: Source[] = [];
+
+  function renumberMarker(sourceNumber: number): string {
+    const source = sources[sourceNumber - 1];
+    if (source === undefined) return '';
+    if (!citedSources.includes(source)) citedSources.push(source);
+    return formatMarker(citedSources.indexOf(source) + 1);
+  }
+
+  const resolvedText = text.replace(CODE_OR_MARKER_PATTERN, (match, space?: string, numberList?: string) => {
+    if (numberList === undefined) return match;
+    const markers = uniq(numberList.split(/[,;]/).map(Number)).map(renumberMarker).join('');
+    return markers && space + markers;
+  });
+  return { text: resolvedText, citedSources };
+}
+
+export function removeCitations(text: string): string {
+  return resolveCitations(text, []).text;
+}
+
+/** Replaces each image with its description. An image address in an answer could carry notes to a third party. */
+export function removeImages(markdown: string): string {
+  return markdown.replace(IMAGE_PATTERN, '$1');
+}

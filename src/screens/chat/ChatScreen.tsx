@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { RequireAiSource, SetUpAiBanner } from '../../components/ai/SetUpAi';
+import { ChatComposer } from '../../components/chat/ChatComposer';
+import { ChatHistorySheet } from '../../components/chat/ChatHistorySheet';
+import { ChatMessageList } from '../../components/chat/ChatMessageList';
+import { ChatSettingsChips } from '../../components/chat/ChatSettingsChips';
+import { Chip, ChipRow, EmptyState, IconButton, QueryBoundary, Screen } from '../../components/common';
+import { createId } from '../../domain/records/recordIds';
+import { useAiSource } from '../../hooks/ai/useAiSource';
+import { useChat } from '../../hooks/chat/useChat';
+import { useChatLabels } from '../../hooks/chat/useChatLabels';
+import { useRunOperation } from '../../hooks/core/useRunOperation';
+import type { RouteProps } from '../../navigation/routeTypes';
+
+interface OpenThread {
+  threadId: string;
+  question?: string;
+  pageId?: string;
+}
+
+const FOLLOW_UP_QUESTIONS = ['What is missing?', 'Explain it simply'];
+
+function ThreadScreen(props: OpenThread & { onOpenThread(threadId: string): void }): ReactElement {
+  const { threadId, question, pageId = null, onOpenThread } = props;
+  const { messagesQuery, settings, activity, changeSettings, askQuestion, answerAgain } = useChat(threadId, pageId);
+  const { roleLabel, scopeLabel } = useChatLabels(settings);
+  const { isConfigured } = useAiSource();
+  const runOperation = useRunOperation();
+  const [isShowingHistory, setIsShowingHistory] = useState(false);
+  const canFollowUp = !activity && Boolean(messagesQuery.data?.at(-1)?.citations.length);
+  const hasMessages = Boolean(messagesQuery.data?.length);
+
+  const composer = (
+    <>
+      <ChipRow>
+        {canFollowUp &&
+          FOLLOW_UP_QUESTIONS.map(text => (
+            <Chip key={text} label={text} onPress={() => runOperation(() => askQuestion(text))} />
+          ))}
+        <ChatSettingsChips settings={settings} onChange={changeSettings} />
+      </ChipRow>
+      <ChatComposer
+        initialText={question}
+        onSend={askQuestion}
+        onStop={activity?.status === 'answering' ? activity.stop : undefined}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title="Knowledge Chat"
+      subtitle={roleLabel ? `${roleLabel} · ${scopeLabel}` : scopeLabel}
+      titleStyle="inline"
+      isScrollable={false}
+      actions={
+        <>
+          <IconButton icon="history" label="Past chats" onPress={() => setIsShowingHistory(true)} />
+          <IconButton icon="square-edit-outline" label="New chat" onPress={() => onOpenThread(createId())} />
+        </>
+      }
+      footer={isConfigured ? composer : hasMessages && <SetUpAiBanner message="Asking more needs AI." />}
+    >
+      <QueryBoundary
+        query={messagesQuery}
+        emptyState={
+          <RequireAiSource message="Ask a question and get an answer from your own notes, with its sources.">
+            <EmptyState
+              title="What would you like to know?"
+              message="Answers come only from your pages, and each one shows its sources."
+            />
+          </RequireAiSource>
+        }
+      >
+        {messages => <ChatMessageList messages={messages} activity={activity} onAnswerAgain={answerAgain} />}
+      </QueryBoundary>
+      {isShowingHistory && (
+        <ChatHistorySheet
+          currentThreadId={threadId}
+          onSelect={onOpenThread}
+          onClose={() => setIsShowingHistory(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ChatScreen({ route }: RouteProps<'Chat'>): ReactElement {
+  const [thread, setThread] = useState<OpenThread>(() => ({ ...route.params, threadId: createId() }));
+  return <ThreadScreen key={thread.threadId} {...thread} onOpenThread={threadId => setThread({ threadId })} />;
+}

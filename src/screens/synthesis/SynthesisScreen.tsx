@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { FormError } from '../../components/account/FormError';
+import { SetUpAiBanner } from '../../components/ai/SetUpAi';
+import { Button, FormTextField, ListGroup, Screen } from '../../components/common';
+import { JobRow } from '../../components/jobs/JobRow';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import type { Job } from '../../domain/records/recordTypes';
+import { useAiSource } from '../../hooks/ai/useAiSource';
+import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { useServerForm } from '../../hooks/core/useServerForm';
+import { useJobs } from '../../hooks/jobs/useJobs';
+import { openPage, openScreen } from '../../navigation/navigator';
+import { startSynthesisJob, synthesisFieldsSchema } from '../../services/synthesis/startSynthesisJob';
+
+const MAX_RECENT_JOBS = 4;
+
+function renderJob(job: Job): ReactElement {
+  const { id, resultPageId } = job;
+  return <JobRow key={id} job={job} onPress={resultPageId ? () => openPage(resultPageId) : undefined} />;
+}
+
+export function SynthesisScreen(): ReactElement {
+  const workspace = useWorkspace();
+  const runOperation = useRunOperation();
+  const { isConfigured } = useAiSource();
+  const { data: jobs = [] } = useJobs({ type: 'synthesis' });
+
+  async function startSynthesis(concept: string): Promise<void> {
+    openScreen('Job', { jobId: await startSynthesisJob(workspace, concept) });
+  }
+  const form = useServerForm({
+    schema: synthesisFieldsSchema,
+    defaultValues: { concept: '' },
+    onSubmit: ({ concept }) => startSynthesis(concept),
+  });
+
+  return (
+    <Screen title="Synthesis" subtitle="Draw scattered notes together into one cited page.">
+      <SetUpAiBanner message="Writing a concept page needs AI." />
+      {isConfigured && (
+        <>
+          <FormTextField
+            control={form.control}
+            name="concept"
+            label="Concept"
+            placeholder="A topic, a person or a question"
+            returnKeyType="go"
+            onSubmitEditing={form.submit}
+          />
+          <FormError message={form.formErrorMessage} />
+          <Button
+            icon="creation-outline"
+            label="Write concept page"
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      )}
+      {jobs.length > 0 && <ListGroup label="Recent">{jobs.slice(0, MAX_RECENT_JOBS).map(renderJob)}</ListGroup>}
+    </Screen>
+  );
+}
