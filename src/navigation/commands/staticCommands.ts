@@ -55,6 +55,16 @@ export const staticCommands: Command[] = [
     shortcut: { key: 'p', modifiers: 'commandShift' },
     run: () => openSearch({ filter: 'actions' }),
   },
+  {
+    id: 'chat.open',
+    title: 'Ask your notes',
+    icon: 'creation-outline',
+    tone: 'violet',
+    group: 'General',
+    keywords: 'knowledge chat ai question',
+    acceptsQuery: true,
+    run: ({ query }) => openScreen('Chat', { question: query }),
+  },
   ...destinationCommands,
   {
     id: 'inbox.open',
