@@ -1,4 +1,3 @@
-// Package test exercises the real router on a new PostgreSQL database for each test.
 package test
 
 import (

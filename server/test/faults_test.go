@@ -2,12 +2,14 @@ package test
 
 import (
 	"bytes"
+	"context"
 	"encoding/json"
 	"fmt"
 	"io"
 	"net"
 	"net/http"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 
@@ -56,6 +58,19 @@ func dropDatabaseConnections(server *servertest.Server, condition string) (dropp
 		WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid() AND `+condition)
 }
 
+// isWaitingForLock is a condition on pg_stat_activity.
+const isWaitingForLock = `wait_event_type = 'Lock'`
+
+func lockTable(t *testing.T, server *servertest.Server, table string) (unlockTable func()) {
+	tx, err := server.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	_, err = tx.Exec(t.Context(), "LOCK TABLE "+table)
+	require.NoError(t, err)
+	unlockTable = sync.OnceFunc(func() { assert.NoError(t, tx.Rollback(context.Background())) })
+	t.Cleanup(unlockTable)
+	return unlockTable
+}
+
 func waitUntil(t *testing.T, condition func() bool) {
 	t.Helper()
 	require.Eventually(t, condition, waitTimeout, 20*time.Millisecond)
@@ -88,15 +103,12 @@ func TestReplayThatLosesItsDatabaseConnectionIsAppliedByTheRetry(t *testing.T) {
 	t.Parallel()
 	server, phone, page, block := startWithBlock(t)
 	action := buildAction(block.editText(monday, "edited"))
-	// The replay waits for this lock after it has written the record and the action id.
-	blocker, err := server.Pool.Begin(t.Context())
-	require.NoError(t, err)
-	_, err = blocker.Exec(t.Context(), `LOCK TABLE revisions`)
-	require.NoError(t, err)
+	// The replay waits for this lock in the middle of its transaction.
+	unlockTable := lockTable(t, server, "revisions")
 	responses := make(chan servertest.Response, 1)
 	go func() { responses <- phone.Send(http.MethodPost, "/queue/replay", object{"actions": []any{action}}) }()
-	waitUntil(t, func() bool { return dropDatabaseConnections(server, `wait_event_type = 'Lock'`) > 0 })
-	require.NoError(t, blocker.Rollback(t.Context()))
+	waitUntil(t, func() bool { return dropDatabaseConnections(server, isWaitingForLock) > 0 })
+	unlockTable()
 	(<-responses).RequireError(http.StatusServiceUnavailable, "unavailable")
 
 	phone.replayActions(action)
@@ -117,4 +129,19 @@ func TestAcknowledgedChangeSurvivesDroppedDatabaseConnections(t *testing.T) {
 		return status == http.StatusOK
 	})
 	assert.Equal(t, "original", phone.getText(block))
+}
+
+func TestClientDisconnectCancelsItsQuery(t *testing.T) {
+	t.Parallel()
+	server, phone := startWithDevice(t)
+	lockTable(t, server, "records")
+	isQueryWaiting := func() bool {
+		return servertest.QueryValue[bool](server, `SELECT count(*) > 0 FROM pg_stat_activity WHERE datname = current_database() AND `+isWaitingForLock)
+	}
+	connection := startRawRequest(t, server, phone.NewRequest(http.MethodGet, "/changes", nil), 0, nil)
+	waitUntil(t, isQueryWaiting)
+
+	require.NoError(t, connection.CloseWrite())
+
+	waitUntil(t, func() bool { return !isQueryWaiting() })
 }

@@ -37,6 +37,19 @@ func CreateIfMissing(ctx context.Context, databaseURL string) error {
 
 // CreateTemporary creates a uniquely named database on the PostgreSQL server of serverURL, and returns its URL.
 func CreateTemporary(ctx context.Context, serverURL string) (string, error) {
+	return createFromTemplate(ctx, serverURL, "template1")
+}
+
+// Clone creates a uniquely named copy of the database that sourceURL names, which must have no connections.
+func Clone(ctx context.Context, sourceURL string) (string, error) {
+	config, err := parseConfig(sourceURL)
+	if err != nil {
+		return "", err
+	}
+	return createFromTemplate(ctx, sourceURL, config.Database)
+}
+
+func createFromTemplate(ctx context.Context, serverURL, templateName string) (string, error) {
 	address, err := url.Parse(serverURL)
 	if err != nil || address.Scheme == "" {
 		return "", errors.New("parse DATABASE_URL: expected a postgres:// URL")
@@ -46,7 +59,7 @@ func CreateTemporary(ctx context.Context, serverURL string) (string, error) {
 	query := address.Query()
 	query.Del("dbname")
 	address.RawQuery = query.Encode()
-	return address.String(), runDatabaseStatement(ctx, address.String(), "CREATE DATABASE %s")
+	return address.String(), runDatabaseStatement(ctx, address.String(), "CREATE DATABASE %s TEMPLATE "+pgx.Identifier{templateName}.Sanitize())
 }
 
 // Drop drops the database that databaseURL names, and ends its connections.

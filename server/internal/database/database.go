@@ -9,6 +9,7 @@ import (
 	"net"
 	"strings"
 	"time"
+	"unicode/utf8"
 
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
@@ -88,5 +89,9 @@ func IsUnavailable(err error) bool {
 
 // SanitizeText replaces U+0000 and invalid UTF-8, which PostgreSQL refuses, with U+FFFD.
 func SanitizeText(text string) string {
-	return strings.ReplaceAll(strings.ToValidUTF8(text, "\uFFFD"), "\x00", "\uFFFD")
+	// ValidString has a fast path for ASCII, which ToValidUTF8 lacks.
+	if !utf8.ValidString(text) {
+		text = strings.ToValidUTF8(text, "\uFFFD")
+	}
+	return strings.ReplaceAll(text, "\x00", "\uFFFD")
 }

@@ -22,6 +22,7 @@ import (
 const (
 	defaultMaxBodyBytes    = 64 << 10
 	multipartOverheadBytes = 64 << 10
+	maxTranscriptBytes     = 2 << 20
 	defaultTimeout         = 2 * time.Minute
 	transferTimeout        = time.Hour
 
@@ -38,10 +39,11 @@ type routeLimits struct {
 }
 
 var limitsByOperationID = map[string]routeLimits{
-	"replayQueue":   {maxBodyBytes: replication.MaxReplayBytes, isBodyValidatedByService: true},
-	"putPage":       {maxBodyBytes: replication.MaxActionBytes, isBodyValidatedByService: true},
-	"putBlock":      {maxBodyBytes: replication.MaxActionBytes, isBodyValidatedByService: true},
-	"downloadMedia": {timeout: transferTimeout},
+	"replayQueue":     {maxBodyBytes: replication.MaxReplayBytes, isBodyValidatedByService: true},
+	"putPage":         {maxBodyBytes: replication.MaxActionBytes, isBodyValidatedByService: true},
+	"putBlock":        {maxBodyBytes: replication.MaxActionBytes, isBodyValidatedByService: true},
+	"splitTranscript": {maxBodyBytes: maxTranscriptBytes},
+	"downloadMedia":   {timeout: transferTimeout},
 	"uploadMedia": {
 		maxBodyBytes:             media.MaxFileBytes + multipartOverheadBytes,
 		tooLargeError:            media.ErrTooLarge,

@@ -45,11 +45,11 @@ func (s *Store) writeFile(path string, content io.Reader) (byteCount int64, err 
 	}
 	defer func() { err = errors.Join(err, file.Close()) }()
 
-	byteCount, err = io.Copy(file, io.LimitReader(content, MaxFileBytes+1))
+	byteCount, err = io.Copy(file, io.LimitReader(content, s.maxFileBytes+1))
 	if err != nil {
 		return 0, err
 	}
-	if byteCount > MaxFileBytes {
+	if byteCount > s.maxFileBytes {
 		return 0, ErrTooLarge
 	}
 	return byteCount, errors.Join(file.Sync(), syncDirectory(filepath.Dir(path)))

@@ -22,9 +22,10 @@ var errNotFound = apperror.New(apperror.NotFound, "media_not_found",
 
 // Store reads and writes the media of all accounts.
 type Store struct {
-	pool       *pgxpool.Pool
-	directory  string
-	createFile func(path string) (writableFile, error)
+	pool         *pgxpool.Pool
+	directory    string
+	maxFileBytes int64
+	createFile   func(path string) (writableFile, error)
 }
 
 // NewStore creates directory if it is missing.
@@ -32,7 +33,7 @@ func NewStore(pool *pgxpool.Pool, directory string) (*Store, error) {
 	if err := os.MkdirAll(directory, directoryMode); err != nil {
 		return nil, fmt.Errorf("create MEDIA_DIRECTORY: %w", err)
 	}
-	return &Store{pool: pool, directory: directory, createFile: createDiskFile}, nil
+	return &Store{pool: pool, directory: directory, maxFileBytes: MaxFileBytes, createFile: createDiskFile}, nil
 }
 
 // OpenFile returns a file of ownerID with its metadata. The caller closes the file.

@@ -1,8 +1,8 @@
 package replication
 
 import (
-	"encoding/json"
-
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 	"github.com/google/uuid"
 
 	"sheaf/server/internal/apischema"
@@ -28,17 +28,17 @@ type action struct {
 	rejection error
 }
 
-func parseAction(encoded []byte) *action {
+func parseAction(encoded []byte) action {
 	var object map[string]any
-	// Unmarshal continues after a number that is out of range, so the id is still available for the result.
-	decodeError := json.Unmarshal(encoded, &object)
-	result := &action{}
+	// AllowInvalidUTF8 replaces an unpaired surrogate with U+FFFD.
+	decodeError := json.Unmarshal(encoded, &object, jsontext.AllowInvalidUTF8(true))
+	var result action
 	result.idText, _ = object["id"].(string)
 	switch {
 	case len(encoded) > MaxActionBytes:
 		result.rejection = errActionTooLarge
 	case decodeError != nil:
-		result.rejection = apperror.NewInvalidRequest("action", "expected a JSON object with finite numbers")
+		result.rejection = apperror.NewInvalidRequest("action", "expected a JSON object with unique names and finite numbers")
 	default:
 		result.rejection = result.readObject(object)
 	}

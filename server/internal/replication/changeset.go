@@ -14,7 +14,9 @@ type changeSet struct {
 	*accountLock
 	tx pgx.Tx
 	// records holds the current state of each record read or written so far. A nil value is a record that does not exist.
-	records   map[recordKey]*record
+	records map[recordKey]*record
+	// hasRow marks the records whose row saveChanges must replace.
+	hasRow    map[recordKey]bool
 	writes    []recordWrite
 	revisions []*revision
 }

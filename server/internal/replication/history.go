@@ -5,6 +5,7 @@ import (
 	"slices"
 	"time"
 
+	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 
 	"sheaf/server/api"
@@ -80,7 +81,7 @@ func isEmptyBlock(block fieldValues) bool {
 // so a version that several devices send again after a restore is one conflict.
 func newConflictRecord(loser *revision, now time.Time) (*record, error) {
 	block := loser.block
-	version, err := encodeJSON([]any{block["contentVersion"], block["type"], block["content"], block["mediaId"]})
+	version, err := json.Marshal([]any{block["contentVersion"], block["type"], block["content"], block["mediaId"]}, json.Deterministic(true))
 	if err != nil {
 		return nil, err
 	}

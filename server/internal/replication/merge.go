@@ -1,5 +1,7 @@
 package replication
 
+import "slices"
+
 // mergeMutation returns the record that results from applying incoming at editTime. stored may be nil and is not modified.
 func mergeMutation(stored *record, incoming *mutation, editTime int64) *record {
 	if stored == nil || stored.isPurged || stored.defaultFieldTime == placeholderTime {
@@ -19,10 +21,9 @@ func mergeMutation(stored *record, incoming *mutation, editTime int64) *record {
 // createRecord takes the complete record. Fields outside changedFields get epochTime, so any edit of them wins later.
 func createRecord(incoming *mutation, editTime int64) *record {
 	created := &record{key: incoming.key, values: incoming.values, defaultFieldTime: editTime}
-	if len(incoming.changedFields) < len(entities[incoming.key.entity].mergedFields) {
-		created.defaultFieldTime = epochTime
-		for _, field := range incoming.changedFields {
-			created.setFieldTime(field, editTime)
+	for _, field := range entities[incoming.key.entity].mergedFields {
+		if incoming.hasFieldList && !slices.Contains(incoming.changedFields, field) {
+			created.setFieldTime(field, epochTime)
 		}
 	}
 	created.values["updatedAt"] = formatEditTime(editTime)

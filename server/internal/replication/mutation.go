@@ -4,6 +4,7 @@ import (
 	"slices"
 	"time"
 
+	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 
 	"sheaf/server/api"
@@ -31,7 +32,9 @@ type mutation struct {
 	values    fieldValues
 	updatedAt time.Time
 	// changedFields is a subset of the entity's mergedFields.
-	changedFields      []string
+	changedFields []string
+	// hasFieldList reports whether the client sent changedFields.
+	hasFieldList       bool
 	baseContentVersion uuid.NullUUID
 	// isUnversioned marks a block from a client that sent neither contentVersion nor baseContentVersion.
 	isUnversioned bool
@@ -52,6 +55,7 @@ func parseMutation(object fieldValues) (*mutation, error) {
 		key:                recordKey{entity: entityName, id: values.getID("id").UUID},
 		values:             values,
 		changedFields:      getChangedFields(entity, values, object["changedFields"]),
+		hasFieldList:       object["changedFields"] != nil,
 		baseContentVersion: object.getID("baseContentVersion"),
 	}
 	if err := result.normalizeValues(entity); err != nil {
@@ -99,7 +103,7 @@ func (m *mutation) normalizeValues(entity *entity) error {
 }
 
 func (m *mutation) normalizeBlock() error {
-	content, err := encodeJSON(m.values["content"])
+	content, err := json.Marshal(m.values["content"])
 	if err != nil || len(content) > maxBlockContentBytes {
 		return errContentTooLarge.WithCause(err)
 	}

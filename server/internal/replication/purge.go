@@ -114,7 +114,7 @@ func (c *changeSet) getSubtree(ctx context.Context, pageID uuid.UUID) (subtree, 
 	var key recordKey
 	var receivedAt time.Time
 	_, err = pgx.ForEachRow(rows, []any{&key.entity, &key.id, &receivedAt}, func() error {
-		tree.keys = append(tree.keys, key)
+		tree.keys, c.hasRow[key] = append(tree.keys, key), true
 		if key.entity == api.EntityNamePage {
 			tree.pageIDs = append(tree.pageIDs, key.id)
 		}

@@ -1,9 +1,6 @@
 package replication
 
 import (
-	"bytes"
-	"encoding/json"
-	"fmt"
 	"maps"
 	"time"
 
@@ -98,15 +95,4 @@ func (r *record) setFieldTime(field string, editTime int64) {
 
 func formatEditTime(editTime int64) string {
 	return api.FormatTimestamp(time.UnixMilli(editTime))
-}
-
-// encodeJSON leaves HTML characters unescaped, so that byte counts agree with those of JSON.stringify on a device.
-func encodeJSON(value any) ([]byte, error) {
-	var buffer bytes.Buffer
-	encoder := json.NewEncoder(&buffer)
-	encoder.SetEscapeHTML(false)
-	if err := encoder.Encode(value); err != nil {
-		return nil, fmt.Errorf("encode %T as JSON: %w", value, err)
-	}
-	return bytes.TrimSpace(buffer.Bytes()), nil
 }

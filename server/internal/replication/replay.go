@@ -4,11 +4,9 @@ import (
 	"context"
 	"errors"
 	"io"
-	"runtime"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"golang.org/x/sync/errgroup"
 
 	"sheaf/server/api"
 	"sheaf/server/internal/apperror"
@@ -60,23 +58,6 @@ func (s *Service) PutRecord(ctx context.Context, session auth.Session, entityNam
 		return nil, errRecordPurged
 	}
 	return stored.values, nil
-}
-
-func parseActions(body io.Reader) ([]*action, error) {
-	encodedActions, err := splitActions(body)
-	if err != nil {
-		return nil, err
-	}
-	actions := make([]*action, len(encodedActions))
-	var group errgroup.Group
-	group.SetLimit(runtime.GOMAXPROCS(0))
-	for index, encoded := range encodedActions {
-		group.Go(func() error {
-			actions[index] = parseAction(encoded)
-			return nil
-		})
-	}
-	return actions, group.Wait()
 }
 
 // commitActions reads once, merges in memory and writes once. It sets the rejection of each action that a rule refuses.

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
@@ -15,7 +16,8 @@ import (
 // newChangeSet returns an empty changeSet, and a batch that the caller must send first: it locks the account.
 func newChangeSet(tx pgx.Tx, ownerID uuid.UUID) (*changeSet, *pgx.Batch) {
 	batch := newIndexScanBatch()
-	return &changeSet{accountLock: queueAccountLock(batch, ownerID), tx: tx, records: map[recordKey]*record{}}, batch
+	lock := queueAccountLock(batch, ownerID)
+	return &changeSet{accountLock: lock, tx: tx, records: map[recordKey]*record{}, hasRow: map[recordKey]bool{}}, batch
 }
 
 // queueRecordLookup adds a statement to batch that loads those of keys that are not loaded yet.
@@ -26,7 +28,7 @@ func (c *changeSet) queueRecordLookup(batch *pgx.Batch, keys []recordKey) {
 		if _, isLoaded := c.records[key]; !isLoaded {
 			c.records[key] = nil
 			entityNames = append(entityNames, string(key.entity))
-			ids = append(ids, pgtype.UUID{Bytes: key.id, Valid: true})
+			ids = append(ids, toParameter(key.id))
 		}
 	}
 	// LIMIT keeps the planner from replacing the primary-key lookups with a join over the whole account.
@@ -42,7 +44,7 @@ func (c *changeSet) queueRecordLookup(batch *pgx.Batch, keys []recordKey) {
 			if err != nil {
 				return fmt.Errorf("read record of ownerID %s: %w", c.ownerID, err)
 			}
-			c.records[stored.key] = stored
+			c.records[stored.key], c.hasRow[stored.key] = stored, true
 		}
 		return rows.Err()
 	})
@@ -54,8 +56,11 @@ func (c *changeSet) saveChanges(ctx context.Context, batch *pgx.Batch, senderSes
 	if len(changedRecords) == 0 {
 		return nil
 	}
-	if err := c.queueRecordUpsert(batch, changedRecords); err != nil {
-		return err
+	for _, changed := range changedRecords {
+		if c.hasRow[changed.key] {
+			batch.Queue(`DELETE FROM records WHERE owner_id = $1 AND id = $2 AND entity = $3`,
+				toParameter(c.ownerID), toParameter(changed.key.id), string(changed.key.entity))
+		}
 	}
 	for _, displaced := range c.revisions {
 		block := displaced.block
@@ -68,9 +73,9 @@ func (c *changeSet) saveChanges(ctx context.Context, batch *pgx.Batch, senderSes
 	batch.Queue(`UPDATE account_sequences SET last_sequence = last_sequence + $2 WHERE owner_id = $1`, c.ownerID, len(changedRecords))
 	notify.QueueRecordsChanged(batch, c.ownerID, senderSessionID)
 	if err := c.tx.SendBatch(ctx, batch).Close(); err != nil {
-		return fmt.Errorf("write %d records of ownerID %s: %w", len(changedRecords), c.ownerID, err)
+		return fmt.Errorf("write changes of ownerID %s: %w", c.ownerID, err)
 	}
-	return nil
+	return c.insertRecords(ctx, changedRecords)
 }
 
 // getChangedRecords returns the final state of each written record, in the order of their first writes.
@@ -86,38 +91,31 @@ func (c *changeSet) getChangedRecords() []*record {
 	return changedRecords
 }
 
-func (c *changeSet) queueRecordUpsert(batch *pgx.Batch, changedRecords []*record) error {
-	count := len(changedRecords)
-	entityNames, documents := make([]string, count), make([]string, count)
-	ids, pageIDs := make([]pgtype.UUID, count), make([]pgtype.UUID, count)
-	deletedFlags, purgedFlags := make([]bool, count), make([]bool, count)
-	defaultFieldTimes, fieldTimes := make([]int64, count), make([]map[string]int64, count)
-	revisionTimes := make([]*time.Time, count)
-	for index, changed := range changedRecords {
-		document, err := encodeJSON(changed.values)
-		if err != nil {
-			return err
-		}
+var recordColumns = []string{
+	"owner_id", "entity", "id", "sequence", "received_at", "page_id", "data", "byte_count",
+	"is_deleted", "is_purged", "default_field_time", "field_times", "revised_at",
+}
+
+// insertRecords uses COPY, with which PostgreSQL stores the first rows while the rest are still being encoded.
+func (c *changeSet) insertRecords(ctx context.Context, changedRecords []*record) error {
+	getRow := func(index int) ([]any, error) {
+		changed := changedRecords[index]
+		data, err := json.Marshal(map[string]any(changed.values))
 		pageID := changed.getPageID()
-		entityNames[index], documents[index] = string(changed.key.entity), string(document)
-		ids[index] = pgtype.UUID{Bytes: changed.key.id, Valid: true}
-		pageIDs[index] = pgtype.UUID{Bytes: pageID.UUID, Valid: pageID.Valid}
-		deletedFlags[index], purgedFlags[index] = changed.values.isDeleted(), changed.isPurged
-		defaultFieldTimes[index], fieldTimes[index] = changed.defaultFieldTime, changed.fieldTimes
-		revisionTimes[index] = changed.revisedAt
+		return []any{
+			toParameter(c.ownerID), string(changed.key.entity), toParameter(changed.key.id), c.lastSequence + int64(index) + 1, c.now,
+			pgtype.UUID{Bytes: pageID.UUID, Valid: pageID.Valid}, data, len(data),
+			changed.values.isDeleted(), changed.isPurged, changed.defaultFieldTime, changed.fieldTimes, changed.revisedAt,
+		}, err
 	}
-	batch.Queue(`
-		INSERT INTO records (owner_id, sequence, received_at, entity, id, page_id, data, byte_count,
-			is_deleted, is_purged, default_field_time, field_times, revised_at)
-		SELECT $1, $2 + ordinality, $3, entity, id, page_id, data::jsonb, octet_length(data),
-			is_deleted, is_purged, default_field_time, field_times, revised_at
-		FROM unnest($4::text[], $5::uuid[], $6::uuid[], $7::text[], $8::boolean[], $9::boolean[], $10::bigint[], $11::jsonb[], $12::timestamptz[])
-			WITH ORDINALITY AS changed (entity, id, page_id, data, is_deleted, is_purged, default_field_time, field_times, revised_at)
-		ON CONFLICT (owner_id, id, entity) DO UPDATE SET
-			sequence = excluded.sequence, received_at = excluded.received_at, page_id = excluded.page_id,
-			data = excluded.data, byte_count = excluded.byte_count, is_deleted = excluded.is_deleted, is_purged = excluded.is_purged,
-			default_field_time = excluded.default_field_time, field_times = excluded.field_times, revised_at = excluded.revised_at`,
-		c.ownerID, c.lastSequence, c.now, entityNames, ids, pageIDs, documents,
-		deletedFlags, purgedFlags, defaultFieldTimes, fieldTimes, revisionTimes)
+	_, err := c.tx.CopyFrom(ctx, pgx.Identifier{"records"}, recordColumns, pgx.CopyFromSlice(len(changedRecords), getRow))
+	if err != nil {
+		return fmt.Errorf("insert %d records of ownerID %s: %w", len(changedRecords), c.ownerID, err)
+	}
 	return nil
+}
+
+// toParameter avoids the conversion through text that pgx applies to a uuid.UUID.
+func toParameter(id uuid.UUID) pgtype.UUID {
+	return pgtype.UUID{Bytes: id, Valid: true}
 }

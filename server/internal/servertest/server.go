@@ -43,7 +43,7 @@ func Start(t testing.TB, overrides ...func(*app.Options)) *Server {
 	t.Cleanup(func() { require.NoError(t, runningStubs.Close()) })
 
 	environment := map[string]string{
-		"DATABASE_URL":    databasetest.CreateEmpty(t),
+		"DATABASE_URL":    databasetest.Create(t),
 		"JWT_SECRET":      "a-secret-that-only-the-tests-ever-use",
 		"MEDIA_DIRECTORY": t.TempDir(),
 	}
@@ -61,7 +61,7 @@ func Start(t testing.TB, overrides ...func(*app.Options)) *Server {
 	for _, override := range overrides {
 		override(&options)
 	}
-	pool, err := pgxpool.New(t.Context(), settings.DatabaseURL)
+	pool, err := pgxpool.New(t.Context(), options.Config.DatabaseURL)
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 	return (&Server{Options: options, Stubs: runningStubs, Pool: pool, t: t}).StartInstance()
