@@ -14,11 +14,13 @@ export interface DetectedNotation {
   question?: NotationQuestion;
 }
 
-function describeInterpretation({ notation, value }: Interpretation): string {
+function describeInterpretation({ notation, value }: Interpretation, text: string): string {
   if (typeof value === 'string') {
     return `${dayjs(value).format('MMMM D, YYYY')} (${notation === 'dayFirst' ? 'day' : 'month'} first)`;
   }
-  return `${value} (decimal ${notation === ',' ? 'comma' : 'point'})`;
+  const separator = text.includes(',') ? ',' : '.';
+  const role = separator === notation ? 'marks decimals' : 'separates thousands';
+  return `${value} (the ${separator === ',' ? 'comma' : 'point'} ${role})`;
 }
 
 /** Decides how a column's ambiguous values are read, from those that are valid in only one notation. */
@@ -33,7 +35,10 @@ export function detectNotation(texts: readonly string[], type: PropertyType): De
     if (!question && isAmbiguous(interpretations)) {
       question = {
         prompt: `What does “${text.trim()}” mean?`,
-        choices: interpretations.map(choice => ({ notation: choice.notation, label: describeInterpretation(choice) })),
+        choices: interpretations.map(choice => ({
+          notation: choice.notation,
+          label: describeInterpretation(choice, text),
+        })),
       };
     }
   }
