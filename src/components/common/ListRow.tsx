@@ -9,8 +9,9 @@ import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
-  title: string;
-  subtitle?: string;
+  /** A string, or inline Text content. */
+  title: ReactNode;
+  subtitle?: ReactNode;
   /** The line limit of the title and of the subtitle. */
   lineCount?: number;
   icon?: IconName;
