@@ -1,5 +1,7 @@
+import type { AxiosRequestConfig } from 'axios';
 import { debounce } from 'es-toolkit';
 import { z } from 'zod';
+import { runWithAbortListener } from '../agent/abortSignals';
 import { hasErrorCode, ServerUnreachableError } from './apiErrors';
 import { parseResponse, type ApiClient } from './createApiClient';
 
@@ -25,27 +27,26 @@ export async function uploadMedia(
 ): Promise<string> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  const restartIdleTimeout = debounce(abortRequest, IDLE_TIMEOUT_MS);
-  signal.addEventListener('abort', abortRequest);
-  if (signal.aborted) abortRequest();
-  restartIdleTimeout();
+  const restartIdleTimeout = debounce(abortRequest, IDLE_TIMEOUT_MS, { signal: controller.signal });
+  const config: AxiosRequestConfig = {
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: 0,
+    signal: controller.signal,
+    onUploadProgress({ progress = 0 }) {
+      restartIdleTimeout();
+      onProgress(progress);
+    },
+  };
 
   try {
-    const { data } = await api.post<unknown>('/media', form, {
-      headers: { 'Content-Type': 'multipart/form-data' },
-      timeout: 0,
-      signal: controller.signal,
-      onUploadProgress({ progress = 0 }) {
-        restartIdleTimeout();
-        onProgress(progress);
-      },
-    });
+    restartIdleTimeout();
+    const { data } = await runWithAbortListener(signal, abortRequest, () => api.post<unknown>('/media', form, config));
     return parseResponse(storedMediaSchema, data).storageKey;
   } catch (error) {
     throw controller.signal.aborted ? new ServerUnreachableError() : error;
   } finally {
-    restartIdleTimeout.cancel();
-    signal.removeEventListener('abort', abortRequest);
+    // This also cancels the timeout, which a late progress event could otherwise restart.
+    abortRequest();
   }
 }
 

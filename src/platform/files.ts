@@ -67,6 +67,12 @@ export interface PickedFile extends LocalFile {
 
 export type CaptureKind = 'image' | 'video';
 
+export interface CaptureOptions {
+  kind: CaptureKind;
+  /** A photo is scaled down until its longer side has at most this many pixels. */
+  maxDimension?: number;
+}
+
 export type DocumentType = 'image' | 'audio' | 'video' | 'pdf' | 'text' | 'zip' | 'json' | 'any';
 
 export interface DocumentPickerOptions {
@@ -78,9 +84,9 @@ export interface DocumentPickerOptions {
 
 /** Each picker resolves to an empty list when the user cancels. */
 export interface FilePickers {
-  pickFromLibrary(options: { kind: CaptureKind; allowsMultiple?: boolean }): Promise<PickedFile[]>;
+  pickFromLibrary(options: CaptureOptions & { allowsMultiple?: boolean }): Promise<PickedFile[]>;
   /** The caller requests the camera permission first. */
-  captureWithCamera(kind: CaptureKind): Promise<PickedFile[]>;
+  captureWithCamera(options: CaptureOptions): Promise<PickedFile[]>;
   pickDocuments(options: DocumentPickerOptions): Promise<PickedFile[]>;
 }
 

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { EngineViewProps } from './engineView';
 import type { FilePickers, FileStore, ShareSheet } from './files';
 import type { AudioOutputProps, VideoPlayerProps } from './players';
 
@@ -8,4 +9,5 @@ export interface MediaPlatform {
   shareSheet: ShareSheet;
   AudioOutput: ComponentType<AudioOutputProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
+  EngineView: ComponentType<EngineViewProps>;
 }

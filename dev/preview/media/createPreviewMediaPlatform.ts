@@ -3,6 +3,7 @@ import { BrowserAudioOutput, BrowserVideoPlayer } from './browserPlayers';
 import { createPreviewPickers } from './createPreviewPickers';
 import { createPreviewShareSheet } from './createPreviewShareSheet';
 import { getPreviewFileStore } from './getPreviewFileStore';
+import { IframeEngine } from './IframeEngine';
 
 export function createPreviewMediaPlatform(): MediaPlatform {
   const files = getPreviewFileStore();
@@ -12,5 +13,6 @@ export function createPreviewMediaPlatform(): MediaPlatform {
     shareSheet: createPreviewShareSheet(files),
     AudioOutput: BrowserAudioOutput,
     VideoPlayer: BrowserVideoPlayer,
+    EngineView: IframeEngine,
   };
 }

@@ -40,6 +40,6 @@ export function createPreviewPickers(files: BlobFileStore): FilePickers {
   return {
     pickDocuments,
     pickFromLibrary: ({ kind, allowsMultiple }) => pickDocuments({ types: [kind], allowsMultiple }),
-    captureWithCamera: kind => pickDocuments({ types: [kind] }),
+    captureWithCamera: ({ kind }) => pickDocuments({ types: [kind] }),
   };
 }

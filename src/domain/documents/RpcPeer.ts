@@ -2,6 +2,8 @@
 export type RpcMethods = Record<string, (parameters: never) => unknown>;
 
 type RpcMessage =
+  | { type: 'ping' }
+  | { type: 'pong' }
   | { type: 'request'; id: number; method: string; parameters: never }
   | { type: 'result'; id: number; result: never }
   | { type: 'error'; id: number; message: string };
@@ -28,8 +30,15 @@ export class RpcPeer<Remote extends RpcMethods> {
     });
   }
 
+  /** Makes the other end send a message at once, which shows that it is running. */
+  sendPing(): void {
+    this.sendMessage(JSON.stringify({ type: 'ping' }));
+  }
+
   receiveMessage(json: string): void {
     const message: RpcMessage = JSON.parse(json);
+    if (message.type === 'pong') return;
+    if (message.type === 'ping') return this.sendMessage(JSON.stringify({ type: 'pong' }));
     if (message.type === 'request') return void this.answerRequest(message.id, message.method, message.parameters);
 
     const pendingCall = this.pendingCalls.get(message.id);

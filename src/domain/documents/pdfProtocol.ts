@@ -27,13 +27,10 @@ export type PdfEngineMethods = {
   renderPageImage(pageNumber: number): Promise<string>;
 };
 
-export type PdfViewEvents = {
+export type PdfHostMethods = {
   reportPageNumber(pageNumber: number): void;
   reportSelection(selection: PageSelection[]): void;
   reportHighlightPress(highlightId: string): void;
-};
-
-export type PdfHostMethods = PdfViewEvents & {
   readDocument(range: { offset: number; length: number }): Promise<string>;
   /** `assetPath` is relative to assets/documentEngine. */
   readAsset(assetPath: string): Promise<string>;

@@ -1,3 +1,4 @@
+import { runWithAbortListener } from '../../agent/abortSignals';
 import { ServerUnreachableError } from '../../api/apiErrors';
 import { UserFacingError } from '../../domain/errors';
 import { assertFileSize, FileTooLargeError } from '../../domain/media/fileSizes';
@@ -15,33 +16,37 @@ export class DownloadStatusError extends UserFacingError {
   }
 }
 
-/** Downloads `url`, stopping as soon as it is known to exceed `maxBytes`. A failure leaves no file. */
-export async function downloadFile(files: FileStore, options: DownloadOptions): Promise<void> {
-  const { url, headers, destinationPath, maxBytes, signal, onProgress } = options;
+async function sendRequest(
+  files: FileStore,
+  { maxBytes, signal, onProgress, ...request }: DownloadOptions,
+): Promise<{ statusCode: number }> {
   const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  signal.addEventListener('abort', abortRequest);
-  if (signal.aborted) abortRequest();
 
   function handleProgress(receivedBytes: number, totalBytes: number | null): void {
-    if (Math.max(receivedBytes, totalBytes ?? 0) > maxBytes) abortRequest();
+    if (Math.max(receivedBytes, totalBytes ?? 0) > maxBytes) controller.abort();
     else if (totalBytes) onProgress?.(receivedBytes / totalBytes);
   }
 
-  function convertError(error: unknown): never {
+  try {
+    return await runWithAbortListener(
+      signal,
+      () => controller.abort(),
+      () => files.download({ ...request, signal: controller.signal, onProgress: handleProgress }),
+    );
+  } catch (error) {
     if (signal.aborted) throw error;
     throw controller.signal.aborted ? new FileTooLargeError(maxBytes) : new ServerUnreachableError();
   }
+}
 
+/** Downloads `url`, stopping as soon as it is known to exceed `maxBytes`. A failure leaves no file. */
+export async function downloadFile(files: FileStore, options: DownloadOptions): Promise<void> {
   try {
-    const request = { url, headers, destinationPath, signal: controller.signal, onProgress: handleProgress };
-    const { statusCode } = await files.download(request).catch(convertError);
+    const { statusCode } = await sendRequest(files, options);
     if (statusCode >= 300) throw new DownloadStatusError(statusCode);
-    assertFileSize(await files.getByteCount(destinationPath), maxBytes);
+    assertFileSize(await files.getByteCount(options.destinationPath), options.maxBytes);
   } catch (error) {
-    await files.deletePath(destinationPath);
+    await files.deletePath(options.destinationPath);
     throw error;
-  } finally {
-    signal.removeEventListener('abort', abortRequest);
   }
 }

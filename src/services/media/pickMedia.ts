@@ -1,19 +1,19 @@
 import { MAX_MEDIA_BYTES } from '../../constants/limits';
 import { FileTooLargeError } from '../../domain/media/fileSizes';
 import type { MediaKind } from '../../domain/media/mediaTypes';
-import type { CaptureKind, FilePickers, PickedFile } from '../../platform/files';
+import type { CaptureOptions, FilePickers, PickedFile } from '../../platform/files';
 import type { Workspace } from '../workspace/Workspace';
 
-export type PickRequest = { source: 'library' | 'camera'; kind: CaptureKind } | { source: 'files'; kind: MediaKind };
+export type PickRequest = (CaptureOptions & { source: 'library' | 'camera' }) | { source: 'files'; kind: MediaKind };
 
-function openPicker(pickers: FilePickers, { source, kind }: PickRequest): Promise<PickedFile[]> {
-  switch (source) {
+function openPicker(pickers: FilePickers, request: PickRequest): Promise<PickedFile[]> {
+  switch (request.source) {
     case 'library':
-      return pickers.pickFromLibrary({ kind, allowsMultiple: true });
+      return pickers.pickFromLibrary({ ...request, allowsMultiple: true });
     case 'camera':
-      return pickers.captureWithCamera(kind);
+      return pickers.captureWithCamera(request);
     case 'files':
-      return pickers.pickDocuments({ types: [kind], allowsMultiple: true, maxBytes: MAX_MEDIA_BYTES });
+      return pickers.pickDocuments({ types: [request.kind], allowsMultiple: true, maxBytes: MAX_MEDIA_BYTES });
   }
 }
 

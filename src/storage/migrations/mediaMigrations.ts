@@ -16,6 +16,7 @@ export const mediaMigrations: Migration[] = [
       )`,
       "CREATE INDEX media_files_to_upload ON media_files (byte_count) WHERE upload_state <> 'sent'",
       'CREATE INDEX highlights_by_media ON highlights (media_id)',
+      "CREATE INDEX pdf_blocks_by_time ON blocks (updated_at) WHERE type = 'pdf'",
       'CREATE INDEX recordings_by_media ON recordings (media_id)',
       `CREATE TRIGGER media_delete_file AFTER DELETE ON media BEGIN
         UPDATE media_files SET was_record_erased = 1 WHERE media_id = OLD.id;

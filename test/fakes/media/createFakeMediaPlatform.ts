@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createElement } from 'react';
 import { assertFileSize } from '../../../src/domain/media/fileSizes';
+import type { EngineViewProps } from '../../../src/platform/engineView';
 import type { FilePickers, LocalFile, PickedFile, ShareSheet } from '../../../src/platform/files';
 import type { MediaPlatform } from '../../../src/platform/mediaPlatform';
 import type { AudioOutputProps, VideoPlayerProps } from '../../../src/platform/players';
@@ -55,5 +56,6 @@ export function createFakeMediaPlatform() {
     shareSheet: createFakeShareSheet(files),
     AudioOutput: (props: AudioOutputProps) => createElement('AudioOutput', props),
     VideoPlayer: (props: VideoPlayerProps) => createElement('VideoPlayer', props),
+    EngineView: (props: EngineViewProps) => createElement('EngineView', props),
   } satisfies MediaPlatform;
 }

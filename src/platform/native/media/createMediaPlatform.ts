@@ -4,6 +4,7 @@ import { systemFileStore } from './systemFileStore';
 import { systemPickers } from './systemPickers';
 import { systemShareSheet } from './systemShareSheet';
 import { SystemVideoPlayer } from './SystemVideoPlayer';
+import { WebViewEngine } from './WebViewEngine';
 
 export function createMediaPlatform(): MediaPlatform {
   return {
@@ -12,5 +13,6 @@ export function createMediaPlatform(): MediaPlatform {
     shareSheet: systemShareSheet,
     AudioOutput: SystemAudioOutput,
     VideoPlayer: SystemVideoPlayer,
+    EngineView: WebViewEngine,
   };
 }

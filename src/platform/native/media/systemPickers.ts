@@ -16,7 +16,7 @@ import {
 import { UserFacingError } from '../../../domain/errors';
 import { sanitizeFileName } from '../../../domain/media/fileNames';
 import { assertFileSize } from '../../../domain/media/fileSizes';
-import type { CaptureKind, DocumentType, FilePickers, PickedFile } from '../../files';
+import type { CaptureOptions, DocumentType, FilePickers, PickedFile } from '../../files';
 import { convertUriToPath } from './fileUris';
 
 const UNKNOWN_MIME = 'application/octet-stream';
@@ -35,8 +35,13 @@ function getSystemType(type: DocumentType): string {
 }
 
 /** "compatible" converts HEIC and HEVC, which the account's other devices may not display. */
-function buildCaptureOptions(kind: CaptureKind): OptionsCommon {
-  return { mediaType: kind === 'image' ? 'photo' : 'video', assetRepresentationMode: 'compatible' };
+function buildCaptureOptions({ kind, maxDimension = 0 }: CaptureOptions): OptionsCommon {
+  return {
+    mediaType: kind === 'image' ? 'photo' : 'video',
+    assetRepresentationMode: 'compatible',
+    maxWidth: maxDimension,
+    maxHeight: maxDimension,
+  };
 }
 
 function readAssets({ assets = [], errorCode, errorMessage }: ImagePickerResponse): PickedFile[] {
@@ -58,10 +63,10 @@ async function copyDocument({ uri, name, type, size }: DocumentPickerResponse): 
 }
 
 export const systemPickers: FilePickers = {
-  pickFromLibrary: async ({ kind, allowsMultiple }) =>
-    readAssets(await launchImageLibrary({ ...buildCaptureOptions(kind), selectionLimit: allowsMultiple ? 0 : 1 })),
+  pickFromLibrary: async ({ allowsMultiple, ...options }) =>
+    readAssets(await launchImageLibrary({ ...buildCaptureOptions(options), selectionLimit: allowsMultiple ? 0 : 1 })),
 
-  captureWithCamera: async kind => readAssets(await launchCamera(buildCaptureOptions(kind))),
+  captureWithCamera: async options => readAssets(await launchCamera(buildCaptureOptions(options))),
 
   async pickDocuments({ types, allowsMultiple = false, maxBytes }) {
     try {

@@ -1,0 +1,35 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { formatByteCount } from '../../domain/media/fileSizes';
+import { formatCount } from '../../domain/text/formatCount';
+import { openScreen } from '../../navigation/navigator';
+import type { PdfSummary } from '../../storage/media/pdfRepository';
+import { IconTile, ListRow } from '../common';
+
+interface PdfRowProps extends Omit<PdfSummary, 'blockId'> {
+  onLongPress?(): void;
+}
+
+export function PdfRow({
+  mediaId,
+  pageId,
+  fileName,
+  byteCount,
+  highlightCount,
+  onLongPress,
+}: PdfRowProps): ReactElement {
+  const details = [
+    'PDF',
+    byteCount > 0 && formatByteCount(byteCount),
+    highlightCount > 0 && formatCount(highlightCount, 'highlight'),
+  ];
+  return (
+    <ListRow
+      leading={<IconTile icon="file-pdf-box" tone="amber" size={40} />}
+      title={fileName || 'Document'}
+      subtitle={compact(details).join(' · ')}
+      onPress={() => openScreen('PdfReader', { mediaId, pageId })}
+      onLongPress={onLongPress}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { PdfReaderView } from '../../components/documents/PdfReaderView';
+import { MediaFileScreen } from '../../components/media/MediaFileScreen';
+import type { RouteProps } from '../../navigation/routeTypes';
+
+export function PdfReaderScreen({ route: { params } }: RouteProps<'PdfReader'>): ReactElement {
+  return (
+    <MediaFileScreen mediaId={params.mediaId}>{file => <PdfReaderView pdf={params} file={file} />}</MediaFileScreen>
+  );
+}
