@@ -17,6 +17,11 @@ export interface ByteRange {
   length: number;
 }
 
+/** A `FormData`. React Native's also accepts a file reference as `value`. */
+interface MultipartForm {
+  append(fieldName: string, value: unknown, fileName?: string): void;
+}
+
 export interface DownloadRequest {
   url: string;
   headers?: Record<string, string>;
@@ -55,7 +60,7 @@ export interface FileStore {
   /** Returns a URI for `Image` and the players. */
   getUri(path: string): Promise<string>;
   /** Adds `file` to a multipart request. The system reads it, so its bytes never enter JavaScript. */
-  appendToForm(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
+  appendToForm(form: MultipartForm, fieldName: string, file: LocalFile): Promise<void>;
   /** Writes the response body only for a 2xx status. Rejects when the connection fails or `signal` aborts. */
   download(request: DownloadRequest): Promise<{ statusCode: number }>;
 }

@@ -9,7 +9,7 @@ import type { AudioOutputProps, VideoPlayerProps } from '../../../src/platform/p
 import { createBlobFileStore, type BlobFileStore } from './createBlobFileStore';
 import { storePickedBlob } from './storePickedBlob';
 
-const ASSET_DIRECTORY = path.resolve(__dirname, '../../../assets');
+const ASSET_DIRECTORY = path.resolve('assets');
 
 function createFakePickers(files: BlobFileStore) {
   const selection: PickedFile[] = [];
