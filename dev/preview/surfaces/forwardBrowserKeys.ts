@@ -1,7 +1,6 @@
-function getKeyName({ key, code, ctrlKey, metaKey, shiftKey }: KeyboardEvent): string {
-  // With Shift held, `key` is the digit's symbol.
-  const name = code.startsWith('Digit') ? code.slice('Digit'.length) : key.replace('Arrow', '').toLowerCase();
-  return `${ctrlKey || metaKey ? 'mod+' : ''}${shiftKey ? 'shift+' : ''}${name}`;
+function getKeyName({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent): string {
+  const modifiers = `${ctrlKey || metaKey ? 'command' : 'none'}${shiftKey ? 'Shift' : ''}`;
+  return `${modifiers} ${key.length === 1 ? key.toLowerCase() : key}`;
 }
 
 /** `pressKey` returns whether the app captured the key, which the browser then does not handle. */

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { liveStatusSchema, type LiveStatus } from '../../domain/surfaces/liveStatus';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import { coalesceRuns } from './coalesceRuns';
+import { scheduleRefreshes } from './scheduleRefreshes';
 
 /** The statuses that are showing, the most urgent kind first. */
 export const getLiveStatuses = defineWorkspaceService(() => createStore<LiveStatus[]>(() => []));
@@ -25,11 +26,9 @@ export function startLiveStatuses(workspace: Workspace): void {
   const { platform, closeSignal } = workspace;
   const store = getLiveStatuses(workspace);
   const presentStatuses = coalesceRuns(() => platform.presentLiveStatuses(closeSignal.aborted ? [] : store.getState()));
-  const requestPresentation = (): void => workspace.runInBackground('Present live statuses', presentStatuses);
 
-  workspace.onClose(store.subscribe(requestPresentation));
-  // iOS starts a Live Activity only while the app is in the foreground.
-  workspace.onClose(platform.lifecycle.subscribe(({ isForeground }) => isForeground && requestPresentation()));
+  // iOS starts a Live Activity only in the foreground, so each foreground presents the statuses again.
+  const requestRefresh = scheduleRefreshes(workspace, { operation: 'Present live statuses', refresh: presentStatuses });
+  workspace.onClose(store.subscribe(requestRefresh));
   workspace.onClose(presentStatuses);
-  requestPresentation();
 }

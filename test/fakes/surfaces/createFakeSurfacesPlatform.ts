@@ -1,6 +1,8 @@
 import type { LiveStatus } from '../../../src/domain/surfaces/liveStatus';
+import type { WidgetSnapshot } from '../../../src/domain/surfaces/widgetSnapshot';
 import { createLinkSource } from '../../../src/platform/createLinkSource';
 import type { LocalNotification, SurfacesPlatform } from '../../../src/platform/surfacesPlatform';
+import { createFakeCalendar } from './createFakeCalendar';
 
 function createFakeNotifications() {
   const shown = new Map<string, LocalNotification>();
@@ -14,36 +16,53 @@ function createFakeNotifications() {
     listScheduledIds: async () => [...scheduled.keys()],
     cancel: async (id: string) => [shown, scheduled].forEach(notifications => notifications.delete(id)),
     cancelAll: async () => [shown, scheduled].forEach(notifications => notifications.clear()),
+    canScheduleExactly: async () => true,
+    async openExactAlarmSettings() {},
+  };
+}
+
+function createEmitter<Value = void>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit: (value: Value) => listeners.forEach(listener => listener(value)),
+    subscribe(listener: (value: Value) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
   };
 }
 
 function createFakeKeyboard() {
-  const listeners = new Set<(key: string) => void>();
-  let capturedKeys: string[] = [];
+  const { emit, subscribe } = createEmitter<string>();
+  let capturedKeyNames: string[] = [];
   return {
     modifierLabel: 'Ctrl' as const,
-    setCapturedKeys: (keys: string[]) => void (capturedKeys = keys),
-    subscribe(listener: (key: string) => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-    /** Returns whether the app captured `key`. */
-    pressKey(key: string) {
-      const isCaptured = capturedKeys.includes(key);
-      if (isCaptured) listeners.forEach(listener => listener(key));
+    setCapturedKeys: (keyNames: string[]) => void (capturedKeyNames = keyNames),
+    subscribe,
+    /** Returns whether the app captured the key. */
+    pressKey(keyName: string) {
+      const isCaptured = capturedKeyNames.includes(keyName);
+      if (isCaptured) emit(keyName);
       return isCaptured;
     },
   };
 }
 
+export type FakeSurfacesPlatform = ReturnType<typeof createFakeSurfacesPlatform>;
+
 export function createFakeSurfacesPlatform() {
   const lockScreen = { statuses: [] as LiveStatus[] };
+  const widgets = { snapshot: null as WidgetSnapshot | null };
   const platform = {
     presentLiveStatuses: async (statuses: LiveStatus[]) => void (lockScreen.statuses = statuses),
+    publishSnapshot: async (snapshot: WidgetSnapshot | null) => void (widgets.snapshot = snapshot),
+    watchKind: 'wearOs' as const,
+    inboundDirectory: { getPath: async () => '/inbound', ...createEmitter() },
     notifications: createFakeNotifications(),
     links: createLinkSource(),
     keyboard: createFakeKeyboard(),
+    calendar: createFakeCalendar(),
   } satisfies SurfacesPlatform;
 
-  return { ...platform, lockScreen };
+  return { ...platform, lockScreen, widgets };
 }

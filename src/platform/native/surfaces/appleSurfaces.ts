@@ -1,14 +1,23 @@
-import { TurboModuleRegistry, type NativeModule, type TurboModule } from 'react-native';
-import type { LiveStatus } from '../../../domain/surfaces/liveStatus';
+import { pathForGroup } from '@dr.pogodin/react-native-fs';
+import { NativeEventEmitter, TurboModuleRegistry, type NativeModule, type TurboModule } from 'react-native';
+import { createInboundDirectory, type SystemSurfaces } from './createInboundDirectory';
 
 interface SurfacesModule extends TurboModule, NativeModule {
+  publishSnapshot(snapshotJson: string): Promise<void>;
   presentLiveActivities(statusesJson: string): Promise<void>;
 }
 
-function getSurfacesModule(): SurfacesModule {
-  return TurboModuleRegistry.getEnforcing<SurfacesModule>('SheafSurfaces');
-}
+const APP_GROUP_ID = 'group.app.sheaf.notebook';
 
-export function presentLiveActivities(statuses: LiveStatus[]): Promise<void> {
-  return getSurfacesModule().presentLiveActivities(JSON.stringify(statuses));
+export function createAppleSurfaces(): SystemSurfaces {
+  const surfacesModule = TurboModuleRegistry.getEnforcing<SurfacesModule>('SheafSurfaces');
+  return {
+    watchKind: 'appleWatch',
+    presentLiveStatuses: statuses => surfacesModule.presentLiveActivities(JSON.stringify(statuses)),
+    publishSnapshot: snapshot => surfacesModule.publishSnapshot(JSON.stringify(snapshot)),
+    inboundDirectory: createInboundDirectory(
+      new NativeEventEmitter(surfacesModule),
+      async () => `${await pathForGroup(APP_GROUP_ID)}/surfaces/inbound`,
+    ),
+  };
 }

@@ -16,8 +16,8 @@ const channels = {
   },
 };
 
-/** On Android, notify-kit parses titles, bodies and action labels as HTML. */
-export function escapeNotificationText(text: string): string {
+/** On Android, notify-kit parses titles and bodies as HTML. */
+function escapeNotificationText(text: string): string {
   return Platform.OS === 'android' ? escape(text) : text;
 }
 

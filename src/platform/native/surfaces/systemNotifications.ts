@@ -1,7 +1,8 @@
-import notifee, { TriggerType, type Notification } from 'react-native-notify-kit';
+import notifee, { AndroidNotificationSetting, TriggerType, type Notification } from 'react-native-notify-kit';
 import type { LocalNotification, LocalNotifications } from '../../surfacesPlatform';
 import { systemPermissions } from '../core/systemPermissions';
 import { buildNotification } from './buildNotification';
+import { CHECK_TODO_ACTION } from './surfaceActions';
 
 /** notify-kit rejects a trigger that is not in the future. */
 const MIN_TRIGGER_DELAY_MS = 1000;
@@ -11,8 +12,17 @@ async function canNotify(): Promise<boolean> {
   return (await systemPermissions.check('notifications')) === 'granted';
 }
 
-function buildAlert({ id, title, body, url }: LocalNotification): Promise<Notification> {
-  return buildNotification('alerts', { id, title, body, data: { url }, ios: { sound: 'default' } });
+async function buildAlert({ id, title, body, url, todo }: LocalNotification): Promise<Notification> {
+  const alert = { id, title, body, data: { url, ...todo }, ios: { sound: 'default' } };
+  if (!todo) return buildNotification('alerts', alert);
+
+  const action = { id: CHECK_TODO_ACTION, title: 'Mark done' };
+  await notifee.setNotificationCategories([{ id: 'todo', actions: [action] }]);
+  return buildNotification('alerts', {
+    ...alert,
+    ios: { ...alert.ios, categoryId: 'todo' },
+    android: { actions: [{ title: action.title, pressAction: { id: action.id } }] },
+  });
 }
 
 export const systemNotifications: LocalNotifications = {
@@ -29,4 +39,7 @@ export const systemNotifications: LocalNotifications = {
   listScheduledIds: () => notifee.getTriggerNotificationIds(),
   cancel: id => notifee.cancelNotification(id),
   cancelAll: () => notifee.cancelAllNotifications(),
+  canScheduleExactly: async () =>
+    (await notifee.getNotificationSettings()).android.alarm !== AndroidNotificationSetting.DISABLED,
+  openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 };

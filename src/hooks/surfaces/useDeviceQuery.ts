@@ -1,0 +1,19 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { usePlatform } from '../../context/ServicesContext';
+import { useReplicaQuery } from '../core/useReplicaQuery';
+
+/** A query of state that changes outside the app. It also reads again on each mount and each foreground. */
+export function useDeviceQuery<Data>(options: Parameters<typeof useReplicaQuery<Data>>[0]): UseQueryResult<Data> {
+  const { lifecycle } = usePlatform();
+  const query = useReplicaQuery(options);
+  const { refetch } = query;
+
+  useEffect(() => {
+    const readAgain = (): void => void refetch({ cancelRefetch: false });
+    readAgain();
+    return lifecycle.subscribe(({ isForeground }) => isForeground && readAgain());
+  }, [lifecycle, refetch]);
+
+  return query;
+}

@@ -1,0 +1,31 @@
+import { buildAppUrl } from '../../domain/surfaces/appLinks';
+import { queryRecords } from '../../storage/replica/recordQueries';
+import type { Workspace } from '../workspace/Workspace';
+import { coalesceRuns } from './coalesceRuns';
+import { setLiveStatus } from './liveStatuses';
+import { scheduleRefreshes } from './scheduleRefreshes';
+
+async function refreshJobStatus(workspace: Workspace): Promise<void> {
+  const [job, ...otherJobs] = await queryRecords(
+    workspace.database,
+    'job',
+    "SELECT * FROM jobs WHERE status = 'running' AND device_id = ? AND deleted_at IS NULL ORDER BY created_at, id",
+    [workspace.deviceId],
+  );
+  if (!job) return setLiveStatus(workspace, 'job', null);
+  setLiveStatus(workspace, 'job', {
+    title: (job.title || 'AI task') + (otherJobs.length > 0 ? ` and ${otherJobs.length} more` : ''),
+    detail: job.stepLabel ?? 'Starting',
+    url: buildAppUrl({ type: 'jobs' }),
+    progress: job.progress / 100,
+  });
+}
+
+/** Keeps a live status for the oldest job that runs on this device. */
+export function startJobStatus(workspace: Workspace): void {
+  scheduleRefreshes(workspace, {
+    operation: 'Refresh job status',
+    refresh: coalesceRuns(() => refreshJobStatus(workspace)),
+    isAffectedBy: ({ entity }) => entity === 'job',
+  });
+}
