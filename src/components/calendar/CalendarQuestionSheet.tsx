@@ -3,7 +3,7 @@ import type { Schedule } from '../../domain/blocks/blockContent';
 import type { CalendarAnswer, CalendarQuestion } from '../../domain/calendar/calendarTypes';
 import { getQuestionKey } from '../../domain/calendar/planReconciliation';
 import { normalizeSchedule } from '../../domain/calendar/schedules';
-import { formatSchedule } from '../../domain/editor/scheduleEdits';
+import { formatScheduleRange } from '../../domain/editor/scheduleEdits';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { getCalendarSync } from '../../services/calendar/CalendarSync';
 import { AppText, Button, ListGroup, ListRow, Sheet, useSheet, type ButtonProps } from '../common';
@@ -63,7 +63,7 @@ function ScheduleGroup({ side, questions }: { side: 'block' | 'event'; questions
           icon={side === 'block' ? 'file-document-outline' : 'calendar-outline'}
           tone={side === 'block' ? 'primary' : 'blue'}
           title={normalizeSchedule(getSchedule(question)).text}
-          subtitle={formatSchedule(getSchedule(question))}
+          subtitle={formatScheduleRange(getSchedule(question))}
         />
       ))}
     </ListGroup>

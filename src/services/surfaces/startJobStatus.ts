@@ -1,16 +1,14 @@
 import { buildAppUrl } from '../../domain/surfaces/appLinks';
-import { queryRecords } from '../../storage/replica/recordQueries';
+import { listActiveJobs } from '../../storage/jobs/jobRepository';
 import type { Workspace } from '../workspace/Workspace';
 import { coalesceRuns } from './coalesceRuns';
 import { setLiveStatus } from './liveStatuses';
 import { scheduleRefreshes } from './scheduleRefreshes';
 
 async function refreshJobStatus(workspace: Workspace): Promise<void> {
-  const [job, ...otherJobs] = await queryRecords(
-    workspace.database,
-    'job',
-    "SELECT * FROM jobs WHERE status = 'running' AND device_id = ? AND deleted_at IS NULL ORDER BY created_at, id",
-    [workspace.deviceId],
+  const activeJobs = await listActiveJobs(workspace.database);
+  const [job, ...otherJobs] = activeJobs.filter(
+    ({ status, deviceId }) => status === 'running' && deviceId === workspace.deviceId,
   );
   if (!job) return setLiveStatus(workspace, 'job', null);
   setLiveStatus(workspace, 'job', {
