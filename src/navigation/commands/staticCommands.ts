@@ -4,6 +4,7 @@ import { createPage } from '../../services/pages/createPage';
 import { activeRoute, openDestination, openPage, openScreen, replaceScreen } from '../navigator';
 import type { AppRoutes } from '../routeTypes';
 import type { Command } from './commandTypes';
+import { surfacesCommands } from './surfacesCommands';
 
 function openSearch(params: AppRoutes['Search']): void {
   const showScreen = activeRoute.getState().route?.name === 'Search' ? replaceScreen : openScreen;
@@ -66,6 +67,7 @@ export const staticCommands: Command[] = [
     run: ({ query }) => openScreen('Chat', { question: query }),
   },
   ...destinationCommands,
+  ...surfacesCommands,
   {
     id: 'inbox.open',
     title: 'Inbox',
