@@ -2,7 +2,12 @@
 import { range, sumBy } from 'es-toolkit';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { quantizeVector } from '../../src/domain/vectors/vectorMath';
-import { WORD_LIST_ASSET, WORD_VECTOR_DIMENSIONS, WORD_VECTORS_ASSET } from '../../src/domain/vectors/wordVectors';
+import {
+  getWordWeight,
+  WORD_LIST_ASSET,
+  WORD_VECTOR_DIMENSIONS,
+  WORD_VECTORS_ASSET,
+} from '../../src/domain/vectors/wordVectors';
 
 const WORD_COUNT = 50_000;
 
@@ -19,8 +24,11 @@ function getComponent(word: string, dimension: number): number {
   return component;
 }
 
+// Each word counts by its expected share of a text's vector under Zipf's law, which centres average text on zero.
+const wordShares = words.map((word, index) => ({ word, share: getWordWeight(index + 1) / (index + 1) }));
+const totalShare = sumBy(wordShares, ({ share }) => share);
 const meanVector = range(WORD_VECTOR_DIMENSIONS).map(
-  dimension => sumBy(words, word => getComponent(word, dimension)) / words.length,
+  dimension => sumBy(wordShares, ({ word, share }) => share * getComponent(word, dimension)) / totalShare,
 );
 const components = new Int8Array(words.length * WORD_VECTOR_DIMENSIONS);
 words.forEach((word, index) => {

@@ -1,9 +1,10 @@
 import { uniq } from 'es-toolkit';
 import { isUnspacedWord, listBigrams, listContentWords, listWords } from './searchTerms';
+import { stopWords } from './stopWords';
 
 // A word holds only letters, digits and marks, and is always quoted, so no query text reaches FTS5 as syntax.
 
-const MAX_QUERY_LENGTH = 2000;
+export const MAX_QUERY_LENGTH = 2000;
 const MAX_QUERY_WORDS = 48;
 
 function listInnerBigrams(word: string): string[] {
@@ -33,4 +34,11 @@ export function listQuestionTerms(question: string): string[] {
 
 export function buildAnyTermExpression(terms: readonly string[]): string {
   return terms.map(term => `"${term}"`).join(' OR ');
+}
+
+/** Returns the words to emphasize in results. Function words count only when the query has no others. */
+export function listHighlightedWords(query: string): string[] {
+  const words = listQueryWords(query);
+  const contentWords = words.filter(word => !stopWords.has(word));
+  return contentWords.length > 0 ? contentWords : words;
 }

@@ -8,7 +8,12 @@ export const WORD_LIST_ASSET = 'vectors/words.txt';
 export const WORD_VECTORS_ASSET = 'vectors/vectors.bin';
 
 /** A word at this frequency rank has half the weight of a rare word. */
-const HALF_WEIGHT_RANK = 500;
+const HALF_WEIGHT_RANK = 1000;
+const WORD_SUFFIX = /(?:ness|ing|ed|ly|s)$/;
+
+export function getWordWeight(rank: number): number {
+  return rank / (rank + HALF_WEIGHT_RANK);
+}
 
 /** Embeds English text as the sum of its words' unit vectors, weighted down by word frequency. */
 export class WordVectors {
@@ -31,10 +36,10 @@ export class WordVectors {
   }
 
   private findTerm(word: string): WeightedVector | undefined {
-    const rank = this.ranks.get(word);
+    const rank = this.ranks.get(word) ?? this.ranks.get(word.replace(WORD_SUFFIX, ''));
     if (rank !== undefined && !this.terms.has(word)) {
       const vector = this.components.subarray(rank * WORD_VECTOR_DIMENSIONS, (rank + 1) * WORD_VECTOR_DIMENSIONS);
-      this.terms.set(word, { vector, weight: rank / (rank + HALF_WEIGHT_RANK) / getNorm(vector) });
+      this.terms.set(word, { vector, weight: getWordWeight(rank + 1) / getNorm(vector) });
     }
     return this.terms.get(word);
   }

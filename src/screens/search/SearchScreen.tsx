@@ -1,25 +1,101 @@
 import { useState, type ReactElement } from 'react';
-import { ListGroup, ListRow, QueryBoundary, Screen, SearchField } from '../../components/common';
-import { getPageTitle } from '../../domain/pages/pageText';
-import { usePagesByTitle } from '../../hooks/pages/usePageQueries';
-import { replaceScreen } from '../../navigation/navigator';
+import { Button, Chip, ChipRow, QueryBoundary, Screen, SearchField } from '../../components/common';
+import { buildSwitcherSections } from '../../components/search/buildSwitcherSections';
+import { IndexingBanner } from '../../components/search/IndexingBanner';
+import { SwitcherEmptyState } from '../../components/search/SwitcherEmptyState';
+import { SwitcherList } from '../../components/search/SwitcherList';
+import { useOpenSwitcherItem } from '../../components/search/useOpenSwitcherItem';
+import { listHighlightedWords, MAX_QUERY_LENGTH } from '../../domain/search/matchExpressions';
+import { useListKeys } from '../../hooks/commands/useListKeys';
+import { useSearchResults, type SwitcherFilter } from '../../hooks/search/useSearchResults';
+import { commandRegistry } from '../../navigation/commands/commandRegistry';
+import { goBack } from '../../navigation/navigator';
 import type { RouteProps } from '../../navigation/routeTypes';
+import { DEFAULT_HIT_LIMIT } from '../../services/search/searchPages';
 
-export function SearchScreen({ route }: RouteProps<'Search'>): ReactElement {
+/** Under "All", few enough keyword hits that related pages and actions are within reach. */
+const OVERVIEW_HIT_LIMIT = 6;
+
+const filterChips: { filter: SwitcherFilter; label: string }[] = [
+  { filter: 'all', label: 'All' },
+  { filter: 'pages', label: 'Pages' },
+  { filter: 'todos', label: 'Todos' },
+  { filter: 'pdfs', label: 'PDFs' },
+  { filter: 'actions', label: 'Actions' },
+];
+
+/** The quick switcher and the command palette. */
+export function SearchScreen({ route, navigation }: RouteProps<'Search'>): ReactElement {
+  const filter = route.params?.filter ?? 'all';
   const [text, setText] = useState(route.params?.query ?? '');
+  // Read in the first render, while the screen underneath still has its commands registered.
+  const [commands] = useState(() => commandRegistry.getState().commands);
+  const query = text.trim();
+  const resetKey = `${filter} ${query}`;
+  const [paging, setPaging] = useState({ resetKey: '', limit: 0 });
+  const initialLimit = filter === 'all' ? OVERVIEW_HIT_LIMIT : DEFAULT_HIT_LIMIT;
+  const limit = paging.resetKey === resetKey ? paging.limit : initialLimit;
+
+  // One hit beyond the limit shows whether there are more.
+  const { hitsQuery, relatedHits, isSearching } = useSearchResults(query, filter, limit + 1);
+  const hits = hitsQuery.data ?? [];
+  const sections = buildSwitcherSections({ query, filter, hits: hits.slice(0, limit), relatedHits, commands });
+  const items = sections.flatMap(section => section.items);
+  const hasMatches = items.some(item => 'hit' in item || !item.command.acceptsQuery || filter === 'actions');
+  const openItem = useOpenSwitcherItem();
+  const selectedIndex = useListKeys({
+    itemCount: items.length,
+    onSelect: index => openItem(items[index]),
+    onCancel: goBack,
+    resetKey,
+  });
+
+  const searchField = (
+    <SearchField
+      autoFocus
+      placeholder={filter === 'actions' ? 'Search actions' : 'Search your notes'}
+      maxLength={MAX_QUERY_LENGTH}
+      value={text}
+      onChangeText={setText}
+    />
+  );
+  const header = (
+    <>
+      {filter !== 'actions' && <IndexingBanner stage="text" />}
+      {!hasMatches && !isSearching && <SwitcherEmptyState filter={filter} hasQuery={query !== ''} />}
+    </>
+  );
+
   return (
-    <Screen center={<SearchField autoFocus placeholder="Search" value={text} onChangeText={setText} />}>
-      <QueryBoundary query={usePagesByTitle(text)}>
-        {pages => (
-          <ListGroup>
-            {pages.map(page => (
-              <ListRow
-                key={page.id}
-                title={getPageTitle(page)}
-                onPress={() => replaceScreen('Page', { pageId: page.id })}
-              />
-            ))}
-          </ListGroup>
+    <Screen
+      isScrollable={false}
+      leading={null}
+      center={searchField}
+      actions={<Button label="Cancel" variant="plain" isCompact onPress={goBack} />}
+    >
+      <ChipRow>
+        {filterChips.map(chip => (
+          <Chip
+            key={chip.filter}
+            label={chip.label}
+            isSelected={chip.filter === filter}
+            onPress={() => navigation.setParams({ filter: chip.filter })}
+          />
+        ))}
+      </ChipRow>
+      <QueryBoundary query={hitsQuery}>
+        {() => (
+          <SwitcherList
+            sections={sections}
+            words={listHighlightedWords(query)}
+            selectedKey={selectedIndex === null ? undefined : items[selectedIndex]?.key}
+            resetKey={resetKey}
+            header={header}
+            onOpenItem={openItem}
+            onShowMore={
+              hits.length > limit ? () => setPaging({ resetKey, limit: limit + DEFAULT_HIT_LIMIT }) : undefined
+            }
+          />
         )}
       </QueryBoundary>
     </Screen>

@@ -1,5 +1,11 @@
 import { difference, keyBy } from 'es-toolkit';
-import { coversTerms, fuseScores, type PassageScores } from '../../domain/search/fuseScores';
+import {
+  coversTerms,
+  fuseRankings,
+  getSimilarity,
+  MIN_RELATED_SIMILARITY,
+  type PassageScores,
+} from '../../domain/search/fuseRankings';
 import { listQuestionTerms } from '../../domain/search/matchExpressions';
 import type { Passage } from '../../domain/search/passageTypes';
 import type { PageScope } from '../../storage/search/pageScope';
@@ -24,7 +30,9 @@ export interface RankOptions {
 export interface RankedPassage {
   passage: Passage;
   page: PageLabel;
-  /** False for a passage that is merely the closest one. */
+  /** True when the passage is on the query's subject. */
+  isRelated: boolean;
+  /** True when the passage is close enough to the query that it may answer it. */
   isRelevant: boolean;
 }
 
@@ -62,22 +70,21 @@ export async function rankPassages(
     ? await scorePassagesByMeaning(workspace, embedding, { scope, limit, keywordIds })
     : new Map();
 
-  const rankedIds = fuseScores({ keywordScores, expansionScores, similarities });
-  const passages = await findPassages(database, rankedIds);
+  const passages = await findPassages(database, [...keywordIds, ...similarities.keys()]);
   const pages = await listPageLabels(
     database,
     passages.map(passage => passage.pageId),
   );
-  const passagesById = keyBy(passages, passage => passage.id);
   const pagesById = keyBy(pages, page => page.id);
   const termLists = [terms, ...expansions.map(listQuestionTerms)];
+  const signals = { terms, keywordScores, expansionScores, similarities };
 
-  return rankedIds.flatMap(id => {
-    const passage = passagesById[id];
-    const page = passage && pagesById[passage.pageId];
-    if (!passage || !page) return [];
-    const isSimilar = embedding !== null && (similarities.get(id) ?? 0) >= embedding.minRelevantSimilarity;
-    const isRelevant = isSimilar || termLists.some(list => coversTerms(`${page.title}\n${passage.text}`, list));
-    return { passage, page, isRelevant };
+  return fuseRankings(passages, signals).flatMap(passage => {
+    const page = pagesById[passage.pageId];
+    if (!page) return [];
+    const similarity = getSimilarity(passage, similarities);
+    const hasTerms = termLists.some(list => coversTerms(`${page.title}\n${passage.text}`, list));
+    const isRelevant = hasTerms || (embedding !== null && similarity >= embedding.minRelevantSimilarity);
+    return { passage, page, isRelevant, isRelated: isRelevant || similarity >= MIN_RELATED_SIMILARITY };
   });
 }

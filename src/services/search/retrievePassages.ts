@@ -51,7 +51,7 @@ async function listScopeOpenings(database: SqlDatabase, scope: PageScope, limit:
   const pagesById = keyBy(pages, page => page.id);
   return passages.flatMap(passage => {
     const page = pagesById[passage.pageId];
-    return page ? { passage, page, isRelevant: false } : [];
+    return page ? { passage, page, isRelated: false, isRelevant: false } : [];
   });
 }
 

@@ -42,3 +42,12 @@ export function buildSemanticLinkStatements(pageId: string, links: readonly Sema
     ...buildInsertStatements('INSERT INTO semantic_links (from_page_id, to_page_id, weight)', links),
   ];
 }
+
+/** Returns the pages that are most similar to `pageId`, closest first. */
+export async function listSimilarPageIds(database: SqlDatabase, pageId: string): Promise<string[]> {
+  const rows = await database.query<{ id: string }>(
+    'SELECT to_page_id AS id FROM semantic_links WHERE from_page_id = ? ORDER BY weight DESC',
+    [pageId],
+  );
+  return rows.map(({ id }) => id);
+}
