@@ -45,7 +45,8 @@ export function SearchScreen({ route, navigation }: RouteProps<'Search'>): React
   const openItem = useOpenSwitcherItem();
   const selectedIndex = useListKeys({
     itemCount: items.length,
-    onSelect: index => openItem(items[index]),
+    // Enter must not act on the results of an earlier keystroke.
+    onSelect: index => openItem(hitsQuery.isPlaceholderData ? undefined : items[index]),
     onCancel: goBack,
     resetKey,
   });
