@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { SidebarContainer } from '../components/shell/SidebarContainer';
+import { SurfacesHost } from '../components/surfaces/SurfacesHost';
 import { destinationNames, type DestinationName } from '../constants/destinations';
 import { DestinationStack } from './DestinationStack';
 import { NavigationRoot } from './NavigationRoot';
@@ -20,6 +21,7 @@ export function MainNavigator(): ReactElement {
           <Tabs.Screen key={name} name={name} component={DestinationStack} />
         ))}
       </Tabs.Navigator>
+      <SurfacesHost />
     </NavigationRoot>
   );
 }

@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCalendarDay } from '../../domain/dates/formatDates';
 import { useTodosForDay } from '../../hooks/pages/usePageQueries';
+import { useDayEvents } from '../../hooks/surfaces/useDayEvents';
+import { DayEventRow } from '../calendar/DayEventRow';
 import { Button, ListGroup, ListRow, ListSkeleton, QueryBoundary, SectionHeader } from '../common';
 import { TodayTodoRow } from './TodayTodoRow';
 
@@ -11,6 +13,7 @@ const TITLE_INSET = 50;
 export function TodaySection({ nowMs }: { nowMs: number }): ReactElement {
   const today = formatCalendarDay(nowMs);
   const todosQuery = useTodosForDay(today);
+  const events = useDayEvents(today);
   const [visibleCount, setVisibleCount] = useState(TODOS_PER_STEP);
 
   return (
@@ -24,6 +27,9 @@ export function TodaySection({ nowMs }: { nowMs: number }): ReactElement {
             }
           />
           <ListGroup dividerInset={TITLE_INSET}>
+            {events.map(event => (
+              <DayEventRow key={event.id} event={event} day={today} />
+            ))}
             {todos.slice(0, visibleCount).map(todo => (
               <TodayTodoRow key={todo.id} todo={todo} today={today} />
             ))}
@@ -35,7 +41,7 @@ export function TodaySection({ nowMs }: { nowMs: number }): ReactElement {
                 onPress={() => setVisibleCount(visibleCount + TODOS_PER_STEP)}
               />
             )}
-            {todos.length === 0 && (
+            {todos.length + events.length === 0 && (
               <ListRow
                 icon="weather-sunny"
                 tone="amber"

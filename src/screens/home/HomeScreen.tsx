@@ -8,6 +8,7 @@ import { RecentPagesSection } from '../../components/home/RecentPagesSection';
 import { TodaySection } from '../../components/home/TodaySection';
 import { RunningJobsSection } from '../../components/jobs/RunningJobsSection';
 import { SearchButton } from '../../components/search/SearchButton';
+import { RunningTimerCard } from '../../components/surfaces/RunningTimerCard';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { spacing } from '../../constants/theme';
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactElement {
       <View style={styles.sections}>
         <HomeGreeting nowMs={nowMs} hasMascot={Boolean(recentPagesQuery.data?.length)} />
         <SyncBanner />
+        <RunningTimerCard />
         <QueryBoundary
           query={recentPagesQuery}
           emptyState={isAwaitingFirstPull ? <ListSkeleton /> : <HomeEmptyState />}

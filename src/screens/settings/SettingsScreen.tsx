@@ -30,6 +30,7 @@ function QueueBadge(): ReactElement | null {
 export function SettingsScreen(): ReactElement {
   const { account } = useWorkspace();
   const { theme, mascot } = useSettings();
+  const detailRoute = useDetailRoute();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
@@ -53,6 +54,10 @@ export function SettingsScreen(): ReactElement {
           title="Mascot"
           value={mascotLabels[mascot.species]}
         />
+        <CalendarSyncRow
+          isHighlighted={detailRoute?.name === 'CalendarSync'}
+          onPress={() => openDetail('CalendarSync')}
+        />
       </ListGroup>
       <ListGroup label="Your data">
         <SettingsLink
@@ -63,6 +68,10 @@ export function SettingsScreen(): ReactElement {
           trailing={<QueueBadge />}
         />
         <SettingsLink route="Trash" icon="trash-can-outline" tone="neutral" title="Trash" />
+      </ListGroup>
+      <ListGroup label="This device">
+        <SettingsLink route="Reminders" icon="bell-outline" tone="rose" title="Reminders and widgets" />
+        <SettingsLink route="KeyboardShortcuts" icon="keyboard-outline" tone="neutral" title="Keyboard shortcuts" />
       </ListGroup>
       <ListGroup>
         <ListRow isDestructive icon="logout" title="Sign out" onPress={() => setIsConfirmingSignOut(true)} />
