@@ -2,7 +2,6 @@
 package csvtable
 
 import (
-	"bytes"
 	"encoding/csv"
 	"errors"
 	"fmt"
@@ -18,6 +17,7 @@ var (
 	// A comma is a thousands separator only beside a decimal point or another comma: "1,234" alone is ambiguous.
 	numberPattern   = regexp.MustCompile(`^[+-]?(\d+\.?\d*|\.\d+|\d{1,3}(,\d{3})+\.\d+|\d{1,3}(,\d{3}){2,})([eE][+-]?\d{1,2})?$`)
 	nonAlphanumeric = regexp.MustCompile(`[^a-z0-9]+`)
+	lineEndings     = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 	nullValues      = []string{"", "null", "nan", "n/a", "na", "#n/a", "none", "-"}
 	timeLayouts     = []string{time.RFC3339, "2006-01-02T15:04:05Z0700", "2006-01-02T15:04Z07:00", "2006-01-02T15:04:05", "2006-01-02T15:04", time.DateOnly}
 )
@@ -36,7 +36,7 @@ func NormalizeName(name string) string {
 
 // Parse returns the rows below the first record that has all requiredColumns, which are normalized names.
 func Parse(body []byte, requiredColumns ...string) ([]Row, error) {
-	reader := csv.NewReader(bytes.NewReader(bytes.TrimPrefix(body, []byte("\uFEFF"))))
+	reader := csv.NewReader(strings.NewReader(lineEndings.Replace(strings.TrimPrefix(string(body), "\uFEFF"))))
 	reader.FieldsPerRecord = -1
 	reader.TrimLeadingSpace = true
 	var header []string

@@ -12,6 +12,8 @@ import (
 )
 
 const (
+	// More text than this before the first item is part of the report, not its cover and contents.
+	maxCoverBytes = 30_000
 	// More text than this after the signatures is financial statements, not names.
 	minAppendixBytes = 10_000
 	// A shorter document without any item is an error page that the source sent with status 200.
@@ -44,7 +46,7 @@ func ParseDocument(body []byte, filing api.Filing) (Document, error) {
 	// Some annual and quarterly reports use headings of their own, and name the items only in an index at the end.
 	if len(headings) == 0 {
 		document.addUnnumberedSection("Main text", lines)
-	} else if preamble := lines[:headings[0].lineIndex]; countBytes(preamble) > max(minAppendixBytes, countBytes(lines)/2) {
+	} else if preamble := lines[:headings[0].lineIndex]; countBytes(preamble) > maxCoverBytes {
 		document.addUnnumberedSection("Main text", preamble)
 	}
 	for index, itemHeading := range headings {

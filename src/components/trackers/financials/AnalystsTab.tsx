@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { buildRatingsRequest } from '../../../api/marketApi';
+import { spacing } from '../../../constants/theme';
+import { formatMarketDate } from '../../../domain/trackers/formatMarketDates';
+import { formatPrice } from '../../../domain/trackers/formatNumbers';
+import type { AnalystRating, SecurityReference } from '../../../domain/trackers/marketTypes';
+import { useRunOperation } from '../../../hooks/core/useRunOperation';
+import { useMarketData } from '../../../hooks/trackers/useMarketData';
+import { useQuote } from '../../../hooks/trackers/useTrackerQueries';
+import { Badge, EmptyState, ListGroup, ListRow } from '../../common';
+import { MarketBoundary } from '../MarketBoundary';
+import { ConsensusCard } from './ConsensusCard';
+import { PriceTargetsCard } from './PriceTargetsCard';
+import { ratingAppearances } from './ratingAppearances';
+
+export function AnalystsTab({ security }: { security: SecurityReference }): ReactElement {
+  const ratingsData = useMarketData(buildRatingsRequest(security));
+  const quote = useQuote(security).data;
+  const runOperation = useRunOperation();
+
+  function renderRating({ firm, date, rating, target, currency, url }: AnalystRating): ReactElement {
+    return (
+      <ListRow
+        key={firm}
+        title={firm}
+        subtitle={`${target === null ? 'No target' : `Target ${formatPrice(target, currency)}`} · ${formatMarketDate(date)}`}
+        trailing={<Badge {...ratingAppearances[rating]} />}
+        onPress={url ? () => runOperation(({ platform }) => platform.openUrl(url)) : undefined}
+      />
+    );
+  }
+
+  return (
+    <MarketBoundary marketData={ratingsData}>
+      {({ consensus, targets, ratings }) =>
+        consensus ? (
+          <>
+            <ConsensusCard consensus={consensus} ratings={ratings} />
+            {targets && <PriceTargetsCard targets={targets} quote={quote} />}
+            <ListGroup label="Latest from each firm" dividerInset={spacing.lg}>
+              {ratings.map(renderRating)}
+            </ListGroup>
+          </>
+        ) : (
+          <EmptyState
+            icon="account-search-outline"
+            tone="neutral"
+            title="No analyst ratings"
+            message={`This server has no rating of ${security.symbol} from the past 12 months.`}
+          />
+        )
+      }
+    </MarketBoundary>
+  );
+}

@@ -1,0 +1,38 @@
+import { useMemo, type ReactElement } from 'react';
+import { buildFilingDocumentRequest } from '../../api/marketApi';
+import { AppText, Screen } from '../../components/common';
+import { FilingLine } from '../../components/trackers/documents/FilingLine';
+import { ReadingList } from '../../components/trackers/documents/ReadingList';
+import { MarketBoundary } from '../../components/trackers/MarketBoundary';
+import { formatMarketDate } from '../../domain/trackers/formatMarketDates';
+import { useMarketData } from '../../hooks/trackers/useMarketData';
+import type { RouteProps } from '../../navigation/routeTypes';
+
+export function FilingSectionScreen({ route }: RouteProps<'FilingSection'>): ReactElement {
+  const { security, filing, sectionIndex } = route.params;
+  const documentData = useMarketData(buildFilingDocumentRequest(security, filing.accessionNumber));
+  const section = documentData.data?.sections[sectionIndex];
+  const lines = useMemo(() => section?.text.split('\n') ?? [], [section]);
+
+  return (
+    <Screen
+      titleStyle="inline"
+      title={section?.label}
+      subtitle={`${security.symbol} ${filing.form} · ${formatMarketDate(filing.filingDate)}`}
+      background="surface"
+      isScrollable={false}
+    >
+      <MarketBoundary marketData={documentData}>
+        {() => (
+          <ReadingList items={lines} renderItem={line => <FilingLine line={line} />}>
+            {section?.title ? (
+              <AppText role="heading" variant="sheetTitle">
+                {section.title}
+              </AppText>
+            ) : null}
+          </ReadingList>
+        )}
+      </MarketBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { sendMarketRequest, type MarketRequest } from '../../api/marketApi';
+import { ResponseCache } from '../../storage/trackers/ResponseCache';
+import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
+
+const getResponseCache = defineWorkspaceService(workspace => new ResponseCache(workspace.preferences));
+
+export function readCachedMarketData<Data>(workspace: Workspace, request: MarketRequest<Data>): Promise<Data | null> {
+  return getResponseCache(workspace).readResponse(request.path, request.schema);
+}
+
+/** Asks the server, and keeps the response for offline use. */
+export async function fetchMarketData<Data>(
+  workspace: Workspace,
+  request: MarketRequest<Data>,
+  signal?: AbortSignal,
+): Promise<Data> {
+  const data = await sendMarketRequest(workspace.api, request, signal);
+  workspace.runInBackground('Caching a market response', () =>
+    getResponseCache(workspace).writeResponse(request.path, data),
+  );
+  return data;
+}
+
+/** For filings and transcripts, which do not change: a job that resumes offline reads the text that it started with. */
+export async function readMarketDocument<Data>(
+  workspace: Workspace,
+  request: MarketRequest<Data>,
+  signal?: AbortSignal,
+): Promise<Data> {
+  return (await readCachedMarketData(workspace, request)) ?? fetchMarketData(workspace, request, signal);
+}

@@ -1,0 +1,44 @@
+import { allocateOrders, ORDER_STEP } from '../../domain/records/orderKeys';
+import { deleteRecord, restoreRecord, updateRecord, upsertRecord } from '../../domain/records/recordChanges';
+import type { SecurityReference } from '../../domain/trackers/marketTypes';
+import { getTrackedId, isSameSecurity, toSecurityReference } from '../../domain/trackers/securities';
+import { listTracked } from '../../storage/trackers/trackerRepository';
+import type { Workspace } from '../workspace/Workspace';
+
+/** Adds `security` at the end of the watchlist. One that was removed earlier keeps its notes page. */
+export async function trackSecurity({ database, store }: Workspace, security: SecurityReference): Promise<void> {
+  const watchlist = await listTracked(database);
+  if (watchlist.some(tracked => isSameSecurity(tracked, security))) return;
+  const fields = {
+    ...toSecurityReference(security),
+    addedAt: new Date(store.getTime()).toISOString(),
+    order: (watchlist.at(-1)?.order ?? 0) + ORDER_STEP,
+  };
+  await store.commitAction('tracked.add', [
+    upsertRecord('tracked', getTrackedId(security), fields, { ...fields, deletedAt: null }),
+  ]);
+}
+
+export async function removeTracked({ store }: Workspace, trackedId: string): Promise<void> {
+  await store.commitAction('tracked.remove', [deleteRecord('tracked', trackedId)]);
+}
+
+export async function restoreTracked({ store }: Workspace, trackedId: string): Promise<void> {
+  await store.commitAction('tracked.restore', [restoreRecord('tracked', trackedId)]);
+}
+
+/** Moves `trackedId` to the position of `targetId`. Ids, unlike indexes, also hold in a filtered list. */
+export async function moveTracked({ database, store }: Workspace, trackedId: string, targetId: string): Promise<void> {
+  const watchlist = await listTracked(database);
+  const targetIndex = watchlist.findIndex(tracked => tracked.id === targetId);
+  if (targetIndex === -1) return;
+  const { orders, rebalancedItems } = allocateOrders(
+    watchlist.filter(tracked => tracked.id !== trackedId),
+    targetIndex,
+  );
+  const movedItems = [...orders.map(order => ({ id: trackedId, order })), ...rebalancedItems];
+  await store.commitAction(
+    'tracked.move',
+    movedItems.map(({ id, order }) => updateRecord('tracked', id, { order })),
+  );
+}
