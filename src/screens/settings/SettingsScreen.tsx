@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { CalendarSyncRow } from '../../components/calendar/CalendarSyncRow';
 import {
   AccountMascot,
   Badge,
@@ -70,6 +71,7 @@ export function SettingsScreen(): ReactElement {
         <SettingsLink route="Trash" icon="trash-can-outline" tone="neutral" title="Trash" />
       </ListGroup>
       <ListGroup label="This device">
+        <SettingsLink route="SearchSettings" icon="magnify" title="Search index" />
         <SettingsLink route="Reminders" icon="bell-outline" tone="rose" title="Reminders and widgets" />
         <SettingsLink route="KeyboardShortcuts" icon="keyboard-outline" tone="neutral" title="Keyboard shortcuts" />
       </ListGroup>
