@@ -24,6 +24,7 @@ const MAX_VISIBLE_INDENT_LEVEL = 6;
 
 /** Deeper levels share one offset, so that text keeps a usable width on a phone. */
 export function getIndentWidth(indentLevel: number = 0): number {
+  'worklet';
   return Math.min(indentLevel, MAX_VISIBLE_INDENT_LEVEL) * INDENT_WIDTH;
 }
 

@@ -52,9 +52,11 @@ export function readString(content: BlockContent, key: string): string {
 
 const tableRowsSchema = z.array(z.array(z.string()).min(1)).min(1);
 
-/** Returns the cells' inline source. The first row is the header. */
+/** Returns the cells' inline source, in rows of equal length. The first row is the header. */
 export function readTableRows(content: BlockContent): string[][] {
-  return tableRowsSchema.safeParse(content.rows).data ?? [[readString(content, 'text')]];
+  const rows = tableRowsSchema.safeParse(content.rows).data ?? [[readString(content, 'text')]];
+  const length = Math.max(...rows.map(row => row.length));
+  return rows.map(row => Array.from({ length }, (_, index) => row[index] ?? ''));
 }
 
 const instantSchema = z.iso.datetime({ offset: true });

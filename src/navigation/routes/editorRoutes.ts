@@ -1,5 +1,10 @@
+import { PageHistoryScreen } from '../../screens/editor/PageHistoryScreen';
 import type { ScreenLoaders } from '../routeTypes';
 
-export type EditorRoutes = Record<never, undefined>;
+export type EditorRoutes = {
+  PageHistory: { pageId: string };
+};
 
-export const editorScreens: ScreenLoaders<EditorRoutes> = {};
+export const editorScreens: ScreenLoaders<EditorRoutes> = {
+  PageHistory: () => PageHistoryScreen,
+};

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { buildBlockChanges, type BlockDraft, type BlockFields } from '../../domain/blocks/blockDrafts';
 import { listBlockFootnoteIds, listBlockLinks } from '../../domain/blocks/blockText';
-import { formatMarkdown } from '../../domain/markdown/formatMarkdown';
+import { formatMarkdown, type FormatOptions } from '../../domain/markdown/formatMarkdown';
 import { parseMarkdown } from '../../domain/markdown/parseMarkdown';
 import type { MarkdownResolvers } from '../../domain/markdown/resolveReferences';
 import { ensureInbox, INBOX_PAGE_ID } from '../../domain/pages/inbox';
@@ -75,11 +75,11 @@ export async function appendMarkdown(
 }
 
 /** Formats `blocks` with their footnotes and the current titles of the pages that they link to. */
-export async function formatBlocksAsMarkdown({ database }: Workspace, blocks: readonly BlockFields[]): Promise<string> {
+export async function formatBlocksAsMarkdown({ database }: Workspace, blocks: readonly BlockFields[], options?: FormatOptions): Promise<string> {
   const pageIds = blocks.flatMap(listBlockLinks).flatMap(link => link.pageId ?? []);
   const titlesById = new Map((await findRecords(database, 'page', pageIds)).map(page => [page.id, page.title]));
   const footnotes = await findRecords(database, 'footnote', blocks.flatMap(listBlockFootnoteIds));
-  return formatMarkdown(blocks, { footnotes, getLinkTarget: pageId => titlesById.get(pageId) });
+  return formatMarkdown(blocks, { footnotes, getLinkTarget: pageId => titlesById.get(pageId), ...options });
 }
 
 /** Returns the page's blocks as Markdown, without its title. */

@@ -1,0 +1,60 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useBlockDrag } from '../../hooks/editor/useBlockDrag';
+import { useBlockScrolling } from '../../hooks/editor/useBlockScrolling';
+import { useEditorState } from '../../hooks/editor/useEditorState';
+import type { EditorRow } from '../../services/editor/editorState';
+import { BlockRow } from './BlockRow';
+import { DragOverlay } from './DragOverlay';
+import { spacing } from '../../constants/theme';
+
+const FIXED_POSITION = { disabled: true };
+
+/** Keeps the caret above the keyboard, the toolbar and its suggestions. */
+function CaretAwareScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...props} bottomOffset={useEditorState(state => state.toolbarHeight) + spacing.xl} />;
+}
+
+function renderRow({ item }: { item: EditorRow }): ReactElement {
+  return <BlockRow rowKey={item.key} blockId={item.blockId} listNumber={item.listNumber} />;
+}
+
+function getRowKey(row: EditorRow): string {
+  return row.key;
+}
+
+export function BlockList({ header, footer }: { header: ReactElement; footer: ReactElement }): ReactElement {
+  const listRef = useRef<FlashListRef<EditorRow>>(null);
+  const [isListReady, setIsListReady] = useState(false);
+  const rows = useEditorState(state => state.rows);
+  const drag = useBlockDrag(listRef);
+  useBlockScrolling(listRef, isListReady);
+
+  return (
+    <GestureDetector gesture={drag.gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.viewport}>
+        <FlashList
+          ref={listRef}
+          data={rows}
+          keyExtractor={getRowKey}
+          renderItem={renderRow}
+          renderScrollComponent={CaretAwareScrollView}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          maintainVisibleContentPosition={FIXED_POSITION}
+          keyboardShouldPersistTaps="always"
+          keyboardDismissMode="interactive"
+          onLoad={() => setIsListReady(true)}
+        />
+        <DragOverlay drag={drag} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+});

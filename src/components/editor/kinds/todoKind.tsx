@@ -1,0 +1,53 @@
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
+import { useEditor } from '../../../context/EditorContext';
+import { updateBlock } from '../../../services/editor/blockCommands';
+import { Badge, Checkbox, Touchable } from '../../common';
+import { getBlockPlainText } from '../../../domain/blocks/blockText';
+import { openDueDateSheet } from '../sheets/DueDateSheet';
+import type { BlockKind, BlockViewProps } from './BlockKind';
+import { MarkerSlot } from './MarkerSlot';
+
+function TodoCheckbox({ block }: BlockViewProps): ReactElement {
+  const { session, isReadOnly } = useEditor();
+
+  function setChecked(checked: boolean): void {
+    session.workspace.platform.playHaptic('selection');
+    updateBlock(session, block.id, todo => ({ ...todo, checked }));
+  }
+
+  return (
+    <MarkerSlot>
+      <Checkbox label={getBlockPlainText(block) || 'Todo'} isChecked={block.checked === true} disabled={isReadOnly} onChange={setChecked} />
+    </MarkerSlot>
+  );
+}
+
+function DueDateBadge({ block: { id, dueDate, checked } }: BlockViewProps): ReactElement | null {
+  const editor = useEditor();
+  if (dueDate === null) return null;
+  const day = dayjs(dueDate);
+  const dayOffset = day.diff(dayjs().startOf('day'), 'day');
+  const dayName = ['yesterday', 'today', 'tomorrow'][dayOffset + 1] ?? day.format(day.isSame(dayjs(), 'year') ? 'MMM D' : 'MMM D, YYYY');
+  const isOverdue = dayOffset < 0 && !checked;
+  return (
+    <Touchable disabled={editor.isReadOnly} hitSlop={spacing.md} onPress={() => openDueDateSheet(editor, id)} style={styles.badge}>
+      <Badge icon="calendar-outline" label={isOverdue ? `Overdue since ${dayName}` : `Due ${dayName}`} tone={isOverdue ? 'rose' : 'neutral'} />
+    </Touchable>
+  );
+}
+
+export const todoKind: BlockKind = {
+  label: 'Todo',
+  icon: 'checkbox-marked-outline',
+  group: 'Basics',
+  keywords: 'task checkbox checklist',
+  Marker: TodoCheckbox,
+  Footer: DueDateBadge,
+};
+
+const styles = StyleSheet.create({
+  badge: { alignSelf: 'flex-start', paddingVertical: 2 },
+});

@@ -1,0 +1,40 @@
+import { useEffect, type ReactElement } from 'react';
+import { BackHandler, StyleSheet } from 'react-native';
+import { useEditor } from '../../../context/EditorContext';
+import { useEditorState } from '../../../hooks/editor/useEditorState';
+import { selectBlocks } from '../../../services/editor/blockCommands';
+import { AppText } from '../../common';
+import { editorTools } from './editorTools';
+import { defineMenuTool, ToolButton } from './ToolButtons';
+
+/** The tools for selected blocks. Android's back button clears the selection before it leaves the page. */
+export function SelectionToolbar(): ReactElement {
+  const { session } = useEditor();
+  const selectedCount = useEditorState(({ selectedIds }) => selectedIds.size);
+  const { convert, indent, outdent, moveUp, moveDown, selectAll } = editorTools;
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      selectBlocks(session, []);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [session]);
+
+  return (
+    <>
+      <ToolButton tool={{ title: 'Clear selection', icon: 'close', run: () => selectBlocks(session, []) }} />
+      <AppText role="status" variant="secondaryStrong" numberOfLines={1} isNumeric style={styles.count}>
+        {selectedCount.toLocaleString('en-US')} selected
+      </AppText>
+      <ToolButton tool={editorTools.copy} />
+      <ToolButton tool={editorTools.duplicate} />
+      <ToolButton tool={editorTools.delete} color="rose" />
+      <ToolButton tool={defineMenuTool('Block actions', [convert, indent, outdent, moveUp, moveDown, selectAll])} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { flex: 1 },
+});

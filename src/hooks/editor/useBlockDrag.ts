@@ -1,0 +1,124 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { clamp } from 'es-toolkit';
+import { useEffect, useRef, type RefObject } from 'react';
+import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useEditor } from '../../context/EditorContext';
+import { listSubtrees } from '../../domain/editor/outline';
+import { moveBlocks, type DropTarget } from '../../domain/editor/outlineEdits';
+import { selectBlocks } from '../../services/editor/blockCommands';
+import { NO_IDS, type EditorRow } from '../../services/editor/editorState';
+import { findDropTarget } from '../../services/editor/findDropTarget';
+import { useEditorState } from './useEditorState';
+
+type BlockListRef = FlashListRef<EditorRow>;
+
+export interface BlockDrag {
+  gesture: PanGesture;
+  /** In the list's viewport. */
+  pointer: SharedValue<{ y: number; translationX: number; translationY: number }>;
+  /** Where the blocks would drop, in the list's viewport. Null until the pointer has moved. */
+  indicator: SharedValue<{ y: number; indentLevel: number } | null>;
+}
+
+const LONG_PRESS_MS = 350;
+const FRAME_MS = 16;
+const MIN_DRAG_DISTANCE = 8;
+const DISTANCE_PER_INDENT_LEVEL = 40;
+const SCROLL_EDGE_HEIGHT = 80;
+const MAX_SCROLL_STEP = 18;
+
+/** Returns the viewport position of the top of the row at `index`, or of the end of the last row. */
+function getRowTop(list: BlockListRef, index: number): number {
+  const previous = index > 0 ? list.getLayout(index - 1) : undefined;
+  return (previous ? previous.y + previous.height : 0) + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
+}
+
+/** Returns the index of the row at `y`: -1 above the rows, and `rowCount` below them. */
+function findRowIndex(list: BlockListRef, y: number, rowCount: number): number {
+  let index = Math.max(0, list.getFirstVisibleIndex());
+  while (index <= rowCount && getRowTop(list, index) <= y) index += 1;
+  return index - 1;
+}
+
+function scrollNearEdge(list: BlockListRef, y: number): void {
+  const overshoot = y - clamp(y, SCROLL_EDGE_HEIGHT, list.getWindowSize().height - SCROLL_EDGE_HEIGHT);
+  if (overshoot === 0) return;
+  const step = clamp(overshoot / SCROLL_EDGE_HEIGHT, -1, 1) * MAX_SCROLL_STEP;
+  list.scrollToOffset({ offset: Math.max(0, list.getAbsoluteLastScrollOffset() + step), animated: false });
+}
+
+/**
+ * A long press lifts a block with its descendants; releasing it without a move selects it. The gesture belongs to the
+ * list, because a row is recycled when it scrolls away. It is off while typing, when a long press selects text.
+ */
+export function useBlockDrag(listRef: RefObject<BlockListRef | null>): BlockDrag {
+  const { session, isReadOnly } = useEditor();
+  const isTyping = useEditorState(({ caret, isTitleFocused }) => caret !== null || isTitleFocused);
+  const isDragging = useEditorState(({ draggedIds }) => draggedIds.size > 0);
+  const pointer = useSharedValue({ y: 0, translationX: 0, translationY: 0 });
+  const indicator = useSharedValue<{ y: number; indentLevel: number } | null>(null);
+  const dropTargetRef = useRef<DropTarget | null>(null);
+
+  function liftBlocks(y: number): void {
+    const { rows, selectedIds } = session.state.getState();
+    const row = listRef.current && rows[findRowIndex(listRef.current, y, rows.length)];
+    if (!row) return;
+    const blocks = listSubtrees(session.document.listBlocks(), selectedIds.has(row.blockId) ? selectedIds : [row.blockId]);
+    dropTargetRef.current = null;
+    indicator.value = null;
+    session.workspace.platform.playHaptic('lift');
+    session.state.setState({ draggedIds: new Set(blocks.flat().map(block => block.id)) });
+  }
+
+  function dropBlocks(isCanceled: boolean): void {
+    const draggedIds = [...session.state.getState().draggedIds];
+    if (draggedIds.length > 0 && !isCanceled) {
+      const target = dropTargetRef.current;
+      if (target) session.applyEdit(moveBlocks(session.document.listBlocks(), draggedIds, target));
+      else selectBlocks(session, draggedIds);
+    }
+    session.state.setState({ draggedIds: NO_IDS });
+  }
+
+  useEffect(() => {
+    if (!isDragging) return undefined;
+    const timer = setInterval(() => {
+      const list = listRef.current;
+      const { y, translationX, translationY } = pointer.value;
+      if (!list || (!dropTargetRef.current && Math.hypot(translationX, translationY) < MIN_DRAG_DISTANCE)) return;
+      scrollNearEdge(list, y);
+
+      const { rows, draggedIds } = session.state.getState();
+      const [firstId = ''] = draggedIds;
+      const startLevel = session.document.getBlock(firstId)?.indentLevel ?? 0;
+      const rowIndex = clamp(findRowIndex(list, y, rows.length), 0, rows.length - 1);
+      const gapIndex = y < (getRowTop(list, rowIndex) + getRowTop(list, rowIndex + 1)) / 2 ? rowIndex : rowIndex + 1;
+      const target = findDropTarget(session, gapIndex, startLevel + Math.trunc(translationX / DISTANCE_PER_INDENT_LEVEL));
+      dropTargetRef.current = target;
+      indicator.value = { y: getRowTop(list, gapIndex), indentLevel: target.indentLevel };
+    }, FRAME_MS);
+    return () => clearInterval(timer);
+  }, [isDragging, indicator, listRef, pointer, session]);
+
+  const gesture = usePanGesture({
+    enabled: !isReadOnly && !isTyping,
+    activateAfterLongPress: LONG_PRESS_MS,
+    onActivate: ({ y }) => {
+      'worklet';
+      pointer.value = { y, translationX: 0, translationY: 0 };
+      scheduleOnRN(liftBlocks, y);
+    },
+    onUpdate: ({ y, translationX, translationY }) => {
+      'worklet';
+      pointer.value = { y, translationX, translationY };
+    },
+    onDeactivate: ({ canceled }) => {
+      'worklet';
+      scheduleOnRN(dropBlocks, canceled);
+    },
+  });
+
+  return { gesture, pointer, indicator };
+}

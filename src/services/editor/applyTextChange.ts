@@ -1,0 +1,99 @@
+import { contentFormats } from '../../domain/blocks/blockContent';
+import type { BlockDraft } from '../../domain/blocks/blockDrafts';
+import { convertBlock, fitsInBlock, mergeContent, replaceRange } from '../../domain/editor/contentEdits';
+import type { TextChange } from '../../domain/editor/diffText';
+import { createCaret } from '../../domain/editor/editTypes';
+import { createBlock, insertBlock, pasteDrafts } from '../../domain/editor/insertBlocks';
+import { findBlockIndex } from '../../domain/editor/outline';
+import { splitBlock } from '../../domain/editor/splitAndJoin';
+import { findShortcut, isEnterKey, isSlashCommand } from '../../domain/editor/typingRules';
+import { parseMarkdown } from '../../domain/markdown/parseMarkdown';
+import { getBlockText } from '../../domain/pages/pageText';
+import type { Block } from '../../domain/records/recordTypes';
+import { splitLongText } from '../../domain/text/splitLongText';
+import { getCopiedResolvers } from './copyBlocks';
+import type { EditorSession } from './EditorSession';
+import { bindLinksByTitle, restoreCopiedBindings } from './linkBinding';
+
+/** Enter on a second empty line at the end of code or math leaves the block. */
+const VERBATIM_EXIT = '\n\n\n';
+const DIVIDER_SHORTCUT = '---';
+
+function pasteBlocks(session: EditorSession, blockId: string, range: { start: number; end: number }, drafts: BlockDraft[]): void {
+  const edit = pasteDrafts(session.document.listBlocks(), { blockId, start: range.start, end: range.end }, drafts);
+  if (!edit) return;
+  const blocks = edit.blocks.map(block => restoreCopiedBindings(session.workspace, block));
+  session.applyEdit({ ...edit, blocks });
+  bindLinksByTitle(session, blocks);
+}
+
+/** Inserts text without interpreting it. Text beyond a block's size limit continues in blocks of the same kind. */
+function insertText(session: EditorSession, block: Block, change: TextChange): void {
+  const { insertedText } = change;
+  const source = getBlockText(block);
+  const text = replaceRange(source, change, insertedText);
+  let typedBlock = mergeContent(block, { text });
+
+  if (!fitsInBlock(typedBlock.content)) {
+    const drafts = splitLongText(text).map(part => ({ type: block.type, content: { ...block.content, text: part } }));
+    return pasteBlocks(session, block.id, { start: 0, end: source.length }, drafts);
+  }
+  if (/\[.+\]/.test(insertedText)) typedBlock = restoreCopiedBindings(session.workspace, typedBlock);
+  session.applyTyping(typedBlock, createCaret(block.id, change.start + insertedText.length));
+  bindLinksByTitle(session, [typedBlock]);
+}
+
+function pressEnter(session: EditorSession, block: Block, change: TextChange): void {
+  const [textBefore = '', textAfter = ''] = change.insertedText.split('\n');
+  insertText(session, block, { ...change, insertedText: textBefore });
+  const { caret, foldedIds } = session.state.getState();
+  if (caret) session.applyEdit(splitBlock(session.document.listBlocks(), caret, foldedIds));
+  if (textAfter !== '') applyTextChange(session, { start: 0, end: 0, insertedText: textAfter });
+}
+
+/** Replaces `block` and continues in an empty paragraph below it. */
+function continueBelow(session: EditorSession, block: Block): void {
+  const blocks = session.document.listBlocks();
+  const paragraph = createBlock(block.pageId, { indentLevel: block.indentLevel });
+  const edit = insertBlock(blocks, findBlockIndex(blocks, block.id) + 1, paragraph);
+  session.applyEdit({ ...edit, blocks: [block, ...edit.blocks] });
+}
+
+/**
+ * Applies a change of the active block's source: typing, Enter, a conversion shortcut or a paste.
+ * Returns true when it typed the "/" that opens the block menu.
+ */
+export function applyTextChange(session: EditorSession, change: TextChange): boolean {
+  const activeBlock = session.getActiveBlock();
+  if (!activeBlock) return false;
+  const block = { ...activeBlock, deletedAt: null };
+  // Another device may have deleted the block while this change was on its way from the keyboard.
+  if (activeBlock.deletedAt !== null) session.applyTyping(block);
+
+  const { insertedText } = change;
+  const text = replaceRange(getBlockText(block), change, insertedText);
+  const caretOffset = change.start + insertedText.length;
+  const shortcut = findShortcut(block.type, text, change);
+
+  if (contentFormats[block.type] === 'verbatim') {
+    const isExit = insertedText === '\n' && caretOffset === text.length && text.endsWith(VERBATIM_EXIT);
+    if (isExit) continueBelow(session, mergeContent(block, { text: text.slice(0, -VERBATIM_EXIT.length) }));
+    else insertText(session, block, change);
+  } else if (isEnterKey(insertedText)) {
+    pressEnter(session, block, change);
+  } else if (insertedText.includes('\n') && block.type !== 'quote') {
+    pasteBlocks(session, block.id, change, parseMarkdown(insertedText, getCopiedResolvers(session.workspace)));
+  } else if (block.type === 'text' && text === DIVIDER_SHORTCUT && insertedText !== '') {
+    continueBelow(session, { ...block, type: 'divider', content: {} });
+  } else if (shortcut && fitsInBlock({ ...block.content, text })) {
+    // Two steps, so that undo brings back the typed marker as text.
+    insertText(session, block, change);
+    const markerLength = shortcut.marker.length;
+    const convertedBlock = convertBlock(mergeContent(block, { text: text.slice(markerLength) }), shortcut.type);
+    session.applyEdit({ blocks: [convertedBlock], caret: createCaret(block.id, caretOffset - markerLength) });
+  } else {
+    insertText(session, block, change);
+    return isSlashCommand(text, change);
+  }
+  return false;
+}

@@ -1,0 +1,12 @@
+import { getPageTitle } from '../../domain/pages/pageText';
+import type { Page } from '../../domain/records/recordTypes';
+import type { EditorSession } from './EditorSession';
+import { formatBlocksAsMarkdown } from './markdownPages';
+
+/** Opens the share sheet with the page as Markdown, unsaved text included. */
+export async function sharePage({ workspace, document }: EditorSession, page: Page): Promise<void> {
+  const title = getPageTitle(page);
+  const tags = page.tags.map(tag => `#${tag}`).join(' ');
+  const body = await formatBlocksAsMarkdown(workspace, document.listBlocks());
+  await workspace.platform.shareSheet.shareText({ title, text: [`# ${title}`, tags, body].filter(Boolean).join('\n\n') });
+}
