@@ -7,7 +7,11 @@ const revisionListSchema = z.object({
   nextCursor: z.string().nullable(),
 });
 
-export async function fetchRevisions(client: ApiClient, pageId: string, cursor: string | null): Promise<Schemas['RevisionList']> {
+export async function fetchRevisions(
+  client: ApiClient,
+  pageId: string,
+  cursor: string | null,
+): Promise<Schemas['RevisionList']> {
   const response = await client.get<unknown>(`/pages/${pageId}/revisions`, { params: { before: cursor } });
   return parseResponse(revisionListSchema, response.data);
 }

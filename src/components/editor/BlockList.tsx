@@ -15,7 +15,9 @@ const FIXED_POSITION = { disabled: true };
 
 /** Keeps the caret above the keyboard, the toolbar and its suggestions. */
 function CaretAwareScrollView(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView {...props} bottomOffset={useEditorState(state => state.toolbarHeight) + spacing.xl} />;
+  return (
+    <KeyboardAwareScrollView {...props} bottomOffset={useEditorState(state => state.toolbarHeight) + spacing.xl} />
+  );
 }
 
 function renderRow({ item }: { item: EditorRow }): ReactElement {

@@ -30,9 +30,16 @@ export const BlockRow = memo(function BlockRow({ rowKey, blockId, listNumber }: 
 
   return (
     <View style={pageColumnStyle}>
-      <View collapsable={false} style={[styles.row, (isSelected || isHighlighted) && styles.selected, isDragged && styles.dragged]}>
+      <View
+        collapsable={false}
+        style={[styles.row, (isSelected || isHighlighted) && styles.selected, isDragged && styles.dragged]}
+      >
         <View collapsable={false} style={{ marginLeft: getIndentWidth(block.indentLevel) }}>
-          {kind.View ? <kind.View key={blockId} block={block} /> : <TextualBlock rowKey={rowKey} block={block} kind={kind} listNumber={listNumber} />}
+          {kind.View ? (
+            <kind.View key={blockId} block={block} />
+          ) : (
+            <TextualBlock rowKey={rowKey} block={block} kind={kind} listNumber={listNumber} />
+          )}
         </View>
         {isSelecting && (
           <Pressable
@@ -49,7 +56,13 @@ export const BlockRow = memo(function BlockRow({ rowKey, blockId, listNumber }: 
 });
 
 const useStyles = createThemedStyles(colors => ({
-  row: { marginHorizontal: -spacing.sm, marginVertical: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radius.tile },
+  row: {
+    marginHorizontal: -spacing.sm,
+    marginVertical: 1,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.tile,
+  },
   selected: { backgroundColor: colors.primaryTint },
   dragged: { opacity: 0.35 },
 }));

@@ -3,7 +3,13 @@ import { compareByOrder } from '../records/orderKeys';
 import { upsertRecord, type RecordChange } from '../records/recordChanges';
 import { createId } from '../records/recordIds';
 import type { Block } from '../records/recordTypes';
-import { CONTENT_FIELDS, isStructuralChange, listChangedFields, type BlockChange, type EditableField } from './blockFields';
+import {
+  CONTENT_FIELDS,
+  isStructuralChange,
+  listChangedFields,
+  type BlockChange,
+  type EditableField,
+} from './blockFields';
 import { markDeleted } from './contentEdits';
 
 export interface ReceivedChange extends BlockChange {

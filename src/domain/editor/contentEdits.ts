@@ -12,7 +12,9 @@ const MAX_BYTES_PER_CODE_UNIT = 3;
 
 export function fitsInBlock(content: BlockContent): boolean {
   const json = JSON.stringify(content);
-  return json.length * MAX_BYTES_PER_CODE_UNIT <= MAX_BLOCK_CONTENT_BYTES || getByteLength(json) <= MAX_BLOCK_CONTENT_BYTES;
+  return (
+    json.length * MAX_BYTES_PER_CODE_UNIT <= MAX_BLOCK_CONTENT_BYTES || getByteLength(json) <= MAX_BLOCK_CONTENT_BYTES
+  );
 }
 
 export function replaceRange(text: string, { start, end }: TextRange, replacement: string): string {

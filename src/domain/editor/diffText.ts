@@ -12,7 +12,10 @@ export function diffText(before: string, after: string, caretOffset: number): Te
   let suffixLength = 0;
 
   function extendSuffix(limit: number): void {
-    while (suffixLength < limit && before[before.length - 1 - suffixLength] === after[after.length - 1 - suffixLength]) {
+    while (
+      suffixLength < limit &&
+      before[before.length - 1 - suffixLength] === after[after.length - 1 - suffixLength]
+    ) {
       suffixLength += 1;
     }
   }
@@ -32,7 +35,12 @@ export function countChangedCharacters({ start, end, insertedText }: TextChange)
 }
 
 /** A paste over a selection replaces all of it, even where the two texts begin or end alike. */
-export function widenToSelection(before: string, after: string, change: TextChange, { start, end }: TextRange): TextChange {
+export function widenToSelection(
+  before: string,
+  after: string,
+  change: TextChange,
+  { start, end }: TextRange,
+): TextChange {
   if (!change.insertedText.includes('\n') || start > change.start || end < change.end) return change;
   return { start, end, insertedText: after.slice(start, after.length - (before.length - end)) };
 }

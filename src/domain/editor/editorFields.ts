@@ -27,12 +27,18 @@ export const footnoteFormSchema = z
       .transform(addScheme)
       .refine(url => url === '' || isOpenableUrl(url), INVALID_ADDRESS_MESSAGE),
   })
-  .refine(({ text, sourceUrl }) => text !== '' || sourceUrl !== '', { path: ['text'], message: 'Write a note or add a source.' });
+  .refine(({ text, sourceUrl }) => text !== '' || sourceUrl !== '', {
+    path: ['text'],
+    message: 'Write a note or add a source.',
+  });
 
 /** Returns the tag path for typed text, such as `work/deep-dive` for "#work / deep dive", or null when it is not a tag. */
 export function parseTag(text: string): string | null {
   const segments = text.replace(/^\s*#/, '').split('/');
-  const tag = segments.map(segment => segment.trim().replace(/\s+/g, '-')).filter(Boolean).join('/');
+  const tag = segments
+    .map(segment => segment.trim().replace(/\s+/g, '-'))
+    .filter(Boolean)
+    .join('/');
   const spans = parseInline(`#${tag}`);
   return spans.length === 1 && spans[0]?.kind === 'tag' ? tag : null;
 }

@@ -9,7 +9,12 @@ export function flattenContent(block: BlockBody): BlockContent {
   const { type, content } = block;
   const text = getBlockText(block);
   if (type === 'table') {
-    return { ...omit(content, ['rows']), text: readTableRows(content).map(row => row.join(' | ')).join('\n') };
+    return {
+      ...omit(content, ['rows']),
+      text: readTableRows(content)
+        .map(row => row.join(' | '))
+        .join('\n'),
+    };
   }
   const schedule = type === 'schedule' && readSchedule(content);
   if (schedule) return { text: `${text} (${formatScheduleRange(schedule)})`.trim() };

@@ -53,7 +53,9 @@ export function pasteDrafts(blocks: readonly Block[], caret: Caret, drafts: read
   if (!block) return null;
   const { pageId, indentLevel } = block;
   const identified = identifyDrafts(pageId, drafts);
-  const addedBlocks = identified.blocks.map(({ id, fields }) => shiftIndent(createBlock(pageId, fields, id), indentLevel));
+  const addedBlocks = identified.blocks.map(({ id, fields }) =>
+    shiftIndent(createBlock(pageId, fields, id), indentLevel),
+  );
 
   let head = { ...block, content: sliceContent(block.content, 0, caret.start) };
   const [first] = addedBlocks;

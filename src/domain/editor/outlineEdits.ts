@@ -34,7 +34,13 @@ export function deleteBlocks(blocks: readonly Block[], blockIds: readonly string
 export function duplicateBlocks(blocks: readonly Block[], blockIds: readonly string[]): Edit {
   const originals = listSubtrees(blocks, blockIds).flat();
   const index = findBlockIndex(blocks, originals.at(-1)?.id ?? '') + 1;
-  return { blocks: positionBlocks(blocks, index, originals.map(block => createBlock(block.pageId, block))) };
+  return {
+    blocks: positionBlocks(
+      blocks,
+      index,
+      originals.map(block => createBlock(block.pageId, block)),
+    ),
+  };
 }
 
 /** Returns the subtrees of `blockIds` as one list, each with its root at `indentLevel`. */

@@ -18,7 +18,9 @@ function removeAt<Item>(items: readonly Item[], index: number): Item[] {
 }
 
 export function setCellText({ rows, rowIndex, columnIndex }: TableState, text: string): string[][] {
-  return rows.map((row, index) => (index === rowIndex ? row.map((cell, cellIndex) => (cellIndex === columnIndex ? text : cell)) : row));
+  return rows.map((row, index) =>
+    index === rowIndex ? row.map((cell, cellIndex) => (cellIndex === columnIndex ? text : cell)) : row,
+  );
 }
 
 export function insertRowBelow({ rows, rowIndex }: TableState): TableState {

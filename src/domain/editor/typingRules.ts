@@ -28,7 +28,11 @@ const TAG_QUERY_PATTERN = new RegExp(`(?:^|[\\s(])#((?:${TAG_CHARACTER}|/)*)$`);
 const MAX_QUERY_LENGTH = 120;
 
 /** Returns the conversion whose marker `change` has just completed at the start of `text`. */
-export function findShortcut(type: BlockType, text: string, change: TextChange): { marker: string; type: BlockType } | undefined {
+export function findShortcut(
+  type: BlockType,
+  text: string,
+  change: TextChange,
+): { marker: string; type: BlockType } | undefined {
   const changeEnd = change.start + change.insertedText.length;
   const shortcut = shortcuts.find(
     ({ marker }) => change.start < marker.length && changeEnd >= marker.length && text.startsWith(marker),
@@ -63,6 +67,11 @@ export function findSuggestion(text: string, offset: number): Suggestion | null 
   const suggestion: Suggestion =
     pageQuery === undefined
       ? { kind: 'tag', query, start: offset - query.length - 1, end: offset }
-      : { kind: 'page', query, start: offset - query.length - 2, end: offset + (/^[^[\]\n]*\]\]/.exec(text.slice(offset))?.[0].length ?? 0) };
+      : {
+          kind: 'page',
+          query,
+          start: offset - query.length - 2,
+          end: offset + (/^[^[\]\n]*\]\]/.exec(text.slice(offset))?.[0].length ?? 0),
+        };
   return isInsideCodeOrUrl(text, suggestion.start) ? null : suggestion;
 }

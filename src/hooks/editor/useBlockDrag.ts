@@ -65,7 +65,10 @@ export function useBlockDrag(listRef: RefObject<BlockListRef | null>): BlockDrag
     const { rows, selectedIds } = session.state.getState();
     const row = listRef.current && rows[findRowIndex(listRef.current, y, rows.length)];
     if (!row) return;
-    const blocks = listSubtrees(session.document.listBlocks(), selectedIds.has(row.blockId) ? selectedIds : [row.blockId]);
+    const blocks = listSubtrees(
+      session.document.listBlocks(),
+      selectedIds.has(row.blockId) ? selectedIds : [row.blockId],
+    );
     dropTargetRef.current = null;
     indicator.value = null;
     session.workspace.platform.playHaptic('lift');
@@ -95,7 +98,11 @@ export function useBlockDrag(listRef: RefObject<BlockListRef | null>): BlockDrag
       const startLevel = session.document.getBlock(firstId)?.indentLevel ?? 0;
       const rowIndex = clamp(findRowIndex(list, y, rows.length), 0, rows.length - 1);
       const gapIndex = y < (getRowTop(list, rowIndex) + getRowTop(list, rowIndex + 1)) / 2 ? rowIndex : rowIndex + 1;
-      const target = findDropTarget(session, gapIndex, startLevel + Math.trunc(translationX / DISTANCE_PER_INDENT_LEVEL));
+      const target = findDropTarget(
+        session,
+        gapIndex,
+        startLevel + Math.trunc(translationX / DISTANCE_PER_INDENT_LEVEL),
+      );
       dropTargetRef.current = target;
       indicator.value = { y: getRowTop(list, gapIndex), indentLevel: target.indentLevel };
     }, FRAME_MS);

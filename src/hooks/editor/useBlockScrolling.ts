@@ -12,7 +12,8 @@ const VIEW_POSITION = 0.3;
 function scrollIntoView(list: FlashListRef<EditorRow>, session: EditorSession, blockId: string): void {
   const index = session.state.getState().rows.findIndex(row => row.blockId === blockId);
   const { startIndex, endIndex } = list.computeVisibleIndices();
-  if (index >= 0 && (index < startIndex || index > endIndex)) void list.scrollToIndex({ index, viewPosition: VIEW_POSITION });
+  if (index >= 0 && (index < startIndex || index > endIndex))
+    void list.scrollToIndex({ index, viewPosition: VIEW_POSITION });
 }
 
 /** Scrolls to the block that a link points at, and to an active block that a paste or an undo put off screen. */

@@ -1,4 +1,9 @@
-import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { fetchRevisions } from '../../api/revisionsApi';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import type { Block, BlockConflict, Footnote, Page, Schemas } from '../../domain/records/recordTypes';

@@ -6,5 +6,8 @@ const MAX_TAG_COUNT = 12;
 export function useMatchingTags(query: string): string[] {
   const { data: tagCounts = [] } = useTags();
   const segmentPrefix = `/${query.toLowerCase()}`;
-  return tagCounts.map(({ tag }) => tag).filter(tag => `/${tag}`.includes(segmentPrefix)).slice(0, MAX_TAG_COUNT);
+  return tagCounts
+    .map(({ tag }) => tag)
+    .filter(tag => `/${tag}`.includes(segmentPrefix))
+    .slice(0, MAX_TAG_COUNT);
 }

@@ -29,7 +29,9 @@ export function PageHistoryScreen({ route }: RouteProps<'PageHistory'>): ReactEl
   function replaceContent(revision: Revision, block: Block): void {
     runOperation(async workspace => {
       await restoreVersion(workspace, pageId, revision, 'replace');
-      showUndoToast('Earlier version restored', () => runOperation(() => restoreVersion(workspace, pageId, { ...block, blockId: block.id }, 'replace')));
+      showUndoToast('Earlier version restored', () =>
+        runOperation(() => restoreVersion(workspace, pageId, { ...block, blockId: block.id }, 'replace')),
+      );
     });
   }
 
@@ -47,7 +49,11 @@ export function PageHistoryScreen({ route }: RouteProps<'PageHistory'>): ReactEl
         />
       )}
       {revisions.length === 0 && !revisionsQuery.isPending && !revisionsQuery.hasNextPage ? (
-        <EmptyState icon="history" title="Nothing to restore" message="Text that you change or delete on this page is kept here." />
+        <EmptyState
+          icon="history"
+          title="Nothing to restore"
+          message="Text that you change or delete on this page is kept here."
+        />
       ) : (
         <FlashList
           data={revisions}
@@ -57,7 +63,12 @@ export function PageHistoryScreen({ route }: RouteProps<'PageHistory'>): ReactEl
           contentContainerStyle={{ paddingBottom: insets.bottom }}
           onEndReached={loadMoreRevisions}
           ListFooterComponent={revisionsQuery.isFetching ? <ListSkeleton rowCount={3} /> : null}
-          renderItem={({ item: revision }) => <RevisionCard revision={revision} onRestore={block => (block ? setChoice({ revision, block }) : addToPage(revision))} />}
+          renderItem={({ item: revision }) => (
+            <RevisionCard
+              revision={revision}
+              onRestore={block => (block ? setChoice({ revision, block }) : addToPage(revision))}
+            />
+          )}
         />
       )}
       {choice && (
@@ -65,7 +76,11 @@ export function PageHistoryScreen({ route }: RouteProps<'PageHistory'>): ReactEl
           title="Restore this version"
           onClose={() => setChoice(null)}
           items={[
-            { title: 'Replace the current text', icon: 'restore', onPress: () => replaceContent(choice.revision, choice.block) },
+            {
+              title: 'Replace the current text',
+              icon: 'restore',
+              onPress: () => replaceContent(choice.revision, choice.block),
+            },
             { title: 'Add below the current text', icon: 'playlist-plus', onPress: () => addToPage(choice.revision) },
           ]}
         />

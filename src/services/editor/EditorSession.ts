@@ -108,7 +108,9 @@ export class EditorSession {
     const foldedIds = xor([...this.state.getState().foldedIds], blockIds);
     this.state.setState({ foldedIds: new Set(foldedIds) });
     this.updateRows();
-    workspace.runInBackground('Save folded blocks', () => writePreference(workspace.preferences, getFoldPreference(pageId), foldedIds));
+    workspace.runInBackground('Save folded blocks', () =>
+      writePreference(workspace.preferences, getFoldPreference(pageId), foldedIds),
+    );
   }
 
   private applyHistoryEdit(edit: Edit | null): void {
@@ -135,7 +137,9 @@ export class EditorSession {
     const previous = this.state.getState();
     const focusRequestCount = previous.focusRequestCount + 1;
     this.state.setState(
-      caret ? { caret, isCaretRequested: true, focusRequestCount, selectedIds: NO_IDS } : { caret, focusedRowKey: null },
+      caret
+        ? { caret, isCaretRequested: true, focusRequestCount, selectedIds: NO_IDS }
+        : { caret, focusedRowKey: null },
     );
     if (caret?.blockId !== previous.caret?.blockId) this.document.setTypingBlock(null);
   }

@@ -51,7 +51,8 @@ export class InputController {
     const caret = this.getCaret(rowKey);
     const block = this.session.getActiveBlock();
     if (!caret || !block) return;
-    const isOfReplacedText = end > getBlockText(block).length || (start === end && end === this.getReplacedText()?.caretOffset);
+    const isOfReplacedText =
+      end > getBlockText(block).length || (start === end && end === this.getReplacedText()?.caretOffset);
     if (isOfReplacedText && end !== caret.end) return;
     this.session.state.setState({ caret: { blockId: block.id, start, end }, isCaretRequested: false });
   }
@@ -83,10 +84,16 @@ export class InputController {
     if (replacedText && countChangedCharacters(change) > 1) {
       const { start, end, insertedText } = diffText(replacedText.text, text, replacedText.caretOffset);
       if (start === end && start === replacedText.caretOffset && insertedText.length < countChangedCharacters(change)) {
-        return { change: { start: caret.start, end: caret.end, insertedText }, inputCaretOffset: start + insertedText.length };
+        return {
+          change: { start: caret.start, end: caret.end, insertedText },
+          inputCaretOffset: start + insertedText.length,
+        };
       }
     }
-    return { change: widenToSelection(source, text, change, caret), inputCaretOffset: change.start + change.insertedText.length };
+    return {
+      change: widenToSelection(source, text, change, caret),
+      inputCaretOffset: change.start + change.insertedText.length,
+    };
   }
 
   /** iOS applies a pending autocorrection when an input loses the focus, after the caret has moved on. */

@@ -19,7 +19,12 @@ import { bindLinksByTitle, restoreCopiedBindings } from './linkBinding';
 const VERBATIM_EXIT = '\n\n\n';
 const DIVIDER_SHORTCUT = '---';
 
-function pasteBlocks(session: EditorSession, blockId: string, range: { start: number; end: number }, drafts: BlockDraft[]): void {
+function pasteBlocks(
+  session: EditorSession,
+  blockId: string,
+  range: { start: number; end: number },
+  drafts: BlockDraft[],
+): void {
   const edit = pasteDrafts(session.document.listBlocks(), { blockId, start: range.start, end: range.end }, drafts);
   if (!edit) return;
   const blocks = edit.blocks.map(block => restoreCopiedBindings(session.workspace, block));

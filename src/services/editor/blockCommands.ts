@@ -48,7 +48,9 @@ export function addBlock(session: EditorSession, body: BlockBody, commandRange?:
   if (!activeBlock) return;
   const blocks = session.document.listBlocks();
   const { id, pageId, indentLevel } = activeBlock;
-  let block = commandRange ? mergeContent(activeBlock, { text: replaceRange(getBlockText(activeBlock), commandRange, '') }) : activeBlock;
+  let block = commandRange
+    ? mergeContent(activeBlock, { text: replaceRange(getBlockText(activeBlock), commandRange, '') })
+    : activeBlock;
 
   const addedBlocks: Block[] = [];
   if (isTextual(block.type) && getBlockText(block) === '') block = { ...convertBlock(block, body.type), ...body };
@@ -106,11 +108,18 @@ export function toggleSelection(session: EditorSession, blockId: string): void {
 export function attachMedia(session: EditorSession, blockId: string, files: readonly ImportedMedia[]): void {
   const blocks = session.document.listBlocks();
   const block = session.document.getBlock(blockId);
-  const [first, ...others] = files.map(({ media }) => ({ type: media.kind, mediaId: media.id, content: { text: '', fileName: media.fileName } }));
+  const [first, ...others] = files.map(({ media }) => ({
+    type: media.kind,
+    mediaId: media.id,
+    content: { text: '', fileName: media.fileName },
+  }));
   if (!block || !first) return;
   const addedBlocks = others.map(fields => createBlock(block.pageId, { ...fields, indentLevel: block.indentLevel }));
   session.applyEdit({
-    blocks: [{ ...block, ...first, deletedAt: null }, ...positionBlocks(blocks, findBlockIndex(blocks, blockId) + 1, addedBlocks)],
+    blocks: [
+      { ...block, ...first, deletedAt: null },
+      ...positionBlocks(blocks, findBlockIndex(blocks, blockId) + 1, addedBlocks),
+    ],
     changes: files.map(file => file.change),
   });
   void session.document.autosave.flush();

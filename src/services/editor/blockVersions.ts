@@ -19,7 +19,12 @@ export type RestoreMode = 'replace' | 'copy';
 export type KeptVersion = 'current' | 'other' | 'both';
 
 /** A deleted block comes back in its position, whatever the mode. */
-async function buildRestoreChanges({ database }: Workspace, pageId: string, version: BlockVersion, mode: RestoreMode): Promise<RecordChange[]> {
+async function buildRestoreChanges(
+  { database }: Workspace,
+  pageId: string,
+  version: BlockVersion,
+  mode: RestoreMode,
+): Promise<RecordChange[]> {
   const fields = pick(version, ['type', 'content', 'mediaId']);
   const block = await findRecord(database, 'block', version.blockId);
   if (block && (mode === 'replace' || block.deletedAt !== null)) {
@@ -27,12 +32,18 @@ async function buildRestoreChanges({ database }: Workspace, pageId: string, vers
   }
   const blocks = await listPageBlocks(database, pageId);
   const copy = createBlock(pageId, { ...fields, indentLevel: block?.indentLevel ?? 0 });
-  return positionBlocks(blocks, block ? findBlockIndex(blocks, block.id) + 1 : blocks.length, [copy]).map(({ id, order }) =>
-    id === copy.id ? createRecord('block', { ...copy, order }, id) : updateRecord('block', id, { order }),
+  return positionBlocks(blocks, block ? findBlockIndex(blocks, block.id) + 1 : blocks.length, [copy]).map(
+    ({ id, order }) =>
+      id === copy.id ? createRecord('block', { ...copy, order }, id) : updateRecord('block', id, { order }),
   );
 }
 
-export async function restoreVersion(workspace: Workspace, pageId: string, version: BlockVersion, mode: RestoreMode): Promise<void> {
+export async function restoreVersion(
+  workspace: Workspace,
+  pageId: string,
+  version: BlockVersion,
+  mode: RestoreMode,
+): Promise<void> {
   await workspace.store.commitAction('block.restore', await buildRestoreChanges(workspace, pageId, version, mode));
 }
 
@@ -45,16 +56,16 @@ export async function resolveConflict(workspace: Workspace, conflict: BlockConfl
 /** Merges the server's revisions with this device's tombstones, newest first, without empty versions. */
 export function mergeHistory(revisions: readonly Revision[], deletedBlocks: readonly Block[]): Revision[] {
   const localRevisions = deletedBlocks
-    .filter(({ id, content }) => !revisions.some(revision => revision.blockId === id && isEqual(revision.content, content)))
-    .map(
-      (block): Revision => ({
-        ...pick(block, ['id', 'type', 'content', 'mediaId']),
-        blockId: block.id,
-        reason: 'deletion',
-        editedAt: block.updatedAt,
-        createdAt: block.updatedAt,
-      }),
-    );
+    .filter(
+      ({ id, content }) => !revisions.some(revision => revision.blockId === id && isEqual(revision.content, content)),
+    )
+    .map((block): Revision => ({
+      ...pick(block, ['id', 'type', 'content', 'mediaId']),
+      blockId: block.id,
+      reason: 'deletion',
+      editedAt: block.updatedAt,
+      createdAt: block.updatedAt,
+    }));
   return [...revisions, ...localRevisions]
     .filter(revision => revision.mediaId !== null || getBlockPlainText(revision).trim() !== '')
     .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));

@@ -39,7 +39,8 @@ export async function copyBlocks({ workspace, document }: EditorSession, blockId
   const blocks = extractSubtrees(document.listBlocks(), blockIds, 0);
   const pageIds = blocks.flatMap(listBlockLinks).flatMap(link => link.pageId ?? []);
   const links: Bindings = {};
-  for (const page of await findRecords(workspace.database, 'page', pageIds)) links[chooseLinkTarget(links, page)] = page.id;
+  for (const page of await findRecords(workspace.database, 'page', pageIds))
+    links[chooseLinkTarget(links, page)] = page.id;
   const attachments = listAttachments(blocks);
   Object.assign(getCopiedReferences(workspace), { links, attachmentsByPath: new Map(attachments) });
 

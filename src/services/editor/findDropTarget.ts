@@ -15,6 +15,7 @@ export function findDropTarget({ state, document }: EditorSession, rowIndex: num
   const previous = findNeighbor(rowIndex - 1, -1);
   const next = findNeighbor(rowIndex, 1);
   // Blocks dropped into a folded toggle would disappear.
-  const visibleLevel = previous && foldedIds.has(previous.id) ? Math.min(indentLevel, previous.indentLevel) : indentLevel;
+  const visibleLevel =
+    previous && foldedIds.has(previous.id) ? Math.min(indentLevel, previous.indentLevel) : indentLevel;
   return { beforeBlockId: next?.id ?? null, indentLevel: clampDropLevel(visibleLevel, previous, next) };
 }

@@ -5,7 +5,14 @@ import { mergeContent, replaceRange } from '../../domain/editor/contentEdits';
 import { createCaret, type Caret, type TextRange } from '../../domain/editor/editTypes';
 import { toggleFormat, type InlineFormat } from '../../domain/editor/toggleFormat';
 import { UserFacingError } from '../../domain/errors';
-import { bindPageLink, chooseFootnoteLabel, formatFootnoteMarker, getBoundId, readBindings, type LinkedPage } from '../../domain/inline/bindings';
+import {
+  bindPageLink,
+  chooseFootnoteLabel,
+  formatFootnoteMarker,
+  getBoundId,
+  readBindings,
+  type LinkedPage,
+} from '../../domain/inline/bindings';
 import { replaceBracketSpans } from '../../domain/inline/parseInline';
 import { getBlockText } from '../../domain/pages/pageText';
 import { createRecord } from '../../domain/records/recordChanges';
@@ -19,7 +26,9 @@ import { addBinding } from './linkBinding';
 function getInlineSelection(session: EditorSession): { block: Block; caret: Caret; source: string } | null {
   const block = session.getActiveBlock();
   const { caret } = session.state.getState();
-  return block && caret && contentFormats[block.type] === 'inline' ? { block, caret, source: getBlockText(block) } : null;
+  return block && caret && contentFormats[block.type] === 'inline'
+    ? { block, caret, source: getBlockText(block) }
+    : null;
 }
 
 export function formatSelection(session: EditorSession, format: InlineFormat): void {
@@ -31,7 +40,12 @@ export function formatSelection(session: EditorSession, format: InlineFormat): v
 }
 
 /** Replaces `range` of the active block, and leaves the caret after the replacement. */
-export function replaceText(session: EditorSession, range: TextRange, replacement: string, content: Block['content'] = {}): void {
+export function replaceText(
+  session: EditorSession,
+  range: TextRange,
+  replacement: string,
+  content: Block['content'] = {},
+): void {
   const selection = getInlineSelection(session);
   if (!selection) return;
   const { block, source } = selection;
@@ -82,7 +96,9 @@ export function addFootnotes(session: EditorSession, selection: Caret, bodies: r
   if (!block || block.deletedAt !== null) throw new UserFacingError('That text is no longer on the page.');
   const { caret, footnoteIds } = session.state.getState();
   const footnotes = { ...readBindings(block.content, 'footnotes') };
-  const changes = bodies.map(({ text, sourceUrl }) => createRecord('footnote', { text, sourceUrl, blockId: block.id, pageId: block.pageId }));
+  const changes = bodies.map(({ text, sourceUrl }) =>
+    createRecord('footnote', { text, sourceUrl, blockId: block.id, pageId: block.pageId }),
+  );
   let markers = '';
   for (const { id } of changes) {
     const label = chooseFootnoteLabel(footnotes, footnoteIds.length + 1);
@@ -103,7 +119,9 @@ export function removeFootnote(session: EditorSession, footnoteId: string): void
   const blocks = session.document.listBlocks().filter(block => listBlockFootnoteIds(block).includes(footnoteId));
   const editedBlocks = blocks.map(block => {
     const removeMarkers = (source: string): string =>
-      replaceBracketSpans(source, ({ kind, text }) => (kind === 'footnote' && getBoundId(block.content, 'footnotes', text) === footnoteId ? '' : undefined));
+      replaceBracketSpans(source, ({ kind, text }) =>
+        kind === 'footnote' && getBoundId(block.content, 'footnotes', text) === footnoteId ? '' : undefined,
+      );
     return block.type === 'table'
       ? mergeContent(block, { rows: readTableRows(block.content).map(row => row.map(removeMarkers)) })
       : mergeContent(block, { text: removeMarkers(getBlockText(block)) });

@@ -2,7 +2,14 @@ import { contentFormats } from '../../domain/blocks/blockContent';
 import { listBlockLinks, listFootnoteLabels } from '../../domain/blocks/blockText';
 import { mergeContent } from '../../domain/editor/contentEdits';
 import { createCaret } from '../../domain/editor/editTypes';
-import { chooseLinkTarget, getBoundId, readBindings, renameMarkers, type BindingKind, type Bindings } from '../../domain/inline/bindings';
+import {
+  chooseLinkTarget,
+  getBoundId,
+  readBindings,
+  renameMarkers,
+  type BindingKind,
+  type Bindings,
+} from '../../domain/inline/bindings';
 import { getBlockText } from '../../domain/pages/pageText';
 import type { Block } from '../../domain/records/recordTypes';
 import { findPagesByTitles } from '../../storage/editor/linkedPageRepository';
@@ -22,7 +29,10 @@ export function rememberBindings(workspace: Workspace, blocks: readonly Block[])
 }
 
 function listUnboundKeys(block: Block, kind: BindingKind): string[] {
-  const keys = kind === 'links' ? listBlockLinks(block).flatMap(link => (link.pageId ? [] : link.target)) : listFootnoteLabels(block);
+  const keys =
+    kind === 'links'
+      ? listBlockLinks(block).flatMap(link => (link.pageId ? [] : link.target))
+      : listFootnoteLabels(block);
   return keys.filter(key => getBoundId(block.content, kind, key) === null);
 }
 
@@ -50,7 +60,9 @@ export function bindLinksByTitle({ workspace, document }: EditorSession, blocks:
   workspace.runInBackground('Bind page links', async () => {
     const pagesByTitle = await findPagesByTitles(workspace.database, targets);
     const currentBlocks = blocks.flatMap(({ id }) => document.getBlock(id) ?? []);
-    document.applyEdit({ blocks: currentBlocks.map(block => bindMarkers(block, 'links', key => pagesByTitle.get(key)?.id)) });
+    document.applyEdit({
+      blocks: currentBlocks.map(block => bindMarkers(block, 'links', key => pagesByTitle.get(key)?.id)),
+    });
   });
 }
 

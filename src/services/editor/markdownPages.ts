@@ -75,7 +75,11 @@ export async function appendMarkdown(
 }
 
 /** Formats `blocks` with their footnotes and the current titles of the pages that they link to. */
-export async function formatBlocksAsMarkdown({ database }: Workspace, blocks: readonly BlockFields[], options?: FormatOptions): Promise<string> {
+export async function formatBlocksAsMarkdown(
+  { database }: Workspace,
+  blocks: readonly BlockFields[],
+  options?: FormatOptions,
+): Promise<string> {
   const pageIds = blocks.flatMap(listBlockLinks).flatMap(link => link.pageId ?? []);
   const titlesById = new Map((await findRecords(database, 'page', pageIds)).map(page => [page.id, page.title]));
   const footnotes = await findRecords(database, 'footnote', blocks.flatMap(listBlockFootnoteIds));

@@ -8,5 +8,8 @@ export async function sharePage({ workspace, document }: EditorSession, page: Pa
   const title = getPageTitle(page);
   const tags = page.tags.map(tag => `#${tag}`).join(' ');
   const body = await formatBlocksAsMarkdown(workspace, document.listBlocks());
-  await workspace.platform.shareSheet.shareText({ title, text: [`# ${title}`, tags, body].filter(Boolean).join('\n\n') });
+  await workspace.platform.shareSheet.shareText({
+    title,
+    text: [`# ${title}`, tags, body].filter(Boolean).join('\n\n'),
+  });
 }

@@ -4,7 +4,12 @@ import type { SqlDatabase } from '../../platform/storage';
 import { queryRecords } from '../replica/recordQueries';
 
 /** Returns up to `limit` blocks of a page that follow `after`, or its first blocks. */
-export function listBlockBatch(database: SqlDatabase, pageId: string, after: OrderedItem | undefined, limit: number): Promise<Block[]> {
+export function listBlockBatch(
+  database: SqlDatabase,
+  pageId: string,
+  after: OrderedItem | undefined,
+  limit: number,
+): Promise<Block[]> {
   return queryRecords(
     database,
     'block',

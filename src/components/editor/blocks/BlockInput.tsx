@@ -22,7 +22,10 @@ export function BlockInput({ rowKey, block, placeholder }: BlockInputProps): Rea
   const focusProps = useInputFocus(block.id, isActive);
   // A permanently controlled selection would fight the keyboard, so it is passed only after the editor has moved it.
   const requestedCaret = useEditorState(({ caret, isCaretRequested }) => (isActive && isCaretRequested ? caret : null));
-  const selection = useMemo(() => (requestedCaret ? { start: requestedCaret.start, end: requestedCaret.end } : undefined), [requestedCaret]);
+  const selection = useMemo(
+    () => (requestedCaret ? { start: requestedCaret.start, end: requestedCaret.end } : undefined),
+    [requestedCaret],
+  );
   const isProse = contentFormats[block.type] === 'inline';
 
   function changeText(text: string): void {

@@ -21,7 +21,16 @@ interface TableCellProps {
   onChangeText(text: string): void;
 }
 
-export function TableCell({ block, source, label, isHeader, isTableActive, isActive, onActivate, onChangeText }: TableCellProps): ReactElement {
+export function TableCell({
+  block,
+  source,
+  label,
+  isHeader,
+  isTableActive,
+  isActive,
+  onActivate,
+  onChangeText,
+}: TableCellProps): ReactElement {
   const styles = useStyles();
   const { isReadOnly } = useEditor();
   const { faces } = useBlockTypography('table');
@@ -34,7 +43,12 @@ export function TableCell({ block, source, label, isHeader, isTableActive, isAct
 
   if (!isActive && !hasFocus) {
     return (
-      <Pressable aria-label={source === '' ? label : undefined} role={source === '' ? 'button' : undefined} onPress={isReadOnly ? undefined : onActivate} style={tableCellStyle}>
+      <Pressable
+        aria-label={source === '' ? label : undefined}
+        role={source === '' ? 'button' : undefined}
+        onPress={isReadOnly ? undefined : onActivate}
+        style={tableCellStyle}
+      >
         <InlineText {...inlineHandlers} source={source} bindings={block.content} textRole="table" style={headerStyle} />
       </Pressable>
     );

@@ -53,7 +53,11 @@ export function TextualBlock({ rowKey, block, kind, listNumber }: TextualBlockPr
           {getBlockText(block) === '' && block.type !== 'text' ? (
             <Text style={[style, { color: colors.textSecondary }]}>{kind.placeholder ?? kind.label}</Text>
           ) : (
-            <BlockText block={block} {...inlineHandlers} onPressOffset={isReadOnly ? undefined : offset => focusBlock(session, block.id, offset)} />
+            <BlockText
+              block={block}
+              {...inlineHandlers}
+              onPressOffset={isReadOnly ? undefined : offset => focusBlock(session, block.id, offset)}
+            />
           )}
         </Pressable>
       )}

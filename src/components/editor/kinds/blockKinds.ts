@@ -18,12 +18,30 @@ const DESCRIPTION_LENGTH = 80;
 
 /** Every block kind, in the order of the block menu. */
 export const blockKinds: Record<BlockType, BlockKind> = {
-  text: { label: 'Text', icon: 'format-text', group: 'Basics', keywords: 'paragraph', placeholder: 'Write, or type / for blocks' },
+  text: {
+    label: 'Text',
+    icon: 'format-text',
+    group: 'Basics',
+    keywords: 'paragraph',
+    placeholder: 'Write, or type / for blocks',
+  },
   h1: { label: 'Heading 1', icon: 'format-header-1', group: 'Basics', keywords: 'h1 title' },
   h2: { label: 'Heading 2', icon: 'format-header-2', group: 'Basics', keywords: 'h2 subheading' },
   h3: { label: 'Heading 3', icon: 'format-header-3', group: 'Basics', keywords: 'h3 subheading' },
-  bullet: { label: 'Bullet list', icon: 'format-list-bulleted', group: 'Basics', keywords: 'unordered', placeholder: 'List item' },
-  numbered: { label: 'Numbered list', icon: 'format-list-numbered', group: 'Basics', keywords: 'ordered steps', placeholder: 'List item' },
+  bullet: {
+    label: 'Bullet list',
+    icon: 'format-list-bulleted',
+    group: 'Basics',
+    keywords: 'unordered',
+    placeholder: 'List item',
+  },
+  numbered: {
+    label: 'Numbered list',
+    icon: 'format-list-numbered',
+    group: 'Basics',
+    keywords: 'ordered steps',
+    placeholder: 'List item',
+  },
   todo: todoKind,
   toggle: toggleKind,
   quote: { label: 'Quote', icon: 'format-quote-close', group: 'Basics', keywords: 'citation' },
@@ -46,7 +64,9 @@ export const blockTypes = Object.keys(blockKinds) as BlockType[];
 /** Returns the kinds with a word that starts with `query`. */
 export function filterBlockTypes(query: string): BlockType[] {
   const prefix = ` ${query.trim().toLowerCase()}`;
-  return blockTypes.filter(type => ` ${blockKinds[type].label} ${blockKinds[type].keywords}`.toLowerCase().includes(prefix));
+  return blockTypes.filter(type =>
+    ` ${blockKinds[type].label} ${blockKinds[type].keywords}`.toLowerCase().includes(prefix),
+  );
 }
 
 /** Returns the start of the block's text, or the name of its kind. */

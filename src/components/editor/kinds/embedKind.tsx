@@ -28,7 +28,15 @@ function PagePreview({ embed: { pageId, text }, control }: { embed: Embed; contr
   });
   const page = path?.at(-1);
   if (!path || !page) {
-    return <BlockCard icon="file-hidden" tone="neutral" title={getPageTitle({ title: text })} subtitle={path && 'This page was deleted'} control={control} />;
+    return (
+      <BlockCard
+        icon="file-hidden"
+        tone="neutral"
+        title={getPageTitle({ title: text })}
+        subtitle={path && 'This page was deleted'}
+        control={control}
+      />
+    );
   }
   const preview = blocks.map(getBlockPlainText).join(' ').trim().slice(0, PREVIEW_LENGTH) || 'Empty page';
   return (
@@ -48,7 +56,9 @@ function EmbedBlock({ block }: BlockViewProps): ReactElement {
   const isJustAdded = useIsJustAdded(block.id);
   const embed = readEmbed(block.content);
   const openMenu = editor.isReadOnly ? undefined : (): void => openEmbedMenu(editor, block.id);
-  const control = openMenu && <IconButton icon="dots-horizontal" label="Change embed" size={20} color="textSecondary" onPress={openMenu} />;
+  const control = openMenu && (
+    <IconButton icon="dots-horizontal" label="Change embed" size={20} color="textSecondary" onPress={openMenu} />
+  );
 
   useEffect(() => {
     if (isJustAdded) openEmbedMenu(editor, block.id);

@@ -3,34 +3,27 @@ import { StyleSheet, Text } from 'react-native';
 import type { IconName } from '../../../constants/icons';
 import { spacing } from '../../../constants/theme';
 import { useEditor } from '../../../context/EditorContext';
-import { mergeContent } from '../../../domain/editor/contentEdits';
 import type { MediaKind } from '../../../domain/media/mediaTypes';
 import { getBlockText } from '../../../domain/pages/pageText';
 import { useIsActive, useIsJustAdded } from '../../../hooks/editor/useEditorState';
-import { useInputFocus } from '../../../hooks/editor/useInputFocus';
 import { addBlock, attachMedia } from '../../../services/editor/blockCommands';
 import { focusBlock } from '../../../services/editor/linkBinding';
 import { Touchable } from '../../common';
 import { useBlockTypography } from '../../markdown/blockTypography';
 import { MediaBlockView } from '../../media/MediaBlockView';
-import { EditorInput } from '../EditorInput';
+import { PlainTextInput } from '../blocks/PlainTextInput';
 import type { BlockKind, BlockViewProps } from './BlockKind';
 
 function Caption({ block }: BlockViewProps): ReactElement | null {
-  const { session, isReadOnly, runCommand } = useEditor();
+  const { session, isReadOnly } = useEditor();
   const { style } = useBlockTypography('caption');
   const isActive = useIsActive(block.id);
-  const focusProps = useInputFocus(block.id, isActive);
   const caption = getBlockText(block);
 
-  function changeCaption(text: string): void {
-    if (text === `${caption}\n`) addBlock(session, { type: 'text', content: { text: '' } });
-    else session.applyTyping(mergeContent(block, { text }));
-  }
-
   if (isActive) {
+    const addParagraph = (): void => addBlock(session, { type: 'text', content: { text: '' } });
     return (
-      <EditorInput {...focusProps} aria-label="Caption" placeholder="Add a caption" textRole="caption" value={caption} onChangeText={text => runCommand(() => changeCaption(text))} style={styles.caption} />
+      <PlainTextInput block={block} label="Caption" textRole="caption" onSubmit={addParagraph} style={styles.caption} />
     );
   }
   if (isReadOnly) return caption === '' ? null : <Text style={[style, styles.caption]}>{caption}</Text>;
@@ -47,7 +40,13 @@ function MediaBlock({ block, kind }: BlockViewProps & { kind: MediaKind }): Reac
   if (isReadOnly && block.mediaId === null) return null;
   return (
     <>
-      <MediaBlockView kind={kind} pageId={block.pageId} mediaId={block.mediaId} opensPickerOnMount={isJustAdded} onAttach={files => attachMedia(session, block.id, files)} />
+      <MediaBlockView
+        kind={kind}
+        pageId={block.pageId}
+        mediaId={block.mediaId}
+        opensPickerOnMount={isJustAdded}
+        onAttach={files => attachMedia(session, block.id, files)}
+      />
       {block.mediaId !== null && <Caption block={block} />}
     </>
   );

@@ -12,7 +12,10 @@ function ScheduleBlock({ block }: BlockViewProps): ReactElement {
   const { isReadOnly, openSheet } = useEditor();
   const schedule = readSchedule(block.content);
   const isJustAdded = useIsJustAdded(block.id);
-  const editSchedule = useCallback(() => openSheet(onClose => <ScheduleSheet blockId={block.id} onClose={onClose} />), [openSheet, block.id]);
+  const editSchedule = useCallback(
+    () => openSheet(onClose => <ScheduleSheet blockId={block.id} onClose={onClose} />),
+    [openSheet, block.id],
+  );
 
   useEffect(() => {
     if (isJustAdded) editSchedule();

@@ -4,7 +4,16 @@ import { useEditor } from '../../../context/EditorContext';
 import { readTableRows } from '../../../domain/blocks/blockContent';
 import { mergeContent } from '../../../domain/editor/contentEdits';
 import { diffText } from '../../../domain/editor/diffText';
-import { deleteColumn, deleteRow, insertColumnAfter, insertRowBelow, moveToNextCell, setCellText, type CellPosition, type TableState } from '../../../domain/editor/tableEdits';
+import {
+  deleteColumn,
+  deleteRow,
+  insertColumnAfter,
+  insertRowBelow,
+  moveToNextCell,
+  setCellText,
+  type CellPosition,
+  type TableState,
+} from '../../../domain/editor/tableEdits';
 import { useIsActive } from '../../../hooks/editor/useEditorState';
 import { updateBlockContent } from '../../../services/editor/blockCommands';
 import { bindLinksByTitle, focusBlock } from '../../../services/editor/linkBinding';

@@ -20,7 +20,12 @@ function TodoCheckbox({ block }: BlockViewProps): ReactElement {
 
   return (
     <MarkerSlot>
-      <Checkbox label={getBlockPlainText(block) || 'Todo'} isChecked={block.checked === true} disabled={isReadOnly} onChange={setChecked} />
+      <Checkbox
+        label={getBlockPlainText(block) || 'Todo'}
+        isChecked={block.checked === true}
+        disabled={isReadOnly}
+        onChange={setChecked}
+      />
     </MarkerSlot>
   );
 }
@@ -30,11 +35,22 @@ function DueDateBadge({ block: { id, dueDate, checked } }: BlockViewProps): Reac
   if (dueDate === null) return null;
   const day = dayjs(dueDate);
   const dayOffset = day.diff(dayjs().startOf('day'), 'day');
-  const dayName = ['yesterday', 'today', 'tomorrow'][dayOffset + 1] ?? day.format(day.isSame(dayjs(), 'year') ? 'MMM D' : 'MMM D, YYYY');
+  const dayName =
+    ['yesterday', 'today', 'tomorrow'][dayOffset + 1] ??
+    day.format(day.isSame(dayjs(), 'year') ? 'MMM D' : 'MMM D, YYYY');
   const isOverdue = dayOffset < 0 && !checked;
   return (
-    <Touchable disabled={editor.isReadOnly} hitSlop={spacing.md} onPress={() => openDueDateSheet(editor, id)} style={styles.badge}>
-      <Badge icon="calendar-outline" label={isOverdue ? `Overdue since ${dayName}` : `Due ${dayName}`} tone={isOverdue ? 'rose' : 'neutral'} />
+    <Touchable
+      disabled={editor.isReadOnly}
+      hitSlop={spacing.md}
+      onPress={() => openDueDateSheet(editor, id)}
+      style={styles.badge}
+    >
+      <Badge
+        icon="calendar-outline"
+        label={isOverdue ? `Overdue since ${dayName}` : `Due ${dayName}`}
+        tone={isOverdue ? 'rose' : 'neutral'}
+      />
     </Touchable>
   );
 }

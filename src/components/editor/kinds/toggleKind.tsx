@@ -18,7 +18,12 @@ function FoldButton({ block }: BlockViewProps): ReactElement {
 
   return (
     <MarkerSlot>
-      <IconButton icon={isFolded ? 'chevron-right' : 'chevron-down'} label={`${isFolded ? 'Expand' : 'Collapse'} ${getBlockPlainText(block)}`} size={22} onPress={toggleFold} />
+      <IconButton
+        icon={isFolded ? 'chevron-right' : 'chevron-down'}
+        label={`${isFolded ? 'Expand' : 'Collapse'} ${getBlockPlainText(block)}`}
+        size={22}
+        onPress={toggleFold}
+      />
     </MarkerSlot>
   );
 }

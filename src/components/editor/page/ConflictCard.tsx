@@ -33,7 +33,13 @@ export function ConflictCard({ pageId }: { pageId: string }): ReactElement | nul
           <AppText variant="label" color="textSecondary" style={styles.title}>
             {label}
           </AppText>
-          <Button label="Keep this" variant="plain" isCompact onPress={() => keepVersion(kept)} style={styles.keepButton} />
+          <Button
+            label="Keep this"
+            variant="plain"
+            isCompact
+            onPress={() => keepVersion(kept)}
+            style={styles.keepButton}
+          />
         </View>
         {preview}
       </View>
@@ -54,17 +60,40 @@ export function ConflictCard({ pageId }: { pageId: string }): ReactElement | nul
           </AppText>
         )}
       </View>
-      {renderVersion('On the page now', 'current', isOnPage ? <VersionPreview version={block} /> : <AppText color="textSecondary">This block was deleted.</AppText>)}
-      {renderVersion(`Other version · ${formatRelativeTime(conflict.editedAt)}`, 'other', <VersionPreview version={conflict} />)}
+      {renderVersion(
+        'On the page now',
+        'current',
+        isOnPage ? (
+          <VersionPreview version={block} />
+        ) : (
+          <AppText color="textSecondary">This block was deleted.</AppText>
+        ),
+      )}
+      {renderVersion(
+        `Other version · ${formatRelativeTime(conflict.editedAt)}`,
+        'other',
+        <VersionPreview version={conflict} />,
+      )}
       {isOnPage && <Button label="Keep both" isCompact onPress={() => keepVersion('both')} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: { gap: spacing.sm, marginVertical: spacing.sm, padding: spacing.md, borderRadius: radius.card, backgroundColor: colors.amberTint },
+  card: {
+    gap: spacing.sm,
+    marginVertical: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.amberTint,
+  },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-  version: { paddingHorizontal: spacing.md, paddingBottom: spacing.md, borderRadius: radius.field, backgroundColor: colors.surface },
+  version: {
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.surface,
+  },
   keepButton: { marginRight: -spacing.md },
 }));

@@ -27,7 +27,10 @@ export function EditorBanner(): ReactElement | null {
         <Banner
           icon="trash-can-outline"
           message="This page is in the trash."
-          action={{ label: 'Restore', onPress: () => runCommand(({ workspace, pageId }) => restorePage(workspace, pageId)) }}
+          action={{
+            label: 'Restore',
+            onPress: () => runCommand(({ workspace, pageId }) => restorePage(workspace, pageId)),
+          }}
         />
       )}
     </View>

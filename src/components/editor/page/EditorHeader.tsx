@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { sizes } from '../../../constants/theme';
@@ -8,21 +8,24 @@ import { getPageTitle } from '../../../domain/pages/pageText';
 import type { Page } from '../../../domain/records/recordTypes';
 import { countWords } from '../../../domain/text/countWords';
 import { formatCount } from '../../../domain/text/formatCount';
-import { useLayout } from '../../../hooks/core/useLayout';
 import { useEditorState } from '../../../hooks/editor/useEditorState';
 import { useEndEditing } from '../../../hooks/editor/useEndEditing';
 import { goBack, openPage } from '../../../navigation/navigator';
 import { AppText, IconButton, MenuSheet, ScreenHeader, Touchable } from '../../common';
 import { PageIconTile } from '../../pages/PageIconTile';
 import { usePageMenu } from '../../pages/usePageMenu';
-import { historyAction, listPageActions, runPageAction, shareAction } from '../pageActions';
 import { useEditorCommands } from '../useEditorCommands';
+import { usePageActions } from '../usePageActions';
 
 function Breadcrumb({ ancestors }: { ancestors: readonly Page[] }): ReactElement | null {
   const { openSheet } = useEditor();
   const parent = ancestors.at(-1);
   if (!parent) return null;
-  const items = ancestors.map(page => ({ title: getPageTitle(page), leading: <PageIconTile page={page} />, onPress: () => openPage(page.id) }));
+  const items = ancestors.map(page => ({
+    title: getPageTitle(page),
+    leading: <PageIconTile page={page} />,
+    onPress: () => openPage(page.id),
+  }));
   const chooseAncestor = (): void => openSheet(onClose => <MenuSheet title="Go to" items={items} onClose={onClose} />);
   return (
     <Touchable onPress={ancestors.length === 1 ? () => openPage(parent.id) : chooseAncestor} style={styles.breadcrumb}>
@@ -35,18 +38,18 @@ function Breadcrumb({ ancestors }: { ancestors: readonly Page[] }): ReactElement
 
 /** The bar with the breadcrumb and the page's actions. */
 export function EditorHeader({ page, ancestors }: { page: Page; ancestors: readonly Page[] }): ReactElement {
-  const editor = useEditor();
-  const { session, isReadOnly } = editor;
-  const { hasFixedSidebar } = useLayout();
+  const { session, isReadOnly } = useEditor();
+  const pageActions = usePageActions(page);
+  const [headerActions, menuActions] = partition(pageActions, action => action.isInHeader === true);
   // While typing, the toolbar has Undo.
   const showsUndo = useEditorState(({ canUndo, caret }) => canUndo && !caret) && !isReadOnly;
   const [statistics, setStatistics] = useState('');
   const { openMenu, menuSheet } = usePageMenu({
     footnote: statistics,
     onTrashed: goBack,
-    getExtraItems: () => listPageActions(page).map(action => ({ ...action, onPress: () => runPageAction(action, page, editor) })),
+    getExtraItems: () => menuActions.map(action => ({ ...action, onPress: action.run })),
   });
-  useEditorCommands(page);
+  useEditorCommands(pageActions);
   useEndEditing();
 
   function openPageMenu(): void {
@@ -61,10 +64,10 @@ export function EditorHeader({ page, ancestors }: { page: Page; ancestors: reado
   const actions = (
     <>
       {showsUndo && <IconButton icon="undo" label="Undo last edit" onPress={() => session.undo()} />}
-      {(hasFixedSidebar && !isReadOnly ? [historyAction, shareAction] : [shareAction]).map(action => (
-        <IconButton key={action.title} icon={action.icon} label={action.title} onPress={() => runPageAction(action, page, editor)} />
+      {headerActions.map(action => (
+        <IconButton key={action.title} icon={action.icon} label={action.title} onPress={action.run} />
       ))}
-      {!isReadOnly && <IconButton icon="dots-horizontal" label="Page menu" onPress={openPageMenu} />}
+      {!isReadOnly && <IconButton icon="dots-horizontal" label="Page actions" onPress={openPageMenu} />}
     </>
   );
   return (

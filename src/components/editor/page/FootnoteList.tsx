@@ -33,7 +33,15 @@ export function FootnoteList(): ReactElement | null {
                 {[getInlinePlainText(text), sourceUrl && getHostName(sourceUrl)].filter(Boolean).join(' · ')}
               </AppText>
             </Touchable>
-            {sourceUrl ? <IconButton icon="open-in-new" label={`Open source ${index + 1}`} size={17} color="textSecondary" onPress={() => openUrl(sourceUrl)} /> : null}
+            {sourceUrl ? (
+              <IconButton
+                icon="open-in-new"
+                label={`Open source ${index + 1}`}
+                size={17}
+                color="textSecondary"
+                onPress={() => openUrl(sourceUrl)}
+              />
+            ) : null}
           </View>
         );
       })}

@@ -38,15 +38,31 @@ export function PageFooter({ page }: { page: Page }): ReactElement {
   }
   return (
     <View style={pageColumnStyle}>
-      <Pressable role="button" aria-label={isEmpty ? undefined : 'Continue writing'} disabled={isReadOnly} onPress={continueWriting} style={styles.writingArea}>
-        {isEmpty && <Text style={[style, { color: colors.textSecondary }]}>{isReadOnly ? 'This page is empty.' : 'Start writing'}</Text>}
+      <Pressable
+        role="button"
+        aria-label={isEmpty ? undefined : 'Continue writing'}
+        disabled={isReadOnly}
+        onPress={continueWriting}
+        style={styles.writingArea}
+      >
+        {isEmpty && (
+          <Text style={[style, { color: colors.textSecondary }]}>
+            {isReadOnly ? 'This page is empty.' : 'Start writing'}
+          </Text>
+        )}
       </Pressable>
       <View style={styles.sections}>
         <FootnoteList />
         {!page.isDatabase && <SubPageList pageId={page.id} />}
         <BacklinksSection pageId={page.id} />
       </View>
-      <Pressable accessible={false} tabIndex={-1} disabled={isReadOnly} onPress={continueWriting} style={{ height: END_SPACE_HEIGHT + insets.bottom }} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={isReadOnly}
+        onPress={continueWriting}
+        style={{ height: END_SPACE_HEIGHT + insets.bottom }}
+      />
     </View>
   );
 }

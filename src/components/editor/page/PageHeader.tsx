@@ -6,6 +6,7 @@ import { INBOX_PAGE_ID } from '../../../domain/pages/inbox';
 import type { Page } from '../../../domain/records/recordTypes';
 import { openTag } from '../../../navigation/openTag';
 import { Badge, Touchable } from '../../common';
+import { RowProperties } from '../../databases/RowProperties';
 import { PageIconSheet } from '../../pages/PageIconSheet';
 import { PageIconTile } from '../../pages/PageIconTile';
 import { pageColumnStyle } from '../pageColumnStyle';
@@ -24,7 +25,10 @@ export function PageHeader({ page, isNew }: { page: Page; isNew?: boolean }): Re
         {isReadOnly || page.id === INBOX_PAGE_ID ? (
           icon
         ) : (
-          <Touchable aria-label="Change icon" onPress={() => openSheet(onClose => <PageIconSheet page={page} onClose={onClose} />)}>
+          <Touchable
+            aria-label="Change icon"
+            onPress={() => openSheet(onClose => <PageIconSheet page={page} onClose={onClose} />)}
+          >
             {icon}
           </Touchable>
         )}
@@ -37,11 +41,16 @@ export function PageHeader({ page, isNew }: { page: Page; isNew?: boolean }): Re
           </Touchable>
         ))}
         {!isReadOnly && (
-          <Touchable hitSlop={TAG_HIT_SLOP} onPress={() => openSheet(onClose => <PageTagsSheet pageId={page.id} onClose={onClose} />)} style={styles.tag}>
+          <Touchable
+            hitSlop={TAG_HIT_SLOP}
+            onPress={() => openSheet(onClose => <PageTagsSheet pageId={page.id} onClose={onClose} />)}
+            style={styles.tag}
+          >
             <Badge label={page.tags.length > 0 ? 'Edit tags' : 'Add tags'} icon="tag-outline" tone="neutral" />
           </Touchable>
         )}
       </View>
+      {!isReadOnly && <RowProperties page={page} />}
       {!isReadOnly && <ConflictCard pageId={page.id} />}
     </View>
   );
@@ -52,6 +61,12 @@ const TAG_HIT_SLOP = { top: spacing.sm, bottom: spacing.sm };
 const styles = StyleSheet.create({
   header: { paddingTop: 6, paddingBottom: 2 },
   icon: { alignSelf: 'flex-start', marginBottom: 10 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginTop: spacing.sm, marginBottom: spacing.xs },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+  },
   tag: { maxWidth: '100%', paddingVertical: 3 },
 });

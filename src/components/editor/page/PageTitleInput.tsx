@@ -12,7 +12,8 @@ export function PageTitleInput({ page, isNew }: { page: Page; isNew?: boolean })
   const isFocused = useEditorState(state => state.isTitleFocused);
   // The typed title hides the stored one until the input has lost the focus and the store has caught up or moved on.
   const [draft, setDraft] = useState<{ title: string; storedTitleAtBlur?: string } | null>(null);
-  if (draft && !isFocused && (page.title === draft.title || page.title !== (draft.storedTitleAtBlur ?? page.title))) setDraft(null);
+  if (draft && !isFocused && (page.title === draft.title || page.title !== (draft.storedTitleAtBlur ?? page.title)))
+    setDraft(null);
 
   return (
     <EditorInput

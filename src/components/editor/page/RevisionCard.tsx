@@ -36,7 +36,13 @@ export function RevisionCard({ revision, onRestore }: RevisionCardProps): ReactE
         {isCurrent ? (
           <Badge label="On the page" tone="green" icon="check" />
         ) : (
-          <Button label="Restore" variant="plain" isCompact onPress={() => onRestore(liveBlock)} style={styles.button} />
+          <Button
+            label="Restore"
+            variant="plain"
+            isCompact
+            onPress={() => onRestore(liveBlock)}
+            style={styles.button}
+          />
         )}
       </View>
       <VersionPreview version={revision} />

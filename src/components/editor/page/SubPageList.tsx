@@ -19,10 +19,31 @@ export function SubPageList({ pageId }: { pageId: string }): ReactElement | null
   return (
     <ListGroup label="Sub-pages">
       {pages.slice(0, limit).map(page => (
-        <ListRow key={page.id} leading={<PageIconTile page={page} />} title={getPageTitle(page)} onPress={() => openPage(page.id)} />
+        <ListRow
+          key={page.id}
+          leading={<PageIconTile page={page} />}
+          title={getPageTitle(page)}
+          onPress={() => openPage(page.id)}
+        />
       ))}
-      {pages.length > limit && <ListRow icon="chevron-down" tone="neutral" title="Show more" hasChevron={false} onPress={() => setLimit(limit + PAGE_BATCH_SIZE)} />}
-      {!isReadOnly && <ListRow icon="plus" tone="neutral" title="New sub-page" hasChevron={false} onPress={() => createPage(pageId)} />}
+      {pages.length > limit && (
+        <ListRow
+          icon="chevron-down"
+          tone="neutral"
+          title="Show more"
+          hasChevron={false}
+          onPress={() => setLimit(limit + PAGE_BATCH_SIZE)}
+        />
+      )}
+      {!isReadOnly && (
+        <ListRow
+          icon="plus"
+          tone="neutral"
+          title="New sub-page"
+          hasChevron={false}
+          onPress={() => createPage(pageId)}
+        />
+      )}
     </ListGroup>
   );
 }

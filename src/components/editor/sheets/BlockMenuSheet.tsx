@@ -26,7 +26,13 @@ function KindGrids({ types, highlightedType, onSelect }: KindGridsProps): ReactE
       label={groupName}
       tiles={groupTypes.map(type => {
         const { label, icon, group, tone = groupTones[group] } = blockKinds[type];
-        return { label, icon, tone, detail: type === highlightedType ? 'Press Enter' : undefined, onPress: () => onSelect(type) };
+        return {
+          label,
+          icon,
+          tone,
+          detail: type === highlightedType ? 'Press Enter' : undefined,
+          onPress: () => onSelect(type),
+        };
       })}
     />
   ));
@@ -49,7 +55,12 @@ function BlockMenu({ sheet, query, onChangeQuery, commandRange }: BlockMenuProps
     sheet.close(() => addBlock(session, { type, content }, commandRange));
   }
 
-  const selectedIndex = useListKeys({ itemCount: types.length, resetKey: query, onSelect: index => selectType(types[index]), onCancel: sheet.close });
+  const selectedIndex = useListKeys({
+    itemCount: types.length,
+    resetKey: query,
+    onSelect: index => selectType(types[index]),
+    onCancel: sheet.close,
+  });
   const searchField = (
     <SearchField
       placeholder="Search blocks"
@@ -65,7 +76,12 @@ function BlockMenu({ sheet, query, onChangeQuery, commandRange }: BlockMenuProps
     <Sheet sheet={sheet} title="Add a block" isTall header={searchField}>
       <KindGrids types={types} highlightedType={types[selectedIndex ?? -1]} onSelect={selectType} />
       {types.length === 0 && (
-        <EmptyState icon="magnify" title="No such block" message="Try “table”, “todo” or “image”." action={{ label: 'Back to writing', variant: 'secondary', onPress: sheet.close }} />
+        <EmptyState
+          icon="magnify"
+          title="No such block"
+          message="Try “table”, “todo” or “image”."
+          action={{ label: 'Back to writing', variant: 'secondary', onPress: sheet.close }}
+        />
       )}
     </Sheet>
   );
@@ -100,7 +116,9 @@ export function SlashMenuSheet({ slashOffset, onClose }: { slashOffset: number; 
     session.applyTyping(mergeContent(block, { text }), createCaret(block.id, start + newQuery.length));
   }
 
-  return <BlockMenu sheet={sheet} query={query} onChangeQuery={changeQuery} commandRange={{ start: slashOffset, end }} />;
+  return (
+    <BlockMenu sheet={sheet} query={query} onChangeQuery={changeQuery} commandRange={{ start: slashOffset, end }} />
+  );
 }
 
 export function ConvertSheet({ onClose }: { onClose(): void }): ReactElement {
@@ -108,7 +126,10 @@ export function ConvertSheet({ onClose }: { onClose(): void }): ReactElement {
   const sheet = useSheet(onClose);
   return (
     <Sheet sheet={sheet} title="Turn into">
-      <KindGrids types={blockTypes.filter(isTextual)} onSelect={type => sheet.close(() => convertTargets(session, type))} />
+      <KindGrids
+        types={blockTypes.filter(isTextual)}
+        onSelect={type => sheet.close(() => convertTargets(session, type))}
+      />
     </Sheet>
   );
 }

@@ -29,13 +29,24 @@ function DueDateSheet({ blockId, onClose }: { blockId: string; onClose(): void }
     <Sheet sheet={sheet} title="Due date" footer={footer}>
       <ChipRow wraps>
         {Object.entries(dayOffsetsByLabel).map(([label, dayOffset]) => (
-          <Chip key={label} label={label} onPress={() => saveDueDate(formatCalendarDay(dayjs().add(dayOffset, 'day')))} />
+          <Chip
+            key={label}
+            label={label}
+            onPress={() => saveDueDate(formatCalendarDay(dayjs().add(dayOffset, 'day')))}
+          />
         ))}
       </ChipRow>
       <ListGroup footnote="From this day on, the todo shows under Today on Home.">
         <ListRow
           title="Date"
-          control={<DateControl mode="date" accessibilityLabel="Due date" value={dayjs(day).toDate()} onChange={date => setDay(formatCalendarDay(date))} />}
+          control={
+            <DateControl
+              mode="date"
+              accessibilityLabel="Due date"
+              value={dayjs(day).toDate()}
+              onChange={date => setDay(formatCalendarDay(date))}
+            />
+          }
         />
       </ListGroup>
     </Sheet>

@@ -56,7 +56,10 @@ function FootnoteSheet({ footnote, onSave, onRemove, onClose }: FootnoteSheetPro
 
 export function openNewFootnote({ session, openSheet }: Editor): void {
   const { caret } = session.state.getState();
-  if (caret) openSheet(onClose => <FootnoteSheet onSave={async body => addFootnotes(session, caret, [body])} onClose={onClose} />);
+  if (caret)
+    openSheet(onClose => (
+      <FootnoteSheet onSave={async body => addFootnotes(session, caret, [body])} onClose={onClose} />
+    ));
 }
 
 export function openFootnote({ isReadOnly, runCommand, openSheet }: Editor, footnoteId: string): void {

@@ -29,7 +29,11 @@ export function PageTagsSheet({ pageId, onClose }: { pageId: string; onClose(): 
     setText('');
   }
 
-  const footer = typedTag ? <Button label={`Add #${typedTag}`} onPress={() => addTag(typedTag)} /> : <Button label="Done" onPress={sheet.close} />;
+  const footer = typedTag ? (
+    <Button label={`Add #${typedTag}`} onPress={() => addTag(typedTag)} />
+  ) : (
+    <Button label="Done" onPress={sheet.close} />
+  );
   return (
     <Sheet sheet={sheet} title="Tags" footer={footer}>
       <TextField
@@ -50,7 +54,13 @@ export function PageTagsSheet({ pageId, onClose }: { pageId: string; onClose(): 
           <GroupLabel>On this page</GroupLabel>
           <ChipRow wraps>
             {tags.map(tag => (
-              <Chip key={tag} label={`#${tag}`} isSelected trailingIcon="close" onPress={() => saveTags(tags.filter(pageTag => pageTag !== tag))} />
+              <Chip
+                key={tag}
+                label={`#${tag}`}
+                isSelected
+                trailingIcon="close"
+                onPress={() => saveTags(tags.filter(pageTag => pageTag !== tag))}
+              />
             ))}
           </ChipRow>
         </View>

@@ -28,7 +28,9 @@ function TimeRow({ label, time, isAllDay, onChange }: TimeRowProps): ReactElemen
       </AppText>
       <View style={styles.controls}>
         <DateControl mode="date" accessibilityLabel={`${label} date`} value={value} onChange={onChange} />
-        {!isAllDay && <DateControl mode="time" accessibilityLabel={`${label} time`} value={value} onChange={onChange} />}
+        {!isAllDay && (
+          <DateControl mode="time" accessibilityLabel={`${label} time`} value={value} onChange={onChange} />
+        )}
       </View>
     </View>
   );
@@ -55,16 +57,39 @@ export function ScheduleSheet({ blockId, onClose }: { blockId: string; onClose()
         onChangeText={title => saveSchedule({ ...schedule, text: title })}
       />
       <ListGroup dividerInset={spacing.lg}>
-        <ListRow title="All day" control={<Toggle label="All day" isOn={isAllDay} onChange={isOn => saveSchedule(setAllDay(schedule, isOn))} />} />
-        <TimeRow label="Start" time={start} isAllDay={isAllDay} onChange={time => saveSchedule(setStartTime(schedule, time))} />
-        <TimeRow label="End" time={end} isAllDay={isAllDay} onChange={time => saveSchedule(setEndTime(schedule, time))} />
+        <ListRow
+          title="All day"
+          control={
+            <Toggle label="All day" isOn={isAllDay} onChange={isOn => saveSchedule(setAllDay(schedule, isOn))} />
+          }
+        />
+        <TimeRow
+          label="Start"
+          time={start}
+          isAllDay={isAllDay}
+          onChange={time => saveSchedule(setStartTime(schedule, time))}
+        />
+        <TimeRow
+          label="End"
+          time={end}
+          isAllDay={isAllDay}
+          onChange={time => saveSchedule(setEndTime(schedule, time))}
+        />
       </ListGroup>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.row, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs, padding: spacing.sm, paddingLeft: 14 },
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    paddingLeft: 14,
+  },
   label: { flexGrow: 1 },
   controls: { flexDirection: 'row', gap: spacing.xs },
 });

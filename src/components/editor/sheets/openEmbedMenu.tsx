@@ -14,7 +14,8 @@ export function openEmbedMenu({ session, runCommand, openSheet }: Editor, blockI
 
   function loadTitle(url: string): void {
     runCommand(async () => {
-      if (!(await fetchLinkCard(session, blockId, url))) showToast('The link is saved, but its title couldn’t be loaded.');
+      if (!(await fetchLinkCard(session, blockId, url)))
+        showToast('The link is saved, but its title couldn’t be loaded.');
     });
   }
 
@@ -24,11 +25,19 @@ export function openEmbedMenu({ session, runCommand, openSheet }: Editor, blockI
   }
 
   function choosePage(): void {
-    openSheet(onClose => <PagePickerSheet title="Embed a page" onSelect={page => setContent({ text: page.title, pageId: page.id })} onClose={onClose} />);
+    openSheet(onClose => (
+      <PagePickerSheet
+        title="Embed a page"
+        onSelect={page => setContent({ text: page.title, pageId: page.id })}
+        onClose={onClose}
+      />
+    ));
   }
 
   function enterAddress(): void {
-    openSheet(onClose => <AddressSheet title="Embed a link" initialUrl={embed.url} onSubmit={embedLink} onClose={onClose} />);
+    openSheet(onClose => (
+      <AddressSheet title="Embed a link" initialUrl={embed.url} onSubmit={embedLink} onClose={onClose} />
+    ));
   }
 
   openSheet(onClose => (
@@ -36,9 +45,25 @@ export function openEmbedMenu({ session, runCommand, openSheet }: Editor, blockI
       title="Embed"
       onClose={onClose}
       items={[
-        { title: 'A page', subtitle: 'A preview of one of your pages', icon: 'file-document-outline', onPress: choosePage },
-        { title: 'A web link', subtitle: 'A card with the link’s title', icon: 'web', tone: 'blue', onPress: enterAddress },
-        embed.url !== '' && { title: 'Reload the title', icon: 'refresh', tone: 'neutral', onPress: () => loadTitle(embed.url) },
+        {
+          title: 'A page',
+          subtitle: 'A preview of one of your pages',
+          icon: 'file-document-outline',
+          onPress: choosePage,
+        },
+        {
+          title: 'A web link',
+          subtitle: 'A card with the link’s title',
+          icon: 'web',
+          tone: 'blue',
+          onPress: enterAddress,
+        },
+        embed.url !== '' && {
+          title: 'Reload the title',
+          icon: 'refresh',
+          tone: 'neutral',
+          onPress: () => loadTitle(embed.url),
+        },
       ]}
     />
   ));

@@ -21,7 +21,11 @@ export function EditorToolbar(): ReactElement {
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.dock}>
       {(isTyping || isSelecting) && (
-        <View onLayout={({ nativeEvent }) => session.state.setState({ toolbarHeight: nativeEvent.layout.height - insets.bottom })}>
+        <View
+          onLayout={({ nativeEvent }) =>
+            session.state.setState({ toolbarHeight: nativeEvent.layout.height - insets.bottom })
+          }
+        >
           <View style={styles.column}>
             <Suggestions />
           </View>

@@ -25,7 +25,12 @@ const MAX_HEIGHT_FRACTION = 0.22;
 function SuggestionList({ items, suggestion, onDismiss }: SuggestionsProps & { items: MenuItem[] }): ReactElement {
   const styles = useStyles();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
-  const selectedIndex = useListKeys({ itemCount: items.length, resetKey: suggestion.query, onSelect: index => items[index]?.onPress(), onCancel: onDismiss });
+  const selectedIndex = useListKeys({
+    itemCount: items.length,
+    resetKey: suggestion.query,
+    onSelect: index => items[index]?.onPress(),
+    onCancel: onDismiss,
+  });
   return (
     <View role="group" aria-label="Suggestions" style={styles.card}>
       <ScrollView keyboardShouldPersistTaps="always" style={{ maxHeight }}>
@@ -41,16 +46,19 @@ function PageSuggestions({ suggestion, onDismiss }: SuggestionsProps): ReactElem
   const { runCommand } = useEditor();
   const title = suggestion.query.trim();
   const { data: pages = [] } = usePageSuggestions(title);
-  const items = pages.map(
-    (page): MenuItem => ({
-      leading: <PageIconTile page={page} />,
-      title: getPageTitle(page),
-      subtitle: page.path,
-      onPress: () => runCommand(session => insertPageLink(session, suggestion, page)),
-    }),
-  );
+  const items = pages.map((page): MenuItem => ({
+    leading: <PageIconTile page={page} />,
+    title: getPageTitle(page),
+    subtitle: page.path,
+    onPress: () => runCommand(session => insertPageLink(session, suggestion, page)),
+  }));
   if (title !== '' && !pages.some(page => page.isExactMatch)) {
-    items.push({ title: `Create “${title}”`, icon: 'plus', tone: 'neutral', onPress: () => runCommand(session => insertLinkToNewPage(session, suggestion, title)) });
+    items.push({
+      title: `Create “${title}”`,
+      icon: 'plus',
+      tone: 'neutral',
+      onPress: () => runCommand(session => insertLinkToNewPage(session, suggestion, title)),
+    });
   }
   return items.length > 0 ? <SuggestionList items={items} suggestion={suggestion} onDismiss={onDismiss} /> : null;
 }
@@ -59,7 +67,11 @@ function TagSuggestions({ suggestion, onDismiss }: SuggestionsProps): ReactEleme
   const { runCommand } = useEditor();
   // The index already holds the unfinished tag once it is saved.
   const tags = useMatchingTags(suggestion.query).filter(tag => tag !== suggestion.query.toLowerCase());
-  const items = tags.map((tag): MenuItem => ({ title: tag, icon: 'pound', onPress: () => runCommand(session => replaceText(session, suggestion, `#${tag} `)) }));
+  const items = tags.map((tag): MenuItem => ({
+    title: tag,
+    icon: 'pound',
+    onPress: () => runCommand(session => replaceText(session, suggestion, `#${tag} `)),
+  }));
   return items.length > 0 ? <SuggestionList items={items} suggestion={suggestion} onDismiss={onDismiss} /> : null;
 }
 

@@ -12,7 +12,15 @@ interface ToolButtonProps {
 
 export function ToolButton({ tool, color = 'textSecondary', disabled }: ToolButtonProps): ReactElement {
   const editor = useEditor();
-  return <IconButton icon={tool.icon} label={tool.title} color={color} disabled={disabled} onPress={() => editor.runCommand(() => tool.run(editor))} />;
+  return (
+    <IconButton
+      icon={tool.icon}
+      label={tool.title}
+      color={color}
+      disabled={disabled}
+      onPress={() => editor.runCommand(() => tool.run(editor))}
+    />
+  );
 }
 
 /** Returns a tool that opens a menu of `tools`. */

@@ -50,7 +50,9 @@ function BlockTools({ onShowFormats }: { onShowFormats(): void }): ReactElement 
       <ToolButton tool={editorTools.undo} disabled={!canUndo} />
       {canRedo && <ToolButton tool={editorTools.redo} />}
       <ToolButton tool={editorTools.delete} />
-      <ToolButton tool={defineMenuTool('Block actions', [duplicate, copy, moveUp, moveDown, select, editorTools.delete])} />
+      <ToolButton
+        tool={defineMenuTool('Block actions', [duplicate, copy, moveUp, moveDown, select, editorTools.delete])}
+      />
     </>
   );
 }
@@ -65,13 +67,29 @@ export function TypingToolbar(): ReactElement {
 
   return (
     <>
-      <ScrollView key={String(showsFormats)} horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tools}>
+      <ScrollView
+        key={String(showsFormats)}
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tools}
+      >
         {showsFormats ? (
           <>
             {hasSelection ? (
-              selectionActions.map(action => <Chip key={action.title} label={action.title} icon={action.icon} onPress={() => runSelectionAction(action, editor)} />)
+              selectionActions.map(action => (
+                <Chip
+                  key={action.title}
+                  label={action.title}
+                  icon={action.icon}
+                  onPress={() => runSelectionAction(action, editor)}
+                />
+              ))
             ) : (
-              <ToolButton tool={{ title: 'Close formatting', icon: 'chevron-left', run: () => setIsFormatRowOpen(false) }} color="primary" />
+              <ToolButton
+                tool={{ title: 'Close formatting', icon: 'chevron-left', run: () => setIsFormatRowOpen(false) }}
+                color="primary"
+              />
             )}
             {[...formatTools, editorTools.pageLink].map(tool => (
               <ToolButton key={tool.title} tool={tool} />

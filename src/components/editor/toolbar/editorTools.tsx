@@ -1,7 +1,13 @@
 import type { IconName } from '../../../constants/icons';
 import type { Editor } from '../../../context/EditorContext';
 import type { Edit } from '../../../domain/editor/editTypes';
-import { duplicateBlocks, indentBlocks, moveBlocksDown, moveBlocksUp, outdentBlocks } from '../../../domain/editor/outlineEdits';
+import {
+  duplicateBlocks,
+  indentBlocks,
+  moveBlocksDown,
+  moveBlocksUp,
+  outdentBlocks,
+} from '../../../domain/editor/outlineEdits';
 import type { InlineFormat } from '../../../domain/editor/toggleFormat';
 import type { Block } from '../../../domain/records/recordTypes';
 import { showToast, showUndoToast } from '../../../hooks/core/toasts';
@@ -26,20 +32,36 @@ function defineFormatTool(format: InlineFormat, title: string, icon: IconName, s
   return { title, icon, shortcut, run: ({ session }) => formatSelection(session, format) };
 }
 
-function defineOutlineTool(title: string, icon: IconName, edit: (blocks: Block[], blockIds: string[]) => Edit | null, shortcut?: Shortcut): EditorTool {
-  return { title, icon, shortcut, run: ({ session }) => session.applyEdit(edit(session.document.listBlocks(), getTargetIds(session))) };
+function defineOutlineTool(
+  title: string,
+  icon: IconName,
+  edit: (blocks: Block[], blockIds: string[]) => Edit | null,
+  shortcut?: Shortcut,
+): EditorTool {
+  return {
+    title,
+    icon,
+    shortcut,
+    run: ({ session }) => session.applyEdit(edit(session.document.listBlocks(), getTargetIds(session))),
+  };
 }
 
 export const formatTools: EditorTool[] = [
   defineFormatTool('bold', 'Bold', 'format-bold', { key: 'b', modifiers: 'command' }),
   defineFormatTool('italic', 'Italic', 'format-italic', { key: 'i', modifiers: 'command' }),
-  defineFormatTool('strikethrough', 'Strikethrough', 'format-strikethrough-variant', { key: 'x', modifiers: 'commandShift' }),
+  defineFormatTool('strikethrough', 'Strikethrough', 'format-strikethrough-variant', {
+    key: 'x',
+    modifiers: 'commandShift',
+  }),
   defineFormatTool('highlight', 'Highlight', 'marker', { key: 'h', modifiers: 'commandShift' }),
   defineFormatTool('code', 'Inline code', 'code-tags', { key: 'e', modifiers: 'command' }),
   {
     title: 'Web link',
     icon: 'link-variant',
-    run: ({ session, openSheet }) => openSheet(onClose => <AddressSheet title="Add a link" onSubmit={url => insertWebLink(session, url)} onClose={onClose} />),
+    run: ({ session, openSheet }) =>
+      openSheet(onClose => (
+        <AddressSheet title="Add a link" onSubmit={url => insertWebLink(session, url)} onClose={onClose} />
+      )),
   },
   { title: 'Footnote', icon: 'format-superscript', run: openNewFootnote },
   defineFormatTool('math', 'Inline math', 'sigma'),
@@ -47,22 +69,46 @@ export const formatTools: EditorTool[] = [
 ];
 
 export const editorTools = {
-  addBlock: { title: 'Add a block', icon: 'plus-circle', run: ({ openSheet }) => openSheet(onClose => <BlockMenuSheet onClose={onClose} />) },
-  convert: { title: 'Turn into', icon: 'format-size', run: ({ openSheet }) => openSheet(onClose => <ConvertSheet onClose={onClose} />) },
+  addBlock: {
+    title: 'Add a block',
+    icon: 'plus-circle',
+    run: ({ openSheet }) => openSheet(onClose => <BlockMenuSheet onClose={onClose} />),
+  },
+  convert: {
+    title: 'Turn into',
+    icon: 'format-size',
+    run: ({ openSheet }) => openSheet(onClose => <ConvertSheet onClose={onClose} />),
+  },
   todo: {
     title: 'Todo',
     icon: 'checkbox-marked-outline',
     run: ({ session }) => convertTargets(session, session.getActiveBlock()?.type === 'todo' ? 'text' : 'todo'),
   },
-  dueDate: { title: 'Due date', icon: 'calendar-outline', run: editor => openDueDateSheet(editor, getTargetIds(editor.session)[0] ?? '') },
+  dueDate: {
+    title: 'Due date',
+    icon: 'calendar-outline',
+    run: editor => openDueDateSheet(editor, getTargetIds(editor.session)[0] ?? ''),
+  },
   pageLink: { title: 'Link to a page', icon: 'code-brackets', run: ({ session }) => startSuggestion(session, '[[') },
   indent: defineOutlineTool('Indent', 'format-indent-increase', indentBlocks, { key: ']', modifiers: 'command' }),
   outdent: defineOutlineTool('Outdent', 'format-indent-decrease', outdentBlocks, { key: '[', modifiers: 'command' }),
   moveUp: defineOutlineTool('Move up', 'arrow-up', moveBlocksUp),
   moveDown: defineOutlineTool('Move down', 'arrow-down', moveBlocksDown),
   duplicate: defineOutlineTool('Duplicate', 'content-duplicate', duplicateBlocks, { key: 'd', modifiers: 'command' }),
-  select: { title: 'Select blocks', icon: 'checkbox-multiple-marked-outline', run: ({ session }) => selectBlocks(session, getTargetIds(session)) },
-  selectAll: { title: 'Select all', icon: 'select-all', run: ({ session }) => selectBlocks(session, session.document.listBlocks().map(block => block.id)) },
+  select: {
+    title: 'Select blocks',
+    icon: 'checkbox-multiple-marked-outline',
+    run: ({ session }) => selectBlocks(session, getTargetIds(session)),
+  },
+  selectAll: {
+    title: 'Select all',
+    icon: 'select-all',
+    run: ({ session }) =>
+      selectBlocks(
+        session,
+        session.document.listBlocks().map(block => block.id),
+      ),
+  },
   copy: {
     title: 'Copy',
     icon: 'content-copy',
@@ -80,6 +126,16 @@ export const editorTools = {
       if (!session.getActiveBlock()) showUndoToast('Deleted', () => session.undo());
     },
   },
-  undo: { title: 'Undo', icon: 'undo', shortcut: { key: 'z', modifiers: 'command' }, run: ({ session }) => session.undo() },
-  redo: { title: 'Redo', icon: 'redo', shortcut: { key: 'z', modifiers: 'commandShift' }, run: ({ session }) => session.redo() },
+  undo: {
+    title: 'Undo',
+    icon: 'undo',
+    shortcut: { key: 'z', modifiers: 'command' },
+    run: ({ session }) => session.undo(),
+  },
+  redo: {
+    title: 'Redo',
+    icon: 'redo',
+    shortcut: { key: 'z', modifiers: 'commandShift' },
+    run: ({ session }) => session.redo(),
+  },
 } satisfies Record<string, EditorTool>;

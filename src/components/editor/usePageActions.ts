@@ -1,0 +1,62 @@
+import { compact } from 'es-toolkit';
+import type { IconName } from '../../constants/icons';
+import type { Tone } from '../../constants/theme';
+import { useEditor } from '../../context/EditorContext';
+import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
+import type { Page } from '../../domain/records/recordTypes';
+import { useAiSource } from '../../hooks/ai/useAiSource';
+import { useLayout } from '../../hooks/core/useLayout';
+import { openScreen, replaceScreen } from '../../navigation/navigator';
+import { sharePage } from '../../services/editor/sharePage';
+import { summarizePage } from '../../services/summary/summaryCommands';
+import { openAiSettings } from '../ai/SetUpAi';
+
+export interface PageAction {
+  title: string;
+  icon: IconName;
+  tone?: Tone;
+  /** Shows the action as a header button instead of in the page menu. */
+  isInHeader?: boolean;
+  run(): unknown;
+}
+
+/** The editor's actions for the header, the page menu and the command palette. Each saves the page before it runs. */
+export function usePageActions(page: Page): PageAction[] {
+  const { session, runCommand } = useEditor();
+  const { hasFixedSidebar } = useLayout();
+  const { isConfigured } = useAiSource();
+  const { workspace, pageId } = session;
+
+  const actions: (PageAction | false)[] = [
+    {
+      title: 'Page history',
+      icon: 'history',
+      isInHeader: hasFixedSidebar,
+      run: () => openScreen('PageHistory', { pageId }),
+    },
+    { title: 'Share as Markdown', icon: 'export-variant', isInHeader: true, run: () => sharePage(session, page) },
+    page.isDatabase && { title: 'Show as database', icon: 'table', run: () => replaceScreen('Page', { pageId }) },
+    !page.isDatabase &&
+      pageId !== INBOX_PAGE_ID && {
+        title: 'Convert to database',
+        icon: 'table',
+        run: () => openScreen('ConvertDatabase', { pageId }),
+      },
+    {
+      title: 'Summarize',
+      icon: 'creation-outline',
+      tone: 'violet',
+      run: isConfigured ? () => summarizePage(workspace, pageId) : openAiSettings,
+    },
+    { title: 'Ask about this page', icon: 'chat-outline', tone: 'violet', run: () => openScreen('Chat', { pageId }) },
+  ];
+
+  return compact(actions).map(action => ({
+    ...action,
+    run: () =>
+      runCommand(async () => {
+        await session.document.autosave.flush();
+        await action.run();
+      }),
+  }));
+}

@@ -1,0 +1,39 @@
+import { expect } from '@playwright/test';
+import type { Device } from './Device';
+
+export function getBlockInput(device: Device) {
+  return device.getField('Block text');
+}
+
+export async function openSeededPage(device: Device, ...page: Parameters<Device['addPage']>) {
+  const ids = await device.addPage(...page);
+  await device.openScreen('Page', { pageId: ids.pageId });
+  await expect(device.getField('Page title')).toBeVisible();
+  return ids;
+}
+
+/** Opens an empty page with the caret in its first block. */
+export async function startWriting(device: Device, title = 'Notes') {
+  const { pageId } = await openSeededPage(device, { title });
+  await device.pressButton('Start writing');
+  await expect(getBlockInput(device)).toBeFocused();
+  return pageId;
+}
+
+/** Waits until the stored blocks are `expectedLines`: one "type: text" for each, indented by two spaces a level. */
+export async function expectOutline(device: Device, pageId: string, expectedLines: string[]) {
+  const sql = `SELECT printf('%*s%s: %s', indent_level * 2, '', type, content ->> 'text') AS line FROM blocks
+    WHERE page_id = ? AND deleted_at IS NULL ORDER BY "order", id`;
+  const readLines = async () => {
+    const rows = await device.page.evaluate(query => window.sheaf.getWorkspace().database.query(query.sql, [query.pageId]), { sql, pageId });
+    return rows.map(row => row.line);
+  };
+  await expect.poll(readLines).toEqual(expectedLines);
+}
+
+/** Presses the block with `text` until it lifts, and keeps the pointer down. */
+export async function liftBlock(device: Device, text: string) {
+  await device.getText(text).hover();
+  await device.page.mouse.down();
+  await expect(device.page.getByRole('checkbox', { name: `Select ${text}` })).toBeVisible();
+}
