@@ -18,7 +18,6 @@ export interface GraphNode extends Pick<Page, 'id' | 'title' | 'icon' | 'isDatab
 }
 
 export interface Graph {
-  /** Best connected first. */
   nodes: GraphNode[];
   /** At most one for each pair of nodes. */
   edges: GraphEdge[];

@@ -79,6 +79,14 @@ export const staticCommands: Command[] = [
     },
   },
   {
+    id: 'graph.open',
+    title: 'Graph',
+    icon: 'graph-outline',
+    group: 'Go to',
+    keywords: 'links map connections',
+    run: () => openScreen('Graph'),
+  },
+  {
     id: 'trash.open',
     title: 'Trash',
     icon: 'trash-can-outline',

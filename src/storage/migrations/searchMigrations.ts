@@ -136,6 +136,7 @@ export const searchMigrations: Migration[] = [
         PRIMARY KEY (from_page_id, to_page_id)
       ) WITHOUT ROWID`,
       'CREATE INDEX semantic_links_by_target ON semantic_links (to_page_id)',
+      'CREATE INDEX semantic_links_by_weight ON semantic_links (weight)',
 
       'CREATE TABLE extracted_passages (passage_id INTEGER PRIMARY KEY, extracted_at TEXT NOT NULL)',
       `CREATE TABLE concepts (

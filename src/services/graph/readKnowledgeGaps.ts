@@ -1,0 +1,71 @@
+import { keyBy, upperFirst } from 'es-toolkit';
+import type { SqlDatabase } from '../../platform/storage';
+import { findPagesByTitles } from '../../storage/editor/linkedPageRepository';
+import {
+  listFrequentConcepts,
+  listIsolatedPages,
+  listMissingTargets,
+  listUnlinkedSimilarPages,
+  type MentionedTitle,
+  type PagePair,
+} from '../../storage/graph/gapRepository';
+import { listPageLabels, type PageLabel } from '../../storage/search/pageSearchRepository';
+import type { Workspace } from '../workspace/Workspace';
+
+const MAX_GAPS_PER_KIND = 20;
+const CONCEPT_CANDIDATE_COUNT = 200;
+
+export interface LinkSuggestion {
+  page: PageLabel;
+  /** Null when no page is similar enough. */
+  similarPage: PageLabel | null;
+}
+
+export interface KnowledgeGaps {
+  /** Often mentioned, without a page of their own. */
+  concepts: MentionedTitle[];
+  missingTargets: MentionedTitle[];
+  isolatedPages: LinkSuggestion[];
+  unlinkedPairs: LinkSuggestion[];
+}
+
+async function listConceptsWithoutPage(
+  database: SqlDatabase,
+  missingTargets: MentionedTitle[],
+): Promise<MentionedTitle[]> {
+  const concepts = (await listFrequentConcepts(database, CONCEPT_CANDIDATE_COUNT)).map(concept => ({
+    ...concept,
+    spellings: [concept.title, concept.key, `${concept.title}s`, concept.title.replace(/y$/, 'ies')],
+  }));
+  const pagesByTitle = await findPagesByTitles(
+    database,
+    concepts.flatMap(({ spellings }) => spellings),
+  );
+  const missingTitles = new Set(missingTargets.map(({ title }) => title.toLowerCase()));
+  return concepts
+    .filter(({ spellings }) => !spellings.some(text => pagesByTitle.has(text) || missingTitles.has(text.toLowerCase())))
+    .slice(0, MAX_GAPS_PER_KIND)
+    .map(({ title, pageCount }) => ({ title: upperFirst(title), pageCount }));
+}
+
+async function buildLinkSuggestions(database: SqlDatabase, pairs: readonly PagePair[]): Promise<LinkSuggestion[]> {
+  const pages = await listPageLabels(
+    database,
+    pairs.flatMap(pair => [pair.pageId, pair.similarPageId ?? '']),
+  );
+  const pagesById = keyBy(pages, page => page.id);
+  return pairs.flatMap(({ pageId, similarPageId }) => {
+    const page = pagesById[pageId];
+    return page ? { page, similarPage: pagesById[similarPageId ?? ''] ?? null } : [];
+  });
+}
+
+export async function readKnowledgeGaps({ database }: Workspace): Promise<KnowledgeGaps> {
+  const missingTargets = await listMissingTargets(database, MAX_GAPS_PER_KIND);
+  return {
+    missingTargets,
+    concepts: await listConceptsWithoutPage(database, missingTargets),
+    isolatedPages: await buildLinkSuggestions(database, await listIsolatedPages(database, MAX_GAPS_PER_KIND)),
+    unlinkedPairs: await buildLinkSuggestions(database, await listUnlinkedSimilarPages(database, MAX_GAPS_PER_KIND)),
+  };
+}
