@@ -13,6 +13,13 @@ export interface StudioTool {
 
 export const studioToolGroups: { label: string; tools: StudioTool[] }[] = [
   {
+    label: 'Capture',
+    tools: [
+      { label: 'Scanner', icon: 'line-scan', tone: 'amber', route: 'Scanner' },
+      { label: 'PDF reader', icon: 'file-pdf-box', tone: 'amber', route: 'PdfLibrary' },
+    ],
+  },
+  {
     label: 'Explore',
     tools: [{ label: 'Synthesis', icon: 'set-merge', tone: 'teal', route: 'Synthesis', needsAi: true }],
   },

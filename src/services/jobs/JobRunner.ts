@@ -3,7 +3,7 @@ import { AiError } from '../../agent/AiError';
 import { getUserMessage, UserFacingError } from '../../domain/errors';
 import { updateRecord } from '../../domain/records/recordChanges';
 import type { Job, RecordFields } from '../../domain/records/recordTypes';
-import { listActiveJobs } from '../../storage/jobs/jobRepository';
+import { listActiveJobs, listDisconnectedOvernightJobs } from '../../storage/jobs/jobRepository';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import { createJobContext, type JobControl } from './createJobContext';
 import { jobDefinitions } from './definitions/jobDefinitions';
@@ -85,6 +85,10 @@ export class JobRunner {
       if (this.mustWait(job)) await this.updateJob(job.id, { status: 'waiting' });
       else if (!this.executions.has(job.id)) await this.startOrQueue(job);
     }
+    // A request can fail on lost Wi-Fi before the network monitor reports the loss.
+    for (const job of await listDisconnectedOvernightJobs(database, deviceId)) {
+      if (this.mustWait(job)) await this.updateJob(job.id, { status: 'waiting', error: null, errorCode: null });
+    }
   }
 
   private async startOrQueue(job: Job): Promise<void> {
@@ -111,7 +115,6 @@ export class JobRunner {
       const resultPageId = await loadDefinition()(createJobContext(this.workspace, job, control));
       return { status: 'done', progress: 100, stepLabel: null, resultPageId };
     } catch (error) {
-      // A request can fail on lost Wi-Fi before the pause aborts it.
       if (control.controller.signal.aborted || this.mustWait(job)) return { status: 'waiting' };
       if (!(error instanceof UserFacingError)) this.workspace.platform.logError(`Run ${job.type} job ${job.id}`, error);
       return {

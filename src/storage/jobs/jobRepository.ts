@@ -31,6 +31,17 @@ export function listActiveJobs(database: SqlDatabase): Promise<Job[]> {
   );
 }
 
+/** Returns the overnight jobs of `deviceId` that failed because their provider could not be reached. */
+export function listDisconnectedOvernightJobs(database: SqlDatabase, deviceId: string): Promise<Job[]> {
+  return queryRecords(
+    database,
+    'job',
+    `SELECT * FROM jobs
+     WHERE status = 'failed' AND error_code = 'unreachable' AND overnight AND device_id = ? AND deleted_at IS NULL`,
+    [deviceId],
+  );
+}
+
 export function listCompletedSteps(database: SqlDatabase, jobId: string): Promise<CompletedStep[]> {
   return database.query<CompletedStep>(
     'SELECT id, step_key AS stepKey, label FROM job_checkpoints WHERE job_id = ? AND deleted_at IS NULL ORDER BY "order"',

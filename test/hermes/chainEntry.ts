@@ -1,0 +1,3 @@
+import '../../src/platform/native/polyfills';
+
+export { runChains } from './runChains';
