@@ -21,7 +21,10 @@ export const studioToolGroups: { label: string; tools: StudioTool[] }[] = [
   },
   {
     label: 'Explore',
-    tools: [{ label: 'Synthesis', icon: 'set-merge', tone: 'teal', route: 'Synthesis', needsAi: true }],
+    tools: [
+      { label: 'Graph', icon: 'graph-outline', tone: 'blue', route: 'Graph' },
+      { label: 'Synthesis', icon: 'set-merge', tone: 'teal', route: 'Synthesis', needsAi: true },
+    ],
   },
   {
     label: 'Write',
@@ -32,6 +35,9 @@ export const studioToolGroups: { label: string; tools: StudioTool[] }[] = [
   },
   {
     label: 'Keep track',
-    tools: [{ label: 'Jobs', icon: 'progress-check', tone: 'green', route: 'Jobs' }],
+    tools: [
+      { label: 'Focus timer', icon: 'timer-outline', tone: 'primary', route: 'FocusTimer' },
+      { label: 'Jobs', icon: 'progress-check', tone: 'green', route: 'Jobs' },
+    ],
   },
 ];

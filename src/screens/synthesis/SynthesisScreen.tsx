@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FormError } from '../../components/account/FormError';
 import { SetUpAiBanner } from '../../components/ai/SetUpAi';
 import { Button, FormTextField, ListGroup, Screen } from '../../components/common';
+import { KnowledgeGapsSection } from '../../components/graph/KnowledgeGapsSection';
 import { JobRow } from '../../components/jobs/JobRow';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import type { Job } from '../../domain/records/recordTypes';
@@ -57,6 +58,9 @@ export function SynthesisScreen(): ReactElement {
         </>
       )}
       {jobs.length > 0 && <ListGroup label="Recent">{jobs.slice(0, MAX_RECENT_JOBS).map(renderJob)}</ListGroup>}
+      <KnowledgeGapsSection
+        onSynthesize={isConfigured ? concept => runOperation(() => startSynthesis(concept)) : undefined}
+      />
     </Screen>
   );
 }
