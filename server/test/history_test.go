@@ -51,6 +51,15 @@ func TestConcurrentEditsWithEqualContentDoNotConflict(t *testing.T) {
 	assert.Empty(t, phone.getConflicts())
 }
 
+func TestLosingDefaultBlockIsNoConflict(t *testing.T) {
+	t.Parallel()
+	_, phone, _, block := startWithBlock(t)
+
+	phone.pushMutations(block.editText(epoch, "sample text"))
+
+	assert.Empty(t, phone.getConflicts())
+}
+
 func TestDeletionOverUnseenEditKeepsItAsAConflict(t *testing.T) {
 	t.Parallel()
 	_, phone, _, block := startWithBlock(t)

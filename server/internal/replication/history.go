@@ -38,7 +38,8 @@ func getRevision(stored, merged *record, incoming *mutation, now time.Time) *rev
 	displaced := &revision{block: stored.values, pageID: merged.getPageID().UUID, editTime: storedTime}
 	isConcurrent := !incoming.isUnversioned && incoming.baseContentVersion != stored.values.getID("contentVersion")
 	if !isWinningEdit(editTime, storedTime) {
-		if hasEqualContent(incoming.values, stored.values) {
+		// A default record holds no text that the user wrote.
+		if editTime == epochTime || hasEqualContent(incoming.values, stored.values) {
 			return nil
 		}
 		displaced.block, displaced.editTime, isConcurrent = incoming.values, editTime, true
