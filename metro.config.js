@@ -11,4 +11,6 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
       /\/node_modules\/(@[^/]+\/)?[^@/][^/]*\/(android|apple|cpp|ios|macos|windows|React|ReactAndroid|ReactCommon)(\/|$)/,
     ],
   },
+  // The default is an absolute path, which would give each checkout its own transform cache.
+  transformer: { asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire' },
 });

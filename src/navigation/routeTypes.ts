@@ -1,23 +1,31 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 import type { AiRoutes } from './routes/aiRoutes';
+import type { AudioRoutes } from './routes/audioRoutes';
 import type { DatabasesRoutes } from './routes/databasesRoutes';
 import type { EditorRoutes } from './routes/editorRoutes';
 import type { MediaRoutes } from './routes/mediaRoutes';
 import type { SearchRoutes } from './routes/searchRoutes';
 import type { ShellRoutes } from './routes/shellRoutes';
+import type { StudyRoutes } from './routes/studyRoutes';
 import type { SurfacesRoutes } from './routes/surfacesRoutes';
 import type { TrackersRoutes } from './routes/trackersRoutes';
+import type { TransferRoutes } from './routes/transferRoutes';
+import type { WritingRoutes } from './routes/writingRoutes';
 
 /** The screens that any destination's stack can show, with their parameters. */
 export type AppRoutes = AiRoutes &
+  AudioRoutes &
   DatabasesRoutes &
   EditorRoutes &
   MediaRoutes &
   SearchRoutes &
   ShellRoutes &
+  StudyRoutes &
   SurfacesRoutes &
-  TrackersRoutes;
+  TrackersRoutes &
+  TransferRoutes &
+  WritingRoutes;
 
 export type RouteName = keyof AppRoutes;
 

@@ -1,7 +1,9 @@
 import { createFakeAiPlatform } from './ai/createFakeAiPlatform';
+import { createFakeAudioPlatform } from './audio/createFakeAudioPlatform';
 import { createFakeCorePlatform } from './core/createFakeCorePlatform';
 import { createFakeMediaPlatform } from './media/createFakeMediaPlatform';
 import { createFakeSurfacesPlatform } from './surfaces/createFakeSurfacesPlatform';
+import { createFakeWritingPlatform } from './writing/createFakeWritingPlatform';
 
 export type FakePlatform = ReturnType<typeof createFakePlatform>;
 
@@ -10,7 +12,9 @@ export function createFakePlatform() {
   return {
     ...createFakeCorePlatform(),
     ...createFakeAiPlatform(),
+    ...createFakeAudioPlatform(),
     ...createFakeMediaPlatform(),
     ...createFakeSurfacesPlatform(),
+    ...createFakeWritingPlatform(),
   };
 }

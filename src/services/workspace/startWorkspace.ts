@@ -1,7 +1,9 @@
 import { startAi } from '../ai/startAi';
+import { startAudio } from '../audio/startAudio';
 import { startMedia } from '../media/startMedia';
 import { startSearch } from '../search/startSearch';
 import { startSurfaces } from '../surfaces/startSurfaces';
+import { startWriting } from '../writing/startWriting';
 import { startAutomaticSync } from '../sync/startAutomaticSync';
 import type { Workspace } from './Workspace';
 
@@ -9,7 +11,9 @@ import type { Workspace } from './Workspace';
 export function startWorkspace(workspace: Workspace): void {
   startAutomaticSync(workspace);
   startAi(workspace);
+  startAudio(workspace);
   startMedia(workspace);
   startSearch(workspace);
   startSurfaces(workspace);
+  startWriting(workspace);
 }

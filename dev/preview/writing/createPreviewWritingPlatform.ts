@@ -1,0 +1,5 @@
+import type { WritingPlatform } from '../../../src/platform/writingPlatform';
+
+export function createPreviewWritingPlatform(): WritingPlatform {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type AudioPlatform = Record<never, never>;

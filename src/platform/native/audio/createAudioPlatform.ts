@@ -1,0 +1,5 @@
+import type { AudioPlatform } from '../../audioPlatform';
+
+export function createAudioPlatform(): AudioPlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WritingPlatform } from '../../writingPlatform';
+
+export function createWritingPlatform(): WritingPlatform {
+  return {};
+}

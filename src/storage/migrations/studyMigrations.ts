@@ -1,0 +1,3 @@
+import type { Migration } from './runMigrations';
+
+export const studyMigrations: Migration[] = [];

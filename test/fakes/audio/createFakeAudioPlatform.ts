@@ -1,0 +1,5 @@
+import type { AudioPlatform } from '../../../src/platform/audioPlatform';
+
+export function createFakeAudioPlatform() {
+  return {} satisfies AudioPlatform;
+}
