@@ -13,3 +13,9 @@ export async function drainIndexQueue(workspace: Workspace, lastStage: IndexStag
 export async function searchTitles(...search: Parameters<typeof searchPages>) {
   return (await searchPages(...search)).map(hit => hit.page.title);
 }
+
+/** Returns a text block that links to each page of `links`, which maps titles to page ids. */
+export function buildLinkBlock(links: Record<string, string>, text?: string) {
+  const linkSources = Object.keys(links).map(title => `[[${title}]]`);
+  return { content: { text: text ?? linkSources.join(' '), links } };
+}

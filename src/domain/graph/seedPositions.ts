@@ -3,8 +3,8 @@ import type { Point } from './graphTypes';
 // Stochastic stress minimization: pairs of nodes move towards a distance equal to the number of edges between them.
 // It untangles a graph in a fraction of the time that a force simulation needs.
 
-const EPOCH_COUNT = 30;
-const PARTNERS_PER_EPOCH = 60;
+const EPOCH_COUNT = 15;
+const PARTNERS_PER_EPOCH = 32;
 const FINAL_STEP_SIZE = 0.1;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 const UNREACHABLE = 0;

@@ -1,16 +1,19 @@
+import { clamp } from 'es-toolkit';
+
 // A signature holds the sign bit of each of a vector's leading components. Scanning signatures costs one table lookup
 // for 8 dimensions, and selects the few candidates whose full vectors are then compared.
 
-const MAX_SIGNATURE_BYTES = 32;
+const MAX_SIGNATURE_WORDS = 8;
 
 export interface SignatureSet {
   ids: number[];
-  /** The signatures of `ids`, concatenated. */
-  signatures: Uint8Array;
+  /** The signatures of `ids`, concatenated. Reading four bytes at a time speeds up the scan. */
+  signatures: Int32Array;
 }
 
+/** Returns the length in bytes, which is a whole number of 32-bit words. */
 function getSignatureLength(vector: Int8Array): number {
-  return Math.min(Math.ceil(vector.length / 8), MAX_SIGNATURE_BYTES);
+  return 4 * clamp(Math.floor(vector.length / 32), 1, MAX_SIGNATURE_WORDS);
 }
 
 export function buildSignature(vector: Int8Array): Uint8Array {
@@ -53,11 +56,16 @@ export function findCandidateIds(
     minScore = candidates.at(-1)?.score ?? minScore;
   }
 
-  let byteOffset = 0;
+  let wordOffset = 0;
   for (const id of ids) {
     let score = 0;
-    for (let tableOffset = 0; tableOffset < tableLength; tableOffset += 256) {
-      score += table[tableOffset + (signatures[byteOffset++] ?? 0)] ?? 0;
+    for (let tableOffset = 0; tableOffset < tableLength; tableOffset += 1024) {
+      const word = signatures[wordOffset++] ?? 0;
+      score +=
+        (table[tableOffset + (word & 255)] ?? 0) +
+        (table[tableOffset + 256 + ((word >> 8) & 255)] ?? 0) +
+        (table[tableOffset + 512 + ((word >> 16) & 255)] ?? 0) +
+        (table[tableOffset + 768 + (word >>> 24)] ?? 0);
     }
     if (score > minScore && candidates.push({ id, score }) === candidateCount * 2) pruneCandidates();
   }

@@ -10,7 +10,8 @@ import {
 } from '../../storage/search/vectorRepository';
 import { defineWorkspaceService } from '../workspace/Workspace';
 
-const CANDIDATES_PER_RESULT = 30;
+const MIN_CANDIDATES_PER_RESULT = 20;
+const CANDIDATE_FRACTION = 0.015;
 
 export interface VectorMatch extends Pick<StoredVector, 'pageId' | 'passageId'> {
   /** Cosine similarity. */
@@ -48,7 +49,11 @@ class VectorIndex {
 
   async findNearest(queryVector: Int8Array, options: NearestOptions): Promise<VectorMatch[]> {
     const signatureSet = await this.getSignatures(options);
-    const candidateIds = findCandidateIds(signatureSet, queryVector, options.limit * CANDIDATES_PER_RESULT);
+    const candidateCount = Math.max(
+      options.limit * MIN_CANDIDATES_PER_RESULT,
+      Math.ceil(signatureSet.ids.length * CANDIDATE_FRACTION),
+    );
+    const candidateIds = findCandidateIds(signatureSet, queryVector, candidateCount);
     return rankBySimilarity(queryVector, await findVectors(this.database, candidateIds)).slice(0, options.limit);
   }
 

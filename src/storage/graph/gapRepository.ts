@@ -32,7 +32,7 @@ export function listFrequentConcepts(
   limit: number,
 ): Promise<(MentionedTitle & { key: string })[]> {
   return database.query(
-    `SELECT key, label AS title, count(DISTINCT page_id) AS pageCount FROM concepts
+    `SELECT key, min(label) AS title, count(DISTINCT page_id) AS pageCount FROM concepts
      WHERE kind <> 'keyword' AND page_id NOT IN trashed_page_ids
      GROUP BY key HAVING pageCount >= ? ORDER BY pageCount DESC, key LIMIT ?`,
     [MIN_CONCEPT_PAGE_COUNT, limit],
@@ -41,7 +41,7 @@ export function listFrequentConcepts(
 
 export function listMissingTargets(database: SqlDatabase, limit: number): Promise<MentionedTitle[]> {
   return database.query(
-    `SELECT target AS title, count(DISTINCT from_page_id) AS pageCount FROM wiki_links WHERE ${IS_MISSING_TARGET}
+    `SELECT min(target COLLATE BINARY) AS title, count(DISTINCT from_page_id) AS pageCount FROM wiki_links WHERE ${IS_MISSING_TARGET}
      GROUP BY target ORDER BY pageCount DESC, target LIMIT ?`,
     [limit],
   );

@@ -82,7 +82,9 @@ export async function loadSignatures(
      WHERE model_id = ? AND passage_id IS ${level === 'page' ? '' : 'NOT'} NULL AND norm > 0 AND ${condition.sql}`,
     [modelId, ...condition.parameters],
   );
-  return { ids: JSON.parse(row?.ids ?? '[]'), signatures: row?.signatures ?? new Uint8Array() };
+  // The copy aligns the bytes for the 32-bit view.
+  const { buffer } = new Uint8Array(row?.signatures ?? []);
+  return { ids: JSON.parse(row?.ids ?? '[]'), signatures: new Int32Array(buffer) };
 }
 
 async function queryVectors(database: SqlDatabase, condition: string, parameters: SqlValue[]): Promise<StoredVector[]> {
