@@ -25,7 +25,14 @@ test('typing a title, shortcuts and a slash command never loses the focus or a k
   await keyboard.type('said\n```a\nb');
 
   await expect(device.getField('Page title')).toHaveValue('Plan');
-  await expectOutline(device, pageId, ['h1: Goals', 'bullet: one', 'bullet: two', 'todo: call', 'quote: said', 'code: a\nb']);
+  await expectOutline(device, pageId, [
+    'h1: Goals',
+    'bullet: one',
+    'bullet: two',
+    'todo: call',
+    'quote: said',
+    'code: a\nb',
+  ]);
 });
 
 test('a split at the tapped word and a join keep the same input', async ({ device }) => {
@@ -45,7 +52,11 @@ test('a split at the tapped word and a join keep the same input', async ({ devic
 
 test('a long-press drag scrolls to the end of the page and moves a block with its children', async ({ device }) => {
   const fillers = Array.from({ length: 30 }, (_, index) => `filler${index}`);
-  const { pageId } = await openSeededPage(device, {}, ['parent', { content: { text: 'child' }, indentLevel: 1 }, ...fillers]);
+  const { pageId } = await openSeededPage(device, {}, [
+    'parent',
+    { content: { text: 'child' }, indentLevel: 1 },
+    ...fillers,
+  ]);
 
   await liftBlock(device, 'parent');
   await device.page.mouse.move(50, 835, { steps: 4 });
@@ -70,9 +81,27 @@ test('selected blocks are copied and paste as blocks', async ({ device }) => {
 });
 
 test('a link to a block scrolls to it', async ({ device }) => {
-  const { pageId, blockIds } = await device.addPage({}, Array.from({ length: 300 }, (_, index) => `line${index}`));
+  const { pageId, blockIds } = await device.addPage(
+    {},
+    Array.from({ length: 300 }, (_, index) => `line${index}`),
+  );
 
   await device.openScreen('Page', { pageId, blockId: blockIds[250] });
 
   await expect(device.getText('line250')).toBeInViewport();
+});
+
+test('the toolbar formats selected text and adds a footnote with its source', async ({ device }) => {
+  const { pageId } = await openSeededPage(device, {}, ['claim']);
+  await device.getText('claim').click();
+
+  await device.page.keyboard.press('Shift+Home');
+  await device.pressButton('Bold');
+  await device.pressButton('Footnote');
+  await device.getField('Note').fill('Survey');
+  await device.getField('Source (optional)').fill('example.org/survey');
+  await device.pressButton('Save');
+
+  await expectOutline(device, pageId, ['text: **claim[^1]**']);
+  await expect(device.getText('Survey · example.org')).toBeVisible();
 });

@@ -35,6 +35,7 @@ export function usePageActions(page: Page): PageAction[] {
       run: () => openScreen('PageHistory', { pageId }),
     },
     { title: 'Share as Markdown', icon: 'export-variant', isInHeader: true, run: () => sharePage(session, page) },
+    { title: 'Show in graph', icon: 'graph-outline', run: () => openScreen('Graph', { pageId }) },
     page.isDatabase && { title: 'Show as database', icon: 'table', run: () => replaceScreen('Page', { pageId }) },
     !page.isDatabase &&
       pageId !== INBOX_PAGE_ID && {

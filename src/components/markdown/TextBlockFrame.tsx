@@ -19,8 +19,8 @@ interface TextBlockFrameProps {
 
 const MARKER_WIDTH = 22;
 const MARKER_GAP = 10;
-const INDENT_WIDTH = 24;
-const MAX_VISIBLE_INDENT_LEVEL = 6;
+const INDENT_WIDTH = MARKER_WIDTH + MARKER_GAP;
+const MAX_VISIBLE_INDENT_LEVEL = 5;
 
 /** Deeper levels share one offset, so that text keeps a usable width on a phone. */
 export function getIndentWidth(indentLevel: number = 0): number {

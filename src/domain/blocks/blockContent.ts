@@ -5,6 +5,7 @@ export type BlockContent = Block['content'];
 export type BlockBody = Pick<Block, 'type' | 'content'>;
 
 export const MAX_INDENT_LEVEL = 64;
+export const MAX_FOOTNOTE_LENGTH = 10_000;
 
 /**
  * How a kind stores its content. `inline`: `text` is inline Markdown, with `links` and `footnotes` bindings.

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_FOOTNOTE_LENGTH } from '../blocks/blockContent';
 import { UserFacingError } from '../errors';
 import { parseInline } from '../inline/parseInline';
 import { isOpenableUrl } from '../text/isOpenableUrl';
@@ -19,7 +20,7 @@ export function parseAddress(address: string): string {
 
 export const footnoteFormSchema = z
   .object({
-    text: z.string().trim().max(10_000, 'A footnote can have up to 10,000 characters.'),
+    text: z.string().trim().max(MAX_FOOTNOTE_LENGTH, 'A footnote can have up to 10,000 characters.'),
     sourceUrl: z
       .string()
       .trim()

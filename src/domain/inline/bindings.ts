@@ -23,7 +23,7 @@ export function getBoundId(content: FieldValues, kind: BindingKind, key: string)
 export function formatLinkTarget(title: string): string {
   return removeBrackets(getPageTitle({ title }))
     .replaceAll('|', '-')
-    .replace(/^#|(\S)#(?=\S)/g, '$1♯');
+    .replace(/^#|(?<=\S)#(?=\S)/g, '♯');
 }
 
 function removeBrackets(text: string): string {

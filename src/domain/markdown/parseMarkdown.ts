@@ -1,5 +1,5 @@
 import type { MarkedToken, Token, Tokens } from 'marked';
-import { MAX_INDENT_LEVEL } from '../blocks/blockContent';
+import { MAX_FOOTNOTE_LENGTH, MAX_INDENT_LEVEL } from '../blocks/blockContent';
 import type { BlockDraft } from '../blocks/blockDrafts';
 import { listFootnoteLabels } from '../blocks/blockText';
 import { hasInlineMarkup } from '../inline/parseInline';
@@ -20,6 +20,7 @@ interface NotebookToken {
 
 const BLOCK_MARKUP_PATTERN = /^(?:[ \t>+=<-]|\d+[.)])|\|/m;
 const DUE_DATE_PATTERN = new RegExp(` ?${DUE_DATE_MARKER} (\\d{4}-\\d\\d-\\d\\d)$`);
+const CHECKBOX_PATTERN = /^\[[ xX]\] */;
 /** marked does not treat a checkbox without text as a task. */
 const EMPTY_TASK_PATTERN = /^\[[ xX]\]$/;
 
@@ -101,14 +102,19 @@ class DraftCollector {
       case 'list':
         return token.items.forEach(item => this.addListItem(item, token.ordered, indentLevel));
       case 'footnoteDefinition':
-        if (this.definitionsByLabel.has(token.text)) this.addParts([token.raw.trim()], indentLevel);
-        else this.definitionsByLabel.set(token.text, token);
-        return;
+        return this.addDefinition(token, indentLevel);
       default: {
         const source = 'text' in token ? token.text : token.raw;
         return this.addParts(splitAtEmbeds(unescapeBlockStarts(source.trim()), resolvers), indentLevel);
       }
     }
+  }
+
+  /** A repeated or over-long definition stays text. */
+  private addDefinition(token: NotebookToken, indentLevel: number): void {
+    const staysText = this.definitionsByLabel.has(token.text) || token.body.length > MAX_FOOTNOTE_LENGTH;
+    if (staysText) this.addParts([token.raw.trim()], indentLevel);
+    else this.definitionsByLabel.set(token.text, token);
   }
 
   private addListItem(item: Tokens.ListItem, isOrdered: boolean, indentLevel: number): void {
@@ -121,7 +127,10 @@ class DraftCollector {
     }
 
     const hasText = firstToken?.type === 'text' || firstToken?.type === 'paragraph';
-    const { text, ...fields } = parseItemMarkers(item, hasText ? firstToken.text.trim() : '', isOrdered);
+    const source = hasText ? firstToken.text.trim() : '';
+    // In a loose list, marked leaves the checkbox in the text.
+    const itemSource = item.task && item.loose ? source.replace(CHECKBOX_PATTERN, '') : source;
+    const { text, ...fields } = parseItemMarkers(item, itemSource, isOrdered);
     const parts = splitAtEmbeds(unescapeBlockStarts(text), this.resolvers);
     const [itemText, childParts] = typeof parts[0] === 'string' ? [parts[0], parts.slice(1)] : ['', parts];
     const itemDrafts = buildTextDrafts(fields.type, itemText, this.resolvers).map(draft => ({ ...draft, ...fields }));

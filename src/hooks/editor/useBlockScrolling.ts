@@ -19,7 +19,9 @@ function scrollIntoView(list: FlashListRef<EditorRow>, session: EditorSession, b
 /** Scrolls to the block that a link points at, and to an active block that a paste or an undo put off screen. */
 export function useBlockScrolling(listRef: RefObject<FlashListRef<EditorRow> | null>, isListReady: boolean): void {
   const { session } = useEditor();
-  const highlightedBlockId = useEditorState(state => state.highlightedBlockId);
+  const highlightedBlockId = useEditorState(state =>
+    state.loadStatus === 'complete' ? state.highlightedBlockId : null,
+  );
   const activeBlockId = useEditorState(state => state.caret?.blockId);
 
   useEffect(() => {

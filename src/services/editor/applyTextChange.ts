@@ -2,7 +2,7 @@ import { contentFormats } from '../../domain/blocks/blockContent';
 import type { BlockDraft } from '../../domain/blocks/blockDrafts';
 import { convertBlock, fitsInBlock, mergeContent, replaceRange } from '../../domain/editor/contentEdits';
 import type { TextChange } from '../../domain/editor/diffText';
-import { createCaret } from '../../domain/editor/editTypes';
+import { createCaret, type TextRange } from '../../domain/editor/editTypes';
 import { createBlock, insertBlock, pasteDrafts } from '../../domain/editor/insertBlocks';
 import { findBlockIndex } from '../../domain/editor/outline';
 import { splitBlock } from '../../domain/editor/splitAndJoin';
@@ -19,12 +19,7 @@ import { bindLinksByTitle, restoreCopiedBindings } from './linkBinding';
 const VERBATIM_EXIT = '\n\n\n';
 const DIVIDER_SHORTCUT = '---';
 
-function pasteBlocks(
-  session: EditorSession,
-  blockId: string,
-  range: { start: number; end: number },
-  drafts: BlockDraft[],
-): void {
+function pasteBlocks(session: EditorSession, blockId: string, range: TextRange, drafts: BlockDraft[]): void {
   const edit = pasteDrafts(session.document.listBlocks(), { blockId, start: range.start, end: range.end }, drafts);
   if (!edit) return;
   const blocks = edit.blocks.map(block => restoreCopiedBindings(session.workspace, block));
@@ -45,7 +40,8 @@ function insertText(session: EditorSession, block: Block, change: TextChange): v
   }
   if (/\[.+\]/.test(insertedText)) typedBlock = restoreCopiedBindings(session.workspace, typedBlock);
   session.applyTyping(typedBlock, createCaret(block.id, change.start + insertedText.length));
-  bindLinksByTitle(session, [typedBlock]);
+  const touchesLink = insertedText.includes(']') || /^[^[]*\]\]/.test(text.slice(change.start));
+  if (touchesLink) bindLinksByTitle(session, [typedBlock]);
 }
 
 function pressEnter(session: EditorSession, block: Block, change: TextChange): void {

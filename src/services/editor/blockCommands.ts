@@ -105,7 +105,16 @@ export function toggleSelection(session: EditorSession, blockId: string): void {
 }
 
 /** Sets the first file on the empty media block, and adds a block for each further file. */
-export function attachMedia(session: EditorSession, blockId: string, files: readonly ImportedMedia[]): void {
+export async function attachMedia(
+  session: EditorSession,
+  blockId: string,
+  files: readonly ImportedMedia[],
+): Promise<void> {
+  // A media view reads its record when it mounts, so the records are stored first.
+  await session.workspace.store.commitAction(
+    'media.add',
+    files.map(file => file.change),
+  );
   const blocks = session.document.listBlocks();
   const block = session.document.getBlock(blockId);
   const [first, ...others] = files.map(({ media }) => ({
@@ -120,7 +129,6 @@ export function attachMedia(session: EditorSession, blockId: string, files: read
       { ...block, ...first, deletedAt: null },
       ...positionBlocks(blocks, findBlockIndex(blocks, blockId) + 1, addedBlocks),
     ],
-    changes: files.map(file => file.change),
   });
-  void session.document.autosave.flush();
+  await session.document.autosave.flush();
 }

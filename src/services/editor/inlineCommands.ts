@@ -20,7 +20,7 @@ import { createId } from '../../domain/records/recordIds';
 import type { Block } from '../../domain/records/recordTypes';
 import { buildNewPage } from '../pages/createPage';
 import type { EditorSession } from './EditorSession';
-import { addBinding } from './linkBinding';
+import { addBinding, rememberBindings } from './linkBinding';
 
 /** Returns the active block and its selection, when that block has inline text. */
 function getInlineSelection(session: EditorSession): { block: Block; caret: Caret; source: string } | null {
@@ -75,6 +75,7 @@ export function insertWebLink(session: EditorSession, url: string): void {
 export function insertPageLink(session: EditorSession, range: TextRange, page: LinkedPage): void {
   const { source, links } = bindPageLink(session.getActiveBlock()?.content ?? {}, page);
   replaceText(session, range, source, { links });
+  rememberBindings(session.workspace, { links });
 }
 
 /** Inserts the link first, so that typing can continue while the page is created. */
@@ -106,6 +107,7 @@ export function addFootnotes(session: EditorSession, selection: Caret, bodies: r
     markers += formatFootnoteMarker(label);
   }
   const source = getBlockText(block);
+  rememberBindings(session.workspace, { footnotes });
   const offset = source.slice(0, selection.end).trimEnd().length;
   session.applyEdit({
     blocks: [mergeContent(block, { text: replaceRange(source, { start: offset, end: offset }, markers), footnotes })],

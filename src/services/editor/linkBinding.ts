@@ -20,12 +20,10 @@ import type { EditorSession } from './EditorSession';
 /** The clipboard holds only text, so a pasted marker takes the binding that it had when it was last edited or copied. */
 const getRecentBindings = defineWorkspaceService((): Record<BindingKind, Bindings> => ({ links: {}, footnotes: {} }));
 
-export function rememberBindings(workspace: Workspace, blocks: readonly Block[]): void {
+export function rememberBindings(workspace: Workspace, content: Block['content']): void {
   const recentBindings = getRecentBindings(workspace);
-  for (const { content } of blocks) {
-    Object.assign(recentBindings.links, readBindings(content, 'links'));
-    Object.assign(recentBindings.footnotes, readBindings(content, 'footnotes'));
-  }
+  Object.assign(recentBindings.links, readBindings(content, 'links'));
+  Object.assign(recentBindings.footnotes, readBindings(content, 'footnotes'));
 }
 
 function listUnboundKeys(block: Block, kind: BindingKind): string[] {
@@ -85,7 +83,7 @@ async function refreshLinkTargets(session: EditorSession, block: Block): Promise
   const text = refreshSource(source);
   if (text === source) return;
   const refreshedBlock = mergeContent(block, { text, links });
-  rememberBindings(session.workspace, [refreshedBlock]);
+  rememberBindings(session.workspace, refreshedBlock.content);
   session.document.showWithoutSaving(refreshedBlock);
   session.setCaret(createCaret(block.id, refreshSource(source.slice(0, caret.end)).length));
 }
@@ -93,9 +91,11 @@ async function refreshLinkTargets(session: EditorSession, block: Block): Promise
 /** Starts editing a block, at its end unless `offset` is given. */
 export function focusBlock(session: EditorSession, blockId: string, offset?: number): void {
   const block = session.document.getBlock(blockId);
-  if (!block) return;
+  const { draggedIds, selectedIds } = session.state.getState();
+  // Releasing the long press that lifted or selected a block is not a tap.
+  if (!block || draggedIds.size + selectedIds.size > 0) return;
   session.setCaret(createCaret(blockId, offset ?? getBlockText(block).length));
-  rememberBindings(session.workspace, [block]);
+  rememberBindings(session.workspace, block.content);
   if (block.content.links && contentFormats[block.type] === 'inline') {
     session.workspace.runInBackground('Refresh link targets', () => refreshLinkTargets(session, block));
   }

@@ -16,7 +16,7 @@ import { PageTitleInput } from './PageTitleInput';
 
 /** Everything above the blocks: the icon, the title, the tags, a row's properties and any conflict. */
 export function PageHeader({ page, isNew }: { page: Page; isNew?: boolean }): ReactElement {
-  const { isReadOnly, openSheet } = useEditor();
+  const { session, isReadOnly, openSheet } = useEditor();
   const icon = <PageIconTile page={page} size={sizes.touchTarget} />;
 
   return (
@@ -50,7 +50,11 @@ export function PageHeader({ page, isNew }: { page: Page; isNew?: boolean }): Re
           </Touchable>
         )}
       </View>
-      {!isReadOnly && <RowProperties page={page} />}
+      {!isReadOnly && (
+        <View onTouchEnd={() => session.setCaret(null)}>
+          <RowProperties page={page} />
+        </View>
+      )}
       {!isReadOnly && <ConflictCard pageId={page.id} />}
     </View>
   );

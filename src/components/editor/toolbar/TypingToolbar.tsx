@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useEditor, type Editor } from '../../../context/EditorContext';
+import { createThemedStyles } from '../../../context/ThemeContext';
 import { contentFormats, isTextual } from '../../../domain/blocks/blockContent';
 import { getInlinePlainText } from '../../../domain/inline/parseInline';
 import { getBlockText } from '../../../domain/pages/pageText';
@@ -59,6 +60,7 @@ function BlockTools({ onShowFormats }: { onShowFormats(): void }): ReactElement 
 
 /** The tools above the keyboard. Selecting text switches to the formatting tools. */
 export function TypingToolbar(): ReactElement {
+  const styles = useStyles();
   const editor = useEditor();
   const isInline = useEditorState(() => contentFormats[editor.session.getActiveBlock()?.type ?? 'text'] === 'inline');
   const hasSelection = useEditorState(({ caret }) => caret?.start !== caret?.end);
@@ -99,11 +101,13 @@ export function TypingToolbar(): ReactElement {
           <BlockTools onShowFormats={() => setIsFormatRowOpen(true)} />
         )}
       </ScrollView>
+      <View style={styles.separator} />
       <ToolButton tool={doneTool} />
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   tools: { alignItems: 'center' },
-});
+  separator: { width: 1, height: 28, backgroundColor: colors.border },
+}));

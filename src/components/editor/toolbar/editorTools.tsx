@@ -63,7 +63,7 @@ export const formatTools: EditorTool[] = [
         <AddressSheet title="Add a link" onSubmit={url => insertWebLink(session, url)} onClose={onClose} />
       )),
   },
-  { title: 'Footnote', icon: 'format-superscript', run: openNewFootnote },
+  { title: 'Footnote', icon: 'format-annotation-plus', run: openNewFootnote },
   defineFormatTool('math', 'Inline math', 'sigma'),
   { title: 'Tag', icon: 'pound', run: ({ session }) => startSuggestion(session, '#') },
 ];

@@ -1,0 +1,125 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openTestWorkspace } from '../../../test/support/openTestWorkspace';
+import { addPage, buildRecord, readBlockTexts } from '../../../test/support/records';
+import { renderInWorkspace } from '../../../test/support/renderInWorkspace';
+import { TextBlockFrame } from '../../components/markdown/TextBlockFrame';
+import { createRecord } from '../../domain/records/recordChanges';
+import type { Page } from '../../domain/records/recordTypes';
+import { EditorScreen } from './EditorScreen';
+
+// Counts renders. Every textual block renders one frame.
+jest.mock('../../components/markdown/TextBlockFrame', () => {
+  const actual = jest.requireActual('../../components/markdown/TextBlockFrame');
+  return { ...actual, TextBlockFrame: jest.fn(actual.TextBlockFrame) };
+});
+
+// Reanimated's mock lacks what gesture hooks need. The end-to-end tests cover dragging.
+jest.mock('react-native-gesture-handler', () => ({
+  ...jest.requireActual('react-native-gesture-handler'),
+  usePanGesture: () => null,
+  GestureDetector: ({ children }: { children: unknown }) => children,
+}));
+
+async function renderEditor(texts: string[], pageFields: Partial<Page> = {}) {
+  const workspace = await openTestWorkspace();
+  const ids = await addPage(workspace, pageFields, texts);
+  renderInWorkspace(workspace, <EditorScreen page={buildRecord('page', { ...pageFields, id: ids.pageId })} />);
+  await screen.findByLabelText('Continue writing');
+  return { workspace, ...ids };
+}
+
+function pressWord(word: string) {
+  fireEvent.press(screen.getByText(word));
+}
+
+it('puts the caret after the tapped word in the source', async () => {
+  await renderEditor(['**one** two three']);
+
+  pressWord('two');
+
+  expect(screen.getByLabelText('Block text')).toHaveProp('selection', { start: 11, end: 11 });
+});
+
+it('renders only the edited block for a keystroke', async () => {
+  const { blockIds } = await renderEditor(['one', 'two', 'three']);
+  pressWord('two');
+  const renderFrame = jest.mocked(TextBlockFrame).mockClear();
+
+  fireEvent.changeText(screen.getByLabelText('Block text'), 'two!');
+
+  expect(renderFrame.mock.calls).toMatchObject([[{ block: { id: blockIds[1] } }, undefined]]);
+});
+
+it('unmounts the previous input only after the next one has the focus', async () => {
+  await renderEditor(['one', 'two']);
+  pressWord('one');
+  fireEvent(screen.getByDisplayValue('one'), 'focus');
+
+  pressWord('two');
+  expect(screen.getByDisplayValue('one')).toBeOnTheScreen();
+  fireEvent(screen.getByDisplayValue('two'), 'focus');
+
+  expect(screen.queryByDisplayValue('one')).toBeNull();
+});
+
+it('saves on unmount', async () => {
+  const { workspace, pageId } = await renderEditor(['one']);
+  pressWord('one');
+  fireEvent.changeText(screen.getByLabelText('Block text'), 'one!');
+
+  screen.unmount();
+
+  await waitFor(async () => expect(await readBlockTexts(workspace, pageId)).toEqual(['one!']));
+});
+
+it('reports a failed save beside the text that it kept', async () => {
+  const { workspace } = await renderEditor(['one']);
+  jest.spyOn(workspace.queue, 'append').mockRejectedValueOnce(new Error('disk full'));
+  pressWord('one');
+
+  fireEvent.changeText(screen.getByLabelText('Block text'), 'one!');
+  fireEvent(screen.getByLabelText('Block text'), 'blur');
+
+  expect(await screen.findByText(/^Not saved yet/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('one!')).toBeOnTheScreen();
+});
+
+it('does not edit a page in the trash', async () => {
+  await renderEditor(['one'], { deletedAt: '2027-01-01T00:00:00.000Z' });
+
+  pressWord('one');
+
+  expect(screen.queryByLabelText('Block text')).toBeNull();
+  expect(screen.getByText('Restore')).toBeOnTheScreen();
+});
+
+it('opens a web link and refuses another scheme', async () => {
+  const { workspace } = await renderEditor(['[web](https://example.org) [script](javascript:alert(1))']);
+
+  pressWord('web');
+  pressWord('script');
+
+  await screen.findByText('Sheaf opens only web, email and Sheaf links.');
+  expect(workspace.platform.openedUrls).toEqual(['https://example.org']);
+});
+
+it('keeps both texts of a conflict', async () => {
+  const {
+    workspace,
+    pageId,
+    blockIds: [blockId = ''],
+  } = await renderEditor(['mine']);
+  const conflict = createRecord('blockConflict', {
+    pageId,
+    blockId,
+    type: 'text',
+    content: { text: 'theirs' },
+    mediaId: null,
+    editedAt: new Date().toISOString(),
+  });
+  await act(() => workspace.store.commitAction('test.seed', [conflict]));
+
+  fireEvent.press(await screen.findByText('Keep both'));
+
+  await waitFor(async () => expect(await readBlockTexts(workspace, pageId)).toEqual(['mine', 'theirs']));
+});
