@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { getViewName } from '../../domain/databases/views/viewSettings';
 import { useSelectedView } from '../../hooks/databases/useSelectedView';
@@ -25,6 +25,12 @@ export function DatabaseViews({ model, content, searchText }: DatabaseViewsProps
   const { view, selectView } = useSelectedView(schema);
   const { openViewMenu, openNewViewMenu, menuSheet } = useViewMenus(schema, selectView);
   const [openPanel, setOpenPanel] = useState<ViewPanel | null>(null);
+
+  function showPanel(panel: ViewPanel): void {
+    // Ends a cell edit, during which the table would not follow new filters.
+    Keyboard.dismiss();
+    setOpenPanel(panel);
+  }
 
   if (schema.views.length === 0) {
     return (
@@ -53,7 +59,7 @@ export function DatabaseViews({ model, content, searchText }: DatabaseViewsProps
             <IconButton icon="plus" label="Add view" size={20} color="textSecondary" onPress={openNewViewMenu} />
           }
         />
-        <ViewChips view={view} properties={schema.properties} today={today} onOpenPanel={setOpenPanel} />
+        <ViewChips view={view} properties={schema.properties} today={today} onOpenPanel={showPanel} />
       </View>
       <ViewContent
         key={view.id}

@@ -36,6 +36,12 @@ export interface DatabaseRow extends RowPage {
   sortKeys: Record<string, SortKey>;
 }
 
+/** A row before and after a change. A new row has no `previousRow`, and a removed row has no `nextRow`. */
+export interface RowChange {
+  previousRow?: DatabaseRow;
+  nextRow?: DatabaseRow;
+}
+
 export type ViewKind = DatabaseView['kind'];
 export type ViewFilter = DatabaseView['filters'][number];
 export type ViewSort = DatabaseView['sorts'][number];

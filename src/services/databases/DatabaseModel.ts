@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { DatabaseRow, DatabaseSchema } from '../../domain/databases/databaseTypes';
 import { findProperty, hasOptions } from '../../domain/databases/properties';
 import { holdsOptionIds } from '../../domain/databases/values/convertValue';
-import { insertRow, removeRow } from '../../domain/databases/views/sortRows';
+import { applyRowChange } from '../../domain/databases/views/sortRows';
 import {
   computeViewResult,
   updateViewResult,
@@ -133,8 +133,7 @@ export class DatabaseModel {
       const { query, result } = this.shownView;
       this.shownView = { query, result: updateViewResult(result, { previousRow, nextRow }, query) };
     }
-    const otherRows = previousRow ? removeRow(rows, previousRow) : rows;
-    return nextRow ? insertRow(otherRows, nextRow, []) : otherRows;
+    return applyRowChange(rows, { previousRow, nextRow }, []);
   }
 }
 

@@ -1,4 +1,4 @@
-import type { Dispatch, ReactElement, SetStateAction } from 'react';
+import { useCallback, useEffect, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../../constants/theme';
 import { getCellValue } from '../../../domain/databases/buildRow';
@@ -55,6 +55,15 @@ export function EditableCell({
   const value = getCellValue(row, property.id);
   const label = `${property.name} of ${getPageTitle(row)}`;
   const address = { rowId: row.id, propertyId: property.id };
+  const inlineEdit = editedCell?.propertyId === property.id && editedCell.editor === 'inline' ? editedCell : null;
+
+  // Blur can follow a press on another cell, whose edit must continue.
+  const endInlineEdit = useCallback(
+    () => setEditedCell(currentCell => (currentCell === inlineEdit ? null : currentCell)),
+    [inlineEdit, setEditedCell],
+  );
+  // A row that scrolls out of view is recycled, which removes its input without a blur event.
+  useEffect(() => (inlineEdit ? endInlineEdit : undefined), [inlineEdit, endInlineEdit]);
 
   function saveValue(newValue: CellValue): void {
     runOperation(workspace => setCellValue(workspace, row.id, property, newValue));
@@ -67,17 +76,16 @@ export function EditableCell({
 
   if (property.type === 'checkbox') return <Checkbox label={label} isChecked={value === true} onChange={saveValue} />;
 
-  if (editedCell?.propertyId === property.id && editedCell.editor === 'inline') {
+  if (inlineEdit) {
     return (
       <InlineCellInput
         key={row.id}
         label={label}
         type={property.type}
-        initialValue={editedCell.draftText ?? value}
+        initialValue={inlineEdit.draftText ?? value}
         onSave={saveValue}
         onReject={offerRejectedText}
-        // Blur can follow a press on another cell, whose edit must continue.
-        onEnd={() => setEditedCell(currentCell => (currentCell === editedCell ? null : currentCell))}
+        onEnd={endInlineEdit}
       />
     );
   }

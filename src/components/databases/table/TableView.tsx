@@ -47,6 +47,10 @@ export function TableView(props: TableViewProps): ReactElement {
   const [editedCell, setEditedCell] = useState<EditedCell | null>(null);
   const [sheet, setSheet] = useState<TableSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
+  const editedRow = editedCell && findRow(editedCell.rowId);
+  const editedProperty = editedCell && findProperty(schema.properties, editedCell.propertyId);
+  // Another device can delete the row or the property during an edit.
+  if (editedCell && (!editedRow || !editedProperty)) setEditedCell(null);
 
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => {
@@ -123,8 +127,6 @@ export function TableView(props: TableViewProps): ReactElement {
         onAddRow={onAddRow}
       />
     );
-  const sheetRow = editedCell?.editor === 'sheet' ? findRow(editedCell.rowId) : undefined;
-  const sheetProperty = findProperty(schema.properties, editedCell?.propertyId ?? null);
 
   return (
     <View style={styles.fill}>
@@ -161,11 +163,11 @@ export function TableView(props: TableViewProps): ReactElement {
       </Animated.ScrollView>
       {!editedCell && <FloatingButton label="Add row" onPress={onAddRow} />}
 
-      {sheetRow && sheetProperty && (
+      {editedCell?.editor === 'sheet' && editedRow && editedProperty && (
         <CellEditorSheet
           databaseId={schema.databaseId}
-          row={sheetRow}
-          property={sheetProperty}
+          row={editedRow}
+          property={editedProperty}
           onClose={() => setEditedCell(null)}
         />
       )}

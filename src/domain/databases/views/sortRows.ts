@@ -1,11 +1,31 @@
 import { compareByOrder } from '../../records/orderKeys';
-import type { DatabaseRow, SortKey, ViewSort } from '../databaseTypes';
+import type { DatabaseRow, RowChange, SortKey, ViewSort } from '../databaseTypes';
+import { concatArrays } from './concatArrays';
 
-/**
- * Splits `rows` into buckets of equal sort key, in the direction of the sort and with empty cells last. Each bucket
- * keeps the order of `rows`. Only the distinct keys are sorted, without a comparator: Hermes has no JIT, so a call
- * for each comparison would dominate the cost.
- */
+/** Up to this count of rows, comparing them is faster than partitioning them. */
+const MAX_COMPARED_ROW_COUNT = 16;
+
+/** Compares two different keys. An empty cell comes last in both directions. */
+function compareDistinctKeys(left: SortKey, right: SortKey, dir: ViewSort['dir']): number {
+  if (left === null) return 1;
+  if (right === null) return -1;
+  return (dir === 'asc' ? left < right : left > right) ? -1 : 1;
+}
+
+/** Returns a comparator for `sorts`. Rows that tie on all of them keep their page order. */
+function buildComparator(sorts: readonly ViewSort[]): (left: DatabaseRow, right: DatabaseRow) => number {
+  const [sort, ...laterSorts] = sorts;
+  if (!sort) return compareByOrder;
+  const { propertyId, dir } = sort;
+  const compareTiedRows = buildComparator(laterSorts);
+  return (left, right) => {
+    const leftKey = left.sortKeys[propertyId] ?? null;
+    const rightKey = right.sortKeys[propertyId] ?? null;
+    return leftKey === rightKey ? compareTiedRows(left, right) : compareDistinctKeys(leftKey, rightKey, dir);
+  };
+}
+
+/** Splits `rows` into buckets of equal sort key, in the order of the sort. Each bucket keeps the order of `rows`. */
 export function partitionRows(rows: readonly DatabaseRow[], { propertyId, dir }: ViewSort): DatabaseRow[][] {
   const rowsByKey = new Map<SortKey, DatabaseRow[]>();
   for (const row of rows) {
@@ -14,64 +34,51 @@ export function partitionRows(rows: readonly DatabaseRow[], { propertyId, dir }:
     if (bucket) bucket.push(row);
     else rowsByKey.set(key, [row]);
   }
-  const emptyRows = rowsByKey.get(null);
-  rowsByKey.delete(null);
-
-  const keys = Array.from(rowsByKey.keys());
-  const sortedKeys = typeof keys[0] === 'number' ? Array.from(new Float64Array(keys as number[]).sort()) : keys.sort();
-  if (dir === 'desc') sortedKeys.reverse();
-
-  const buckets = sortedKeys.map(key => rowsByKey.get(key) ?? []);
-  if (emptyRows) buckets.push(emptyRows);
-  return buckets;
+  return Array.from(rowsByKey.keys())
+    .sort((left, right) => compareDistinctKeys(left, right, dir))
+    .map(key => rowsByKey.get(key) ?? []);
 }
 
-/** A stable sort by each of `sorts` in turn. */
-export function sortRows(rows: readonly DatabaseRow[], sorts: readonly ViewSort[]): DatabaseRow[] {
-  const sortedRows: DatabaseRow[] = [];
-  function appendSorted(tiedRows: readonly DatabaseRow[], sortIndex: number): void {
-    const sort = sorts[sortIndex];
-    if (sort && tiedRows.length > 1) {
-      for (const bucket of partitionRows(tiedRows, sort)) appendSorted(bucket, sortIndex + 1);
-    } else {
-      for (const row of tiedRows) sortedRows.push(row);
-    }
-  }
-  appendSorted(rows, 0);
-  return sortedRows;
+/**
+ * Sorts `rows`, which are in page order, by each of `sorts` in turn. Hermes has no JIT, so comparisons dominate the
+ * cost; partitioning first compares each distinct key instead of each row.
+ */
+export function sortRows(rows: readonly DatabaseRow[], sorts: readonly ViewSort[]): readonly DatabaseRow[] {
+  const [sort, ...laterSorts] = sorts;
+  if (!sort) return rows;
+  const compareTiedRows = buildComparator(laterSorts);
+  const sortedBuckets = partitionRows(rows, sort).map(tiedRows =>
+    tiedRows.length > MAX_COMPARED_ROW_COUNT ? sortRows(tiedRows, laterSorts) : tiedRows.sort(compareTiedRows),
+  );
+  return concatArrays(sortedBuckets);
 }
 
-/** Returns the index at which `row` belongs in `sortedRows`, by binary search. Ties follow the page order. */
+/** Returns the index at which `row` belongs in `sortedRows`, by binary search. */
 export function findInsertionIndex(
   sortedRows: readonly DatabaseRow[],
   row: DatabaseRow,
   sorts: readonly ViewSort[],
 ): number {
+  const compareRows = buildComparator(sorts);
   let lowIndex = 0;
   let highIndex = sortedRows.length;
   while (lowIndex < highIndex) {
     const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    const pair = [row, sortedRows[middleIndex] ?? row].sort(compareByOrder);
-    if (sortRows(pair, sorts)[0] === row) highIndex = middleIndex;
+    if (compareRows(row, sortedRows[middleIndex] ?? row) < 0) highIndex = middleIndex;
     else lowIndex = middleIndex + 1;
   }
   return lowIndex;
 }
 
-export function insertRow(
+/** Returns a copy of `sortedRows` without `previousRow` and with `nextRow` at its sorted index. */
+export function applyRowChange(
   sortedRows: readonly DatabaseRow[],
-  row: DatabaseRow,
+  { previousRow, nextRow }: RowChange,
   sorts: readonly ViewSort[],
 ): DatabaseRow[] {
   const rows = sortedRows.slice();
-  rows.splice(findInsertionIndex(sortedRows, row, sorts), 0, row);
+  const previousIndex = previousRow ? rows.indexOf(previousRow) : -1;
+  if (previousIndex >= 0) rows.splice(previousIndex, 1);
+  if (nextRow) rows.splice(findInsertionIndex(rows, nextRow, sorts), 0, nextRow);
   return rows;
-}
-
-export function removeRow(rows: readonly DatabaseRow[], row: DatabaseRow): readonly DatabaseRow[] {
-  const index = rows.indexOf(row);
-  if (index < 0) return rows;
-  const remainingRows = rows.slice();
-  remainingRows.splice(index, 1);
-  return remainingRows;
 }

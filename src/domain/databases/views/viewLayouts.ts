@@ -1,4 +1,5 @@
 import type { DatabaseRow, PropertyDefinition, SelectOption, SortKey } from '../databaseTypes';
+import { concatArrays } from './concatArrays';
 import type { RowGroup } from './viewResult';
 
 /** A row, or the header of a group. */
@@ -30,8 +31,7 @@ export function buildTableItems(
   const sections = groups.flatMap<readonly TableItem[]>(group =>
     collapsedKeys.includes(group.key) ? [[group]] : [[group], group.rows],
   );
-  // `concat` copies each array at once, whereas `flat` visits every row.
-  return new Array<TableItem>().concat(...sections);
+  return concatArrays(sections);
 }
 
 /** Returns a column for each option of `property`, then the "No value" column. */

@@ -1,9 +1,17 @@
 import { mapValues } from 'es-toolkit';
 import type { DatabaseView } from '../../records/recordTypes';
-import type { CellValue, DatabaseRow, PropertyDefinition, SortKey, ViewFilter, ViewSort } from '../databaseTypes';
+import type {
+  CellValue,
+  DatabaseRow,
+  PropertyDefinition,
+  RowChange,
+  SortKey,
+  ViewFilter,
+  ViewSort,
+} from '../databaseTypes';
 import { computeTotal, type ColumnTotal } from './columnTotals';
 import { filterRows, searchRows } from './filterRows';
-import { findInsertionIndex, insertRow, partitionRows, removeRow, sortRows } from './sortRows';
+import { applyRowChange, findInsertionIndex, partitionRows, sortRows } from './sortRows';
 import { findGroupProperty } from './viewSettings';
 
 export interface ViewQuery {
@@ -29,12 +37,6 @@ export interface ViewResult {
   groups: readonly RowGroup[];
   rowCount: number;
   totals: Record<string, ColumnTotal>;
-}
-
-/** A row before and after a change. A new row has no `previousRow`, and a removed row has no `nextRow`. */
-export interface RowChange {
-  previousRow?: DatabaseRow;
-  nextRow?: DatabaseRow;
 }
 
 export function buildViewQuery(
@@ -76,7 +78,9 @@ export function computeViewResult(rows: readonly DatabaseRow[], query: ViewQuery
 function removeFromGroups(groups: readonly RowGroup[], row: DatabaseRow, query: ViewQuery): RowGroup[] {
   const { key } = buildGroup([row], query);
   return groups
-    .map(group => (group.key === key ? buildGroup(removeRow(group.rows, row), query) : group))
+    .map(group =>
+      group.key === key ? buildGroup(applyRowChange(group.rows, { previousRow: row }, query.sorts), query) : group,
+    )
     .filter(group => group.rows.length > 0);
 }
 
@@ -84,7 +88,7 @@ function addToGroups(groups: readonly RowGroup[], row: DatabaseRow, query: ViewQ
   const newGroup = buildGroup([row], query);
   if (groups.some(group => group.key === newGroup.key)) {
     return groups.map(group =>
-      group.key === newGroup.key ? buildGroup(insertRow(group.rows, row, query.sorts), query) : group,
+      group.key === newGroup.key ? buildGroup(applyRowChange(group.rows, { nextRow: row }, query.sorts), query) : group,
     );
   }
   const firstRows = groups.flatMap(group => group.rows.slice(0, 1));

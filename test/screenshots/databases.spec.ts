@@ -1,0 +1,128 @@
+import { tasksSample } from '../../src/domain/samples/tasksSample';
+import { liftCard, openDatabase, selectTab } from '../e2e/databaseActions';
+import type { Device } from '../e2e/Device';
+import { expect, test } from '../e2e/fixtures';
+import { buildDatabase } from '../support/databases';
+import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
+
+async function openSampleTasks(device: Device) {
+  await device.pressButton('Add sample workspace');
+  await expect(device.getText('Samples added')).toBeVisible();
+  await device.openScreen('Page', { pageId: tasksSample.rootPageId });
+  await expect(device.getText('Samples added')).toBeHidden();
+}
+
+/** Presses each button in turn, waits for `expectedText` and captures the screen. */
+async function captureAfter(device: Device, buttons: (string | RegExp)[], expectedText: string | RegExp, name: string) {
+  for (const button of buttons) await device.pressButton(button);
+  await expect(device.getText(expectedText)).toBeVisible();
+  await captureScreen(device, `databases/${name}`);
+}
+
+test('database table', async ({ device }) => {
+  await openSampleTasks(device);
+  await captureScreenAtAllWidths(device, 'databases/table');
+  await captureAfter(device, ['Status of Size a reservoir:'], 'Edit options', 'cell-select');
+  await captureAfter(device, ['Close', 'Due of Size a reservoir:'], 'Clear date', 'cell-date');
+  await captureAfter(device, ['Close', 'Topics of Build the cost model:'], 'Edit options', 'cell-multi-select');
+  await device.pressButton('Close');
+  await device.pressButton('Hours of Size a reservoir:');
+  await device.getField('Hours of Size a reservoir').fill('12 apples');
+  await device.page.keyboard.press('Enter');
+  await captureAfter(device, [], 'Enter a number', 'cell-number-error');
+  await device.getField('Hours of Size a reservoir').fill('3');
+  await device.page.keyboard.press('Enter');
+  await captureAfter(device, ['Total of Hours:'], 'Average', 'column-total');
+  await captureAfter(device, ['Close', 'Add property'], 'New property', 'property-new');
+  await captureAfter(device, ['Close', 'Column Status'], 'Group by this', 'column-menu');
+  await captureAfter(device, ['Group by this', 'Group Doing,'], 'No value', 'table-grouped');
+  await captureAfter(device, ['Draft the briefing'], 'Add property', 'row-page');
+});
+
+test('database board and calendar', async ({ device, page }) => {
+  await openSampleTasks(device);
+  await selectTab(device, 'Board');
+  await captureScreenAtAllWidths(device, 'databases/board');
+  await liftCard(device, 'Check the figures');
+  await page.mouse.move(305, 400, { steps: 5 });
+  await captureScreen(device, 'databases/board-dragging');
+  await page.mouse.up();
+  await captureAfter(device, ['Actions for Draft the briefing'], 'Move to another column', 'row-menu');
+  await captureAfter(device, ['Close', 'Add row'], 'New row', 'row-new');
+  await device.pressButton('Close');
+  await selectTab(device, 'Calendar');
+  await captureScreenAtAllWidths(device, 'databases/calendar');
+  await page.getByRole('checkbox', { name: 'No date' }).click();
+  await captureAfter(device, [], 'Rows without a date', 'calendar-no-date');
+  await captureAfter(device, ['Add view'], 'New view', 'view-new');
+  await captureAfter(device, ['Close', 'Page actions'], 'Edit properties', 'database-menu');
+});
+
+test('database view settings and properties', async ({ device, page }) => {
+  await openSampleTasks(device);
+  await captureAfter(device, ['View settings', 'Add filter'], 'Filter by', 'filter-new');
+  await device.pressButton('Hours');
+  await selectTab(device, '>');
+  await device.getField('Value').fill('2');
+  await captureScreen(device, 'databases/filter-number');
+  await captureAfter(device, ['Done', 'Add filter', 'Due'], 'Filter by Due', 'filter-date');
+  await selectTab(device, 'within');
+  await device.getField('Days from today').fill('7');
+  await captureAfter(device, [], /Today through \w+ \d/, 'filter-within');
+  await captureAfter(device, ['Done', 'Group by'], 'Group by', 'view-group');
+  await page.getByRole('radio', { name: 'None' }).click();
+  await captureAfter(device, ['Visible properties'], 'Edit properties', 'view-visibility');
+  await captureAfter(device, ['Done', 'Add sort', 'Status', 'Add sort', 'Title', 'Add sort'], 'up to 3', 'view-sheet');
+  await captureAfter(device, ['Rename, duplicate or delete'], 'Delete view', 'view-menu');
+  await captureAfter(device, ['Close', 'Page actions', 'Edit properties'], 'in this order', 'properties');
+  await captureAfter(device, ['Topics Multi-select'], 'Add option', 'property');
+  await captureAfter(device, ['Hydro'], 'Delete option', 'option-menu');
+  await captureAfter(device, ['Change colour'], 'Indigo', 'option-color');
+  await captureAfter(device, ['Close', 'Type'], 'Property type', 'property-type');
+  await page.getByRole('radio', { name: 'Select', exact: true }).click();
+  await captureAfter(device, [], 'will be shortened', 'type-change');
+});
+
+test('database wizard and empty states', async ({ device }) => {
+  const { pageId } = await device.addPage({ title: 'Papers' });
+  for (const [order, pageCount] of ['12', '30', 'about twenty', '8', '41'].entries()) {
+    await device.addPage({ title: `Paper ${order + 1}`, parentId: pageId, order }, [
+      `Pages: ${pageCount}`,
+      `Due: 0${order + 3}/04/2027`,
+    ]);
+  }
+  await device.openScreen('ConvertDatabase', { pageId });
+  await captureScreenAtAllWidths(device, 'databases/wizard');
+  await device.getText('day first').scrollIntoViewIfNeeded();
+  await captureScreen(device, 'databases/wizard-question');
+
+  await device.openScreen('ConvertDatabase', { pageId: (await device.addPage({ title: 'Suppliers' })).pageId });
+  await captureAfter(device, [], 'an empty database', 'wizard-empty');
+  await captureAfter(device, ['Create database'], 'No rows yet', 'table-empty');
+  await selectTab(device, 'Calendar');
+  await captureAfter(device, [], 'needs a date', 'calendar-no-property');
+  await selectTab(device, 'Board');
+  await captureAfter(device, [], 'needs a select', 'board-no-property');
+  await captureAfter(device, ['Page actions', 'Edit properties'], 'No properties yet', 'properties-empty');
+  await captureAfter(device, ['Back', 'Create a Status property'], 'In progress', 'board-empty');
+});
+
+test('database with long and non-Latin text', async ({ device }) => {
+  const rows = [
+    ['固体電池の界面安定性についての長い調査報告書', 'Waiting for a reply from the supplier', '电池, 材料, 成本'],
+    ['ملاحظات عن تخزين الطاقة', 'تم', 'طاقة'],
+    ['', 'تم'],
+  ];
+  const title = 'A reading list with a title that is much too long for one line';
+  await openDatabase(
+    device,
+    buildDatabase({ 'Current stage of the review': 'select', Tags: 'multiSelect' }, rows, title),
+  );
+  await captureAfter(device, [], '3 rows', 'table-long-text');
+  await selectTab(device, 'Board');
+  await captureScreen(device, 'databases/board-long-text');
+  await selectTab(device, 'Table');
+  await device.pressButton('Search this database');
+  await device.getField('Search titles and cells').fill('graphene');
+  await captureAfter(device, [], 'No matching rows', 'table-no-matches');
+});
