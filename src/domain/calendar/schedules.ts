@@ -33,7 +33,3 @@ export function formatTimesOnDay({ isAllDay, start, end }: Schedule, day: string
   if (startTime) return endTime ? `${startTime} – ${endTime}` : `From ${startTime}`;
   return endTime ? `Until ${endTime}` : 'All day';
 }
-
-export function formatScheduleRange(schedule: Schedule): string {
-  return `${dayjs(schedule.start).format('ddd, MMM D')} · ${formatTimesOnDay(schedule, schedule.start)}`;
-}

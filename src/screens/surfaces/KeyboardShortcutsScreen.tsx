@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { ListGroup, ListRow, Screen } from '../../components/common';
+import { editorShortcuts } from '../../components/editor/useEditorCommands';
 import { ShortcutKeys } from '../../components/surfaces/ShortcutKeys';
 import { spacing } from '../../constants/theme';
 import type { Command } from '../../navigation/commands/commandTypes';
@@ -18,7 +19,7 @@ const menuCommands = Object.entries(menuKeyTitles).map(([key, title]): ListedCom
 }));
 
 export function KeyboardShortcutsScreen(): ReactElement {
-  const commands: ListedCommand[] = [...staticCommands, saveCaptureCommand, ...menuCommands];
+  const commands: ListedCommand[] = [...staticCommands, saveCaptureCommand, ...editorShortcuts, ...menuCommands];
   const groups = groupBy(
     commands.filter(command => command.shortcut && !command.isHidden),
     command => command.group,

@@ -15,12 +15,12 @@ function openNotificationUrl(notification: Notification | undefined): void {
   if (typeof url === 'string') systemLinks.emitUrl(url);
 }
 
-/** Redraws before the notebook opens, so that a tick shows at once and a reply field stops waiting. */
-async function showActionResult(payload: InboundPayload): Promise<void> {
+/** Redraws from the stored snapshot without opening the notebook, so that a tick in `payload` shows at once. */
+async function redrawAndroidSurfaces(payload?: InboundPayload): Promise<void> {
   const snapshot = Platform.OS === 'android' ? await readSnapshot() : null;
   if (!snapshot) return;
   const todos = snapshot.todos.map(todo =>
-    payload.type === 'todo' && todo.id === payload.blockId ? { ...todo, isChecked: payload.isChecked } : todo,
+    payload?.type === 'todo' && todo.id === payload.blockId ? { ...todo, isChecked: payload.isChecked } : todo,
   );
   await publishAndroidSnapshot({ ...snapshot, todos });
 }
@@ -30,7 +30,7 @@ export function registerSurfaceHandlers(receiveEvent: ReceiveEvent, logError: Co
   async function handleAction(actionId: string | undefined, data: unknown, replyText?: string): Promise<void> {
     const action = parseSurfaceAction(actionId, data, replyText);
     if (!action) return;
-    await showActionResult(action.payload).catch((error: unknown) => logError('Redraw widgets', error));
+    await redrawAndroidSurfaces(action.payload).catch((error: unknown) => logError('Redraw widgets', error));
     await receiveEvent(action.payload, action.storageKey).catch((error: unknown) =>
       logError('Receive inbound event', error),
     );
@@ -38,6 +38,9 @@ export function registerSurfaceHandlers(receiveEvent: ReceiveEvent, logError: Co
 
   async function handleNotificationEvent({ type, detail }: Event): Promise<void> {
     if (type === EventType.PRESS) openNotificationUrl(detail.notification);
+    // The timer's alert arrives when its status expires, which no other code notices while the app is closed.
+    if (type === EventType.DELIVERED && detail.notification?.android?.channelId === 'alerts')
+      await redrawAndroidSurfaces();
     if (type === EventType.ACTION_PRESS)
       await handleAction(detail.pressAction?.id, detail.notification?.data, detail.input);
   }
