@@ -8,6 +8,7 @@ import {
   ListRow,
   type ListRowProps,
 } from '../../components/common';
+import { SampleWorkspaceRow } from '../../components/samples/SampleWorkspaceRow';
 import { SignOutSheet } from '../../components/settings/SignOutSheet';
 import { mascotLabels } from '../../constants/mascots';
 import { pageThemes } from '../../constants/pageThemes';
@@ -68,6 +69,7 @@ export function SettingsScreen(): ReactElement {
           title="Offline queue"
           trailing={<QueueBadge />}
         />
+        <SampleWorkspaceRow />
         <SettingsLink route="Trash" icon="trash-can-outline" tone="neutral" title="Trash" />
       </ListGroup>
       <ListGroup label="This device">
