@@ -105,7 +105,7 @@ test('AI Studio and jobs', async ({ device, aiStub }) => {
   await device.setSwitch('Slow AI', true);
   await device.pressButton('Synthesis failed');
   await device.pressButton('Retry');
-  await captureWhenShown(device, 'Cancel', 'job-running');
+  await captureWhenShown(device, '20%', 'job-running');
   const deviceId = await device.page.evaluate(() => window.sheaf.getWorkspace().deviceId);
   const jobs: NewRecordFields<'job'>[] = [
     { type: 'writing', status: 'waiting', title: 'The Long Charge', overnight: true, deviceId },

@@ -25,20 +25,17 @@ function SourceCard({ sourceId, detail, capabilities }: SourceCardProps): ReactE
   return (
     <Touchable onPress={() => openScreen('AiSource', { sourceId })}>
       <Card style={[styles.card, isInUse && styles.selectedCard]}>
-        <IconTile icon={icon} tone={tone} size={40} />
-        <View style={styles.fill}>
-          <View style={styles.titleRow}>
-            <AppText variant="rowTitle" style={styles.fill}>
-              {sourceLabels[sourceId]}
+        <View style={styles.titleRow}>
+          <IconTile icon={icon} tone={tone} size={40} />
+          <View style={styles.fill}>
+            <AppText variant="rowTitle">{sourceLabels[sourceId]}</AppText>
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+              {detail ?? description}
             </AppText>
-            {isInUse && <Badge icon="check" label="In use" />}
-            <Icon name="chevron-right" size={20} />
           </View>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {detail ?? description}
-          </AppText>
-          <CapabilityBadges capabilities={capabilities} />
+          {isInUse ? <Badge icon="check" label="In use" /> : <Icon name="chevron-right" size={20} />}
         </View>
+        <CapabilityBadges capabilities={capabilities} />
       </Card>
     </Touchable>
   );
@@ -75,8 +72,8 @@ export function AiSourceList(): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   list: { gap: spacing.sm },
-  card: { flexDirection: 'row', padding: spacing.md },
+  card: { gap: 10, padding: spacing.md },
   selectedCard: { borderColor: colors.primary },
   fill: { flex: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 }));

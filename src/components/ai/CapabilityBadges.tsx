@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AiCapabilities } from '../../agent/AiClient';
+import { spacing } from '../../constants/theme';
 import { Badge } from '../common';
 
 export type SourceCapabilities = AiCapabilities & { text: boolean };
@@ -22,5 +23,5 @@ export function CapabilityBadges({ capabilities }: { capabilities: SourceCapabil
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 6 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

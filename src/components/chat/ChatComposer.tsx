@@ -42,6 +42,8 @@ export function ChatComposer({ initialText, onSend, onStop }: ChatComposerProps)
       <TextInput
         aria-label="Ask your notes"
         placeholder="Ask your notes"
+        multiline
+        submitBehavior="blurAndSubmit"
         value={text}
         onChangeText={changeText}
         onSubmitEditing={sendQuestion}
@@ -63,6 +65,7 @@ export function ChatComposer({ initialText, onSend, onStop }: ChatComposerProps)
 const useStyles = createThemedStyles(colors => ({
   bar: {
     flexDirection: 'row',
+    alignItems: 'flex-end',
     padding: spacing.xs,
     borderRadius: sizes.row / 2,
     borderWidth: 1,
@@ -73,6 +76,9 @@ const useStyles = createThemedStyles(colors => ({
   input: {
     flex: 1,
     minWidth: 0,
+    minHeight: sizes.touchTarget,
+    maxHeight: 140,
+    paddingVertical: spacing.md,
     paddingHorizontal: spacing.md,
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,

@@ -26,7 +26,12 @@ export function RetrievalSummary(props: RetrievalSummaryProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
-      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.target}>
+      <Touchable
+        aria-label={describeRetrieval(props)}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.target}
+      >
         <View style={styles.pill}>
           <StepStatusIcon status={props.isReading ? 'running' : 'done'} />
           <AppText variant="control" color="textSecondary" style={styles.label}>

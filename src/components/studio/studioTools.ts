@@ -14,30 +14,22 @@ export interface StudioTool {
 export const studioToolGroups: { label: string; tools: StudioTool[] }[] = [
   {
     label: 'Capture',
-    tools: [
-      { label: 'Scanner', icon: 'line-scan', tone: 'amber', route: 'Scanner' },
-      { label: 'PDF reader', icon: 'file-pdf-box', tone: 'amber', route: 'PdfLibrary' },
-    ],
+    tools: [{ label: 'Scanner', icon: 'line-scan', tone: 'amber', route: 'Scanner' }],
   },
   {
     label: 'Explore',
     tools: [
       { label: 'Graph', icon: 'graph-outline', tone: 'blue', route: 'Graph' },
       { label: 'Synthesis', icon: 'set-merge', tone: 'teal', route: 'Synthesis', needsAi: true },
+      { label: 'PDF reader', icon: 'file-pdf-box', tone: 'amber', route: 'PdfLibrary' },
+      { label: 'Summarizer', icon: 'creation-outline', tone: 'violet', route: 'Summarizer', needsAi: true },
     ],
   },
   {
     label: 'Write',
     tools: [
-      { label: 'Summarizer', icon: 'creation-outline', tone: 'violet', route: 'Summarizer', needsAi: true },
       { label: 'Roles', icon: 'drama-masks', tone: 'primary', route: 'Roles' },
-    ],
-  },
-  {
-    label: 'Keep track',
-    tools: [
       { label: 'Focus timer', icon: 'timer-outline', tone: 'primary', route: 'FocusTimer' },
-      { label: 'Jobs', icon: 'progress-check', tone: 'green', route: 'Jobs' },
     ],
   },
 ];

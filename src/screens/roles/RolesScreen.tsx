@@ -12,7 +12,7 @@ function renderRole(role: AiRole): ReactElement {
 export function RolesScreen(): ReactElement {
   const rolesQuery = useRoles();
   return (
-    <Screen title="Roles" subtitle="A role sets the voice of answers in chat and writing.">
+    <Screen title="Roles" subtitle="A role sets the voice of chat and writing.">
       <QueryBoundary query={rolesQuery}>
         {roles => (
           <>

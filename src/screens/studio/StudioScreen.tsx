@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { openAiSettings, SetUpAiBanner } from '../../components/ai/SetUpAi';
-import { Badge, DestinationScreen, TileGrid, Touchable, type GridTile } from '../../components/common';
+import { Badge, DestinationScreen, IconButton, TileGrid, Touchable, type GridTile } from '../../components/common';
 import { SearchButton } from '../../components/search/SearchButton';
 import { ChatHeroCard } from '../../components/studio/ChatHeroCard';
 import { LatestJobCard } from '../../components/studio/LatestJobCard';
@@ -27,7 +27,16 @@ export function StudioScreen(): ReactElement {
   );
 
   return (
-    <DestinationScreen title="AI Studio" titleAccessory={sourceBadge} actions={<SearchButton />}>
+    <DestinationScreen
+      title="AI Studio"
+      titleAccessory={sourceBadge}
+      actions={
+        <>
+          <IconButton icon="progress-check" label="Jobs" onPress={() => openScreen('Jobs')} />
+          <SearchButton />
+        </>
+      }
+    >
       <SetUpAiBanner message="Some tools need an AI source." />
       <ChatHeroCard />
       <LatestJobCard />

@@ -36,7 +36,7 @@ export function SynthesisScreen(): ReactElement {
   });
 
   return (
-    <Screen title="Synthesis" subtitle="Draw scattered notes together into one cited page.">
+    <Screen title="Synthesis" subtitle="Turn scattered notes into one cited page.">
       <SetUpAiBanner message="Writing a concept page needs AI." />
       {isConfigured && (
         <>

@@ -2,6 +2,7 @@ import type { ChatAnswer, ChatSettings } from '../../domain/chat/chatMessages';
 import { createRecord, deleteRecord, restoreRecord, updateRecord } from '../../domain/records/recordChanges';
 import { truncateToLine } from '../../domain/text/truncateToLine';
 import { listChatMessages } from '../../storage/chat/chatRepository';
+import { findRecord } from '../../storage/replica/recordQueries';
 import { buildCitedPage } from '../ai/noteSources';
 import type { Workspace } from '../workspace/Workspace';
 
@@ -18,13 +19,14 @@ export async function addQuestion(
   settings: ChatSettings,
   text: string,
 ): Promise<void> {
+  const hasThread = (await findRecord(database, 'chatThread', threadId))?.deletedAt === null;
   const lastMessage = (await listChatMessages(database, threadId)).at(-1);
   const nowMs = store.getTime();
   const createdAt = new Date(nowMs).toISOString();
   // Ordering by time keeps each exchange together when two offline devices add to one thread.
   const order = Math.max(nowMs, (lastMessage?.order ?? 0) + 2);
   await store.commitAction('chat.ask', [
-    ...(lastMessage ? [] : [createRecord('chatThread', { ...settings, title: buildTitle(text), createdAt }, threadId)]),
+    ...(hasThread ? [] : [createRecord('chatThread', { ...settings, title: buildTitle(text), createdAt }, threadId)]),
     createRecord('chatMessage', { threadId, role: 'user', text, order, createdAt }),
   ]);
 }
