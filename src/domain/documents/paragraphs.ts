@@ -6,6 +6,7 @@ export interface TextLine {
 }
 
 const HYPHENATED_BREAK = /([a-zà-ÿ])[-\u00ad]\n(?=[a-zà-ÿ])/g;
+const BREAK_AFTER_HYPHEN = /(\w-)\n/g;
 const UNSPACED_SCRIPT_BREAK = /([\u3000-\u9fff\uff00-\uffef])\n(?=[\u3000-\u9fff\uff00-\uffef])/g;
 const PARAGRAPH_GAP_RATIO = 1.3;
 const MAX_LINE_HEIGHT_RATIO = 2.5;
@@ -18,6 +19,7 @@ export function unwrapLines(text: string): string {
     .filter(Boolean)
     .join('\n')
     .replace(HYPHENATED_BREAK, '$1')
+    .replace(BREAK_AFTER_HYPHEN, '$1')
     .replace(UNSPACED_SCRIPT_BREAK, '$1')
     .replace(/\s+/g, ' ');
 }

@@ -1,0 +1,75 @@
+import type { Device } from './Device';
+import { generateEncryptedPdf, generateImageOnlyPdf, generateTextPdf } from './documentFiles';
+import {
+  chooseFiles,
+  generatePhotoFile,
+  getPdfFrame,
+  goToPdfPage,
+  importPdfFile,
+  selectPdfLine,
+} from './documentFlows';
+import { expect, test } from './fixtures';
+
+async function highlightHeading(device: Device, pageNumber: number) {
+  await importPdfFile(device, await generateTextPdf(12));
+  await goToPdfPage(device, pageNumber);
+  await selectPdfLine(device, pageNumber, 'Section');
+  await device.pressButton('Green highlight');
+}
+
+test('a photo is scanned into a page with its image and text, offline', async ({ device }) => {
+  await device.setSwitch('Airplane mode', true);
+  await device.openScreen('Scanner');
+
+  await chooseFiles(device, 'Take a photo', await generatePhotoFile(device, { isTilted: true }));
+  await device.pressButton('Crop');
+  await device.pressButton('Recognize text');
+  await device.pressButton('Save as page');
+
+  await expect(device.getButton('View image')).toBeVisible();
+  await expect(device.getText('The garnet cells failed after forty cycles, so the group')).toBeVisible();
+});
+
+test('a highlight reaches a second device and leads back to its place', async ({ device, openSecondDevice }) => {
+  await highlightHeading(device, 9);
+
+  const tablet = await openSecondDevice();
+  await tablet.openScreen('PdfLibrary');
+  await tablet.pressButton(/1 highlight/);
+  await tablet.pressButton('Highlights');
+  await tablet.pressButton('Section 9');
+
+  await expect(getPdfFrame(tablet).locator('[data-highlight-id]')).toBeInViewport();
+});
+
+test('highlights are extracted as quotes with page numbers', async ({ device }) => {
+  await highlightHeading(device, 3);
+
+  await device.pressButton('Highlights');
+  await device.pressButton('Extract to a page');
+
+  await expect(device.getText('Section 3 (p. 3)')).toBeVisible();
+});
+
+test('an image-only PDF offers OCR, whose text is searchable', async ({ device }) => {
+  const photo = await generatePhotoFile(device, { isTilted: false });
+  await importPdfFile(device, await generateImageOnlyPdf(photo.buffer));
+
+  await expect(device.getText('This PDF has only images')).toBeVisible();
+  await device.pressButton('Recognize text');
+  await expect(device.getText('Text saved as a page')).toBeVisible();
+  await device.openScreen('Search', { query: 'electrolytes' });
+
+  await expect(device.getText('Text of Stack pressure')).toBeVisible();
+});
+
+test('an encrypted PDF opens with its password', async ({ device }) => {
+  await importPdfFile(device, await generateEncryptedPdf('garnet'));
+
+  await expect(device.getText('This PDF is encrypted')).toBeVisible();
+  await device.pressButton('Enter password');
+  await device.getField('PDF password').fill('garnet');
+  await device.pressButton('Unlock');
+
+  await expect(getPdfFrame(device).getByText('Section 1')).toBeVisible();
+});
