@@ -38,8 +38,9 @@ export class ZoomController {
     this.pageWidthScale = this.viewer.currentScale;
   }
 
+  /** Zooms around the top left, which keeps the start of each line in view. */
   zoomBy(scaleFactor: number): void {
-    this.setScale(this.viewer.currentScale * scaleFactor, [innerWidth / 2, 0]);
+    this.setScale(this.viewer.currentScale * scaleFactor, [0, 0]);
   }
 
   private setScale(scale: number, origin: [number, number]): void {

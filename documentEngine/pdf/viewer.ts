@@ -1,6 +1,7 @@
 // The viewer module reads a global that the core module sets, so the core is imported first.
 import { AnnotationEditorType, AnnotationMode, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import type { PdfPosition } from '../../src/domain/documents/pdfProtocol';
 import './viewer.css';
 
 const container = Object.assign(document.createElement('div'), { className: 'scrollContainer', tabIndex: 0 });
@@ -32,10 +33,11 @@ export function showDocument(pdfDocument: PDFDocumentProxy): Promise<void> {
   return waitForViewerEvent('pagesinit');
 }
 
-/** Puts the point at fraction `top` of the page a quarter of the way down the viewport. */
-export function scrollToPage({ pageNumber, top }: { pageNumber: number; top?: number }): void {
+/** Puts the corner of `rectangle` a quarter of the way into the viewport. */
+export function scrollToPage({ pageNumber, rectangle }: PdfPosition): void {
   viewer.currentPageNumber = Math.min(pageNumber, viewer.pagesCount);
-  if (top === undefined) return;
+  if (!rectangle) return;
   const page: HTMLElement = viewer.getPageView(viewer.currentPageNumber - 1).div;
-  container.scrollTop = page.offsetTop + Math.max(0, top * page.clientHeight - container.clientHeight / 4);
+  container.scrollTop = page.offsetTop + Math.max(0, rectangle.top * page.clientHeight - container.clientHeight / 4);
+  container.scrollLeft = page.offsetLeft + rectangle.left * page.clientWidth - container.clientWidth / 4;
 }

@@ -39,7 +39,6 @@ test('scanner', async ({ device }) => {
   await expect(device.getButton('Save as page')).toBeVisible({ timeout: 60_000 });
   await captureScreen(device, 'scanner/text-without-ai');
   await enableOnDeviceAi(device);
-  await device.openScreen('ScanText');
   await device.getField('Recognized text').fill('The garnet ce1ls failed | after f0rty cycles.');
   await device.pressButton('Clean up with AI');
   await expect(device.getField('AI cleanup')).toHaveValue('The garnet cells failed after forty cycles.');
@@ -111,5 +110,6 @@ test('unreadable PDFs', async ({ device }) => {
   await captureScreen(device, 'pdf/recognizing');
   await device.pressButton('Cancel');
   await importPdfFile(device, await generateTextPdf(1));
+  await expect(device.getField('Opening the PDF')).toBeVisible();
   await captureScreen(device, 'pdf/loading');
 });

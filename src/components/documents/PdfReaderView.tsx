@@ -48,7 +48,7 @@ export function PdfReaderView({ pdf, file }: { pdf: PdfReference; file: LocalFil
   const sharePdf = (): void => runOperation(workspace => shareMediaFile(workspace, pdf.mediaId));
   const openQuotes = (): void => runOperation(async workspace => openPage(await extractHighlights(workspace, pdf)));
   const scrollToHighlight = ({ pageNumber, rectangles }: Highlight): void =>
-    reader.runCommand(engine => engine.call('scrollToPage', { pageNumber, top: rectangles[0]?.top }));
+    reader.runCommand(engine => engine.call('scrollToPage', { pageNumber, rectangle: rectangles[0] }));
 
   const actions = isOpened && (
     <>

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../context/ThemeContext';
+import { createThemedStyles, useColors } from '../../context/ThemeContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import type { MediaKind } from '../../domain/media/mediaTypes';
 import type { PickedFile } from '../../platform/files';
@@ -26,8 +27,9 @@ export function EmptyMediaBlock({
   onLongPress,
 }: EmptyMediaBlockProps): ReactElement {
   const styles = useStyles();
+  const colors = useColors();
   const workspace = useWorkspace();
-  const { openMediaPicker, mediaPickerElement } = useMediaPicker();
+  const { openMediaPicker, isPicking, mediaPickerElement } = useMediaPicker();
   const { addLabel, icon } = mediaPresentations[kind];
 
   /** The files before a refused one are still attached. */
@@ -53,6 +55,7 @@ export function EmptyMediaBlock({
         <AppText variant="secondaryStrong" color="textSecondary">
           {addLabel}
         </AppText>
+        {isPicking && <ActivityIndicator aria-hidden color={colors.primary} />}
       </Touchable>
       {mediaPickerElement}
     </>

@@ -16,6 +16,8 @@ interface MediaPicker {
   /** Asks for the source when `kind` has several. */
   openMediaPicker(kind: MediaKind, onPick: PickHandler): void;
   openSource(request: PickRequest, onPick: PickHandler): void;
+  /** True while a system picker is open, and while it copies the chosen files. */
+  isPicking: boolean;
   /** The picker's sheets, for the caller to render. */
   mediaPickerElement: ReactElement | null;
 }
@@ -23,11 +25,13 @@ interface MediaPicker {
 export function useMediaPicker(): MediaPicker {
   const runOperation = useRunOperation();
   const [mediaPickerElement, setSheet] = useState<ReactElement | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
   const closeSheet = (): void => setSheet(null);
 
   function openSource(request: PickRequest, onPick: PickHandler): void {
+    setIsPicking(true);
     runOperation(async workspace => {
-      const result = await pickMedia(workspace, request);
+      const result = await pickMedia(workspace, request).finally(() => setIsPicking(false));
       if (result !== 'cameraDenied') {
         if (result.length > 0) await onPick(result);
       } else if (request.source === 'camera') {
@@ -69,5 +73,5 @@ export function useMediaPicker(): MediaPicker {
     else openSource({ source: 'files', kind }, onPick);
   }
 
-  return { openMediaPicker, openSource, mediaPickerElement };
+  return { openMediaPicker, openSource, isPicking, mediaPickerElement };
 }

@@ -10,13 +10,17 @@ export type PageRectangle = Highlight['rectangles'][number];
 /** The part of a text selection that lies on one page. */
 export type PageSelection = Pick<Highlight, 'pageNumber' | 'text' | 'rectangles'>;
 
+export interface PdfPosition {
+  pageNumber: number;
+  rectangle?: PageRectangle;
+}
+
 export type PdfOpenResult = { status: 'opened'; pageCount: number } | { status: 'encrypted' | 'damaged' };
 
 export type PdfEngineMethods = {
   /** Resolves once page `pageNumber` is on screen. */
   openDocument(request: { byteCount: number; pageNumber: number; password?: string }): Promise<PdfOpenResult>;
-  /** `top` is a fraction of the page's height. */
-  scrollToPage(target: { pageNumber: number; top?: number }): void;
+  scrollToPage(position: PdfPosition): void;
   zoomBy(scaleFactor: number): void;
   setBackgroundColor(color: string): void;
   setHighlights(highlights: Highlight[]): void;

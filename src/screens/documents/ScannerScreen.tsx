@@ -18,10 +18,10 @@ export function ScannerScreen(): ReactElement {
   const scanner = useScannerEngine();
   const { engine, runningTask, runTask } = scanner;
   const runOperation = useRunOperation();
-  const { openSource, mediaPickerElement } = useMediaPicker();
+  const { openSource, isPicking, mediaPickerElement } = useMediaPicker();
   const [adjustedPageId, setAdjustedPageId] = useState<string | null>(null);
   const pageToCrop = pages.find(page => page.id === adjustedPageId || page.croppedName === null);
-  const isBusy = runningTask !== null;
+  const isBusy = isPicking || runningTask !== null;
 
   function addPhotos(source: 'camera' | 'library'): void {
     openSource({ source, kind: 'image', maxDimension: MAX_SCAN_DIMENSION }, photos =>

@@ -12,6 +12,8 @@ import type { TaskContext } from './TaskContext';
 
 /** Each PDF page has its own range of order keys, so pages that are recognized later fall into sequence. */
 const ORDER_RANGE_PER_PAGE = ORDER_STEP * 10_000;
+/** Each commit starts a sync cycle and indexes the growing page again. */
+const COMMIT_INTERVAL_MS = 15_000;
 
 interface ExtractionOptions extends TaskContext {
   pageCount: number;
@@ -34,29 +36,42 @@ function buildPageBlocks(textPageId: string, source: PdfSource, paragraphs: stri
 }
 
 /**
- * Writes the PDF's text to a page, committing each PDF page as it is read. Pages that an earlier run wrote are skipped,
- * so a cancelled run resumes and the user's edits stay.
+ * Writes the PDF's text to a page. What was read before a cancellation or a failure is kept, and pages that an earlier
+ * run wrote are skipped, so a second run resumes and the user's edits stay.
  */
 export async function extractPdfText(
   workspace: Workspace,
   pdf: PdfReference,
   { pageCount, readParagraphs, signal, onProgress }: ExtractionOptions,
 ): Promise<ExtractionResult> {
+  const { database, platform, store } = workspace;
   const textPageId = getExtractPageId(pdf, 'text');
-  const extractedNumbers = await listExtractedPageNumbers(workspace.database, textPageId);
+  const extractedNumbers = await listExtractedPageNumbers(database, textPageId);
+  const uncommittedBlocks: RecordChange[] = [];
   let extractedCount = extractedNumbers.length;
-  if (extractedCount > 0) await ensureExtractPage(workspace, pdf, 'text');
+  let lastCommitTime = platform.getTime();
 
-  for (const pageNumber of difference(range(1, pageCount + 1), extractedNumbers)) {
-    throwIfAborted(signal);
-    onProgress({ pageNumber, pageCount });
-    const paragraphs = await readParagraphs(pageNumber);
-    if (paragraphs.length === 0) continue;
+  async function commitBlocks(): Promise<void> {
+    if (extractedCount === 0) return;
+    await ensureExtractPage(workspace, pdf, 'text');
+    await store.commitAction('pdf.extractText', uncommittedBlocks.splice(0));
+    lastCommitTime = platform.getTime();
+  }
 
-    if (extractedCount === 0) await ensureExtractPage(workspace, pdf, 'text');
-    const source = { pdfMediaId: pdf.mediaId, pdfPageNumber: pageNumber };
-    await workspace.store.commitAction('pdf.extractText', buildPageBlocks(textPageId, source, paragraphs));
-    extractedCount += 1;
+  try {
+    for (const pageNumber of difference(range(1, pageCount + 1), extractedNumbers)) {
+      throwIfAborted(signal);
+      onProgress({ pageNumber, pageCount });
+      const paragraphs = await readParagraphs(pageNumber);
+      if (paragraphs.length === 0) continue;
+
+      const source = { pdfMediaId: pdf.mediaId, pdfPageNumber: pageNumber };
+      uncommittedBlocks.push(...buildPageBlocks(textPageId, source, paragraphs));
+      extractedCount += 1;
+      if (platform.getTime() - lastCommitTime > COMMIT_INTERVAL_MS) await commitBlocks();
+    }
+  } finally {
+    await commitBlocks();
   }
   return { textPageId: extractedCount > 0 ? textPageId : null, textlessPageCount: pageCount - extractedCount };
 }

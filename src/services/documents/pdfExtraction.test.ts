@@ -68,6 +68,15 @@ it('puts a page that is recognized later in sequence', async () => {
   expect(await readExtractedText()).toEqual(['Page 1', 'first', 'Page 2', 'second', 'Page 3', 'third']);
 });
 
+it('keeps the pages that were read before a cancellation', async () => {
+  const controller = new AbortController();
+  const options = { pageCount: 3, readParagraphs: async () => ['text'], signal: controller.signal };
+
+  await expect(extractPdfText(workspace, pdf, { ...options, onProgress: () => controller.abort() })).rejects.toThrow();
+
+  expect(await readExtractedText()).toEqual(['Page 1', 'text']);
+});
+
 it('keeps the user’s edit when the text is extracted again', async () => {
   await extractPages(['first']);
   await editBlockText(workspace, (await listTextBlocks())[1]!.id, 'corrected');
