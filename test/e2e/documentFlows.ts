@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 import type { Device } from './Device';
 import { generateSheetPhoto } from './documentFiles';
 
+export const OCR_TIMEOUT_MS = 60_000;
+
 interface ChosenFile {
   name: string;
   mimeType: string;

@@ -1,6 +1,13 @@
 import { enableOnDeviceAi } from '../e2e/aiFixtures';
 import { generateEncryptedPdf, generateImageOnlyPdf, generateTextPdf } from '../e2e/documentFiles';
-import { chooseFiles, generatePhotoFile, getPdfFrame, importPdfFile, selectPdfLine } from '../e2e/documentFlows';
+import {
+  chooseFiles,
+  generatePhotoFile,
+  getPdfFrame,
+  importPdfFile,
+  OCR_TIMEOUT_MS,
+  selectPdfLine,
+} from '../e2e/documentFlows';
 import { expect, test } from '../e2e/fixtures';
 import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
 
@@ -36,7 +43,7 @@ test('scanner', async ({ device }) => {
   await device.pressButton('Recognize text');
   await captureScreen(device, 'scanner/recognizing');
 
-  await expect(device.getButton('Save as page')).toBeVisible({ timeout: 60_000 });
+  await expect(device.getButton('Save as page')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
   await captureScreen(device, 'scanner/text-without-ai');
   await enableOnDeviceAi(device);
   await device.getField('Recognized text').fill('The garnet ce1ls failed | after f0rty cycles.');
@@ -80,8 +87,15 @@ test('PDF reader', async ({ device }) => {
   await device.pressButton('PDF actions');
   await captureScreen(device, 'pdf/menu');
   await device.pressButton('Extract all text');
-  await expect(device.getText('Text saved as a page')).toBeVisible();
+  await device.pressButton(/^Open$/);
+  await expect(device.getText('Section 1')).toBeVisible();
+  await captureScreen(device, 'pdf/extracted-text');
   await device.pressButton('Back');
+  await device.pressButton('Highlights');
+  await device.pressButton('Extract to a page');
+  await expect(device.getText('Oxide cells (p. 2)')).toBeVisible();
+  await captureScreen(device, 'pdf/extracted-highlights');
+  await device.openScreen('PdfLibrary');
   await captureScreen(device, 'pdf/library');
 });
 

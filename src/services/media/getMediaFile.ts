@@ -2,7 +2,7 @@ import { ServerUnreachableError } from '../../api/apiErrors';
 import { getMediaPath } from '../../api/mediaApi';
 import { MAX_MEDIA_BYTES } from '../../constants/limits';
 import { UserFacingError } from '../../domain/errors';
-import { getStoredName } from '../../domain/media/mediaTypes';
+import { getMediaMime, getStoredName } from '../../domain/media/mediaTypes';
 import type { Media } from '../../domain/records/recordTypes';
 import type { LocalFile } from '../../platform/files';
 import { findStoredFile, saveAccessTime, saveStoredFile } from '../../storage/media/mediaFileRepository';
@@ -27,8 +27,10 @@ export class MediaRemovedError extends UserFacingError {
 
 const getRunningDownloads = defineWorkspaceService(() => new Map<string, Promise<LocalFile>>());
 
-function buildLocalFile(workspace: Workspace, media: Media, storedName: string): LocalFile {
-  return { path: getStoredPath(workspace, storedName), name: media.fileName || storedName, mime: media.mime };
+/** `media` is null while the editor shows a new block whose record is not committed yet. */
+function buildLocalFile(workspace: Workspace, media: Media | null, storedName: string): LocalFile {
+  const mime = media?.mime ?? getMediaMime({ name: storedName, mime: '' });
+  return { path: getStoredPath(workspace, storedName), name: media?.fileName || storedName, mime };
 }
 
 async function downloadMedia(workspace: Workspace, mediaId: string): Promise<LocalFile> {
@@ -70,7 +72,7 @@ export async function findLocalMediaFile(workspace: Workspace, mediaId: string):
     findRecord(database, 'media', mediaId),
     findStoredFile(database, mediaId),
   ]);
-  if (!media || !storedFile) return null;
+  if (!storedFile) return null;
   const file = buildLocalFile(workspace, media, storedFile.storedName);
   if (!(await platform.files.exists(file.path))) return null;
   workspace.runInBackground('Save media access time', () => saveAccessTime(database, mediaId, platform.getTime()));

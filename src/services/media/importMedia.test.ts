@@ -45,6 +45,12 @@ it('takes the type from the extension when none is declared', async () => {
   expect(media).toMatchObject({ kind: 'pdf', mime: 'application/pdf' });
 });
 
+it('returns the file before its record is committed', async () => {
+  const { workspace, media } = await importFile('photo.png', 'image/png');
+
+  expect(await getMediaFile(workspace, media.id)).toMatchObject({ mime: 'image/png' });
+});
+
 it('queues no upload until the record is committed', async () => {
   const { workspace } = await importFile('photo.png', 'image/png');
 
