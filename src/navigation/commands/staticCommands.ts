@@ -87,6 +87,22 @@ export const staticCommands: Command[] = [
     run: () => openScreen('Graph'),
   },
   {
+    id: 'scanner.open',
+    title: 'Scanner',
+    icon: 'line-scan',
+    group: 'Go to',
+    keywords: 'camera paper document ocr',
+    run: () => openScreen('Scanner'),
+  },
+  {
+    id: 'pdfLibrary.open',
+    title: 'PDF reader',
+    icon: 'file-pdf-box',
+    group: 'Go to',
+    keywords: 'import paper document highlights',
+    run: () => openScreen('PdfLibrary'),
+  },
+  {
     id: 'trash.open',
     title: 'Trash',
     icon: 'trash-can-outline',
