@@ -1,4 +1,4 @@
-import { isListItem, readEmbed, readSchedule, readString, readTableRows } from '../blocks/blockContent';
+import { readEmbed, readSchedule, readString, readTableRows } from '../blocks/blockContent';
 import type { BlockFields, FootnoteBody } from '../blocks/blockDrafts';
 import { formatPageLink, getBoundId, renameMarkers } from '../inline/bindings';
 import { escapeInline } from '../inline/parseInline';
@@ -13,6 +13,7 @@ import {
   TOGGLE_MARKER,
 } from './blockSyntax';
 import { formatFootnoteDefinition } from './footnoteSyntax';
+import { joinOutline, prefixLines } from './joinOutline';
 
 export interface FormatOptions {
   /** Returns the current title or path of a linked page. Without one, the link keeps its written target. */
@@ -20,18 +21,6 @@ export interface FormatOptions {
   /** Returns the path of a media block's file, not URL-encoded. Defaults to its file name. */
   getAttachmentPath?(block: BlockFields): string | null | undefined;
   footnotes?: readonly (FootnoteBody & { id: string })[];
-}
-
-/** A list item that later blocks can nest in. */
-interface OpenItem {
-  indentLevel: number;
-  childPrefix: string;
-  /** The item's number, or 0 when it is not numbered. */
-  number: number;
-}
-
-function prefixLines(text: string, prefix: string): string {
-  return text.replace(/^.*$/gm, line => (line === '' ? prefix.trimEnd() : prefix + line));
 }
 
 function formatCallout(name: string, body: string): string {
@@ -123,41 +112,9 @@ export function formatMarkdown(blocks: readonly BlockFields[], options: FormatOp
     });
   }
 
-  let markdown = '';
-  let openItems: OpenItem[] = [];
-  let previousItemBody: string | null = null;
-  /** After a list with a comment, each new list needs one too, or it would continue that list. */
-  let hasCommentedList = false;
-  for (const block of blocks) {
-    const { type, indentLevel = 0 } = block;
-    const body = formatBody(block, source => formatInline(block, source), options);
-    if (body === '' && !isListItem(type)) continue;
-
-    const sibling = openItems.find(item => item.indentLevel === indentLevel);
-    openItems = openItems.filter(item => item.indentLevel < indentLevel);
-    const parent = openItems.at(-1);
-    const prefix = parent?.childPrefix ?? '';
-    // An empty item cannot interrupt its parent's text, and a blank line would end an empty parent.
-    const continuesList = previousItemBody !== null && isListItem(type) && (body !== '' || sibling !== undefined);
-    markdown += continuesList || (previousItemBody === '' && parent && !sibling) ? '\n' : '\n\n';
-    // Markdown nests only under list items, so a comment carries any other indentation.
-    const isLevelImplied = indentLevel === (parent ? parent.indentLevel + 1 : 0);
-    const hasComment = !isLevelImplied || (isListItem(type) && !sibling && hasCommentedList);
-    if (hasComment && !(sibling && isListItem(type))) markdown += `${prefix}<!-- indent ${indentLevel} -->\n`;
-    hasCommentedList ||= !isLevelImplied && isListItem(type);
-
-    if (isListItem(type)) {
-      const number = type === 'numbered' ? (sibling?.number ?? 0) + 1 : 0;
-      const marker = number > 0 ? `${number}. ` : '- ';
-      const childPrefix = prefix + ' '.repeat(marker.length);
-      markdown += (prefix + marker + prefixLines(body, childPrefix).trimStart()).trimEnd();
-      openItems.push({ indentLevel, childPrefix, number });
-    } else {
-      markdown += prefixLines(body, prefix);
-    }
-    previousItemBody = isListItem(type) ? body : null;
-  }
-
+  const markdown = joinOutline(
+    blocks.map(block => ({ ...block, body: formatBody(block, source => formatInline(block, source), options) })),
+  );
   const definitions = [...footnoteLabels].map(([footnote, label]) => formatFootnoteDefinition(label, footnote));
   return `${markdown}\n\n${definitions.join('\n')}`.trim();
 }

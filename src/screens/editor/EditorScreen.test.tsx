@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { openTestWorkspace } from '../../../test/support/openTestWorkspace';
 import { addPage, buildRecord, readBlockTexts } from '../../../test/support/records';
 import { renderInWorkspace } from '../../../test/support/renderInWorkspace';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { TextBlockFrame } from '../../components/markdown/TextBlockFrame';
 import { createRecord } from '../../domain/records/recordChanges';
 import type { Page } from '../../domain/records/recordTypes';
+import { getWorkspaceQueryClient } from '../../services/workspace/queryClient';
 import { EditorScreen } from './EditorScreen';
 
 // Counts renders. Every textual block renders one frame.
@@ -25,24 +28,29 @@ async function renderEditor(texts: string[], pageFields: Partial<Page> = {}) {
   const ids = await addPage(workspace, pageFields, texts);
   renderInWorkspace(workspace, <EditorScreen page={buildRecord('page', { ...pageFields, id: ids.pageId })} />);
   await screen.findByLabelText('Continue writing');
+  await act(async () => {
+    await waitUntil(() => getWorkspaceQueryClient(workspace).isFetching() === 0);
+    // Queries notify their components in a later task.
+    await delay(0);
+  });
   return { workspace, ...ids };
 }
 
 function pressWord(word: string) {
-  fireEvent.press(screen.getByText(word));
+  return act(async () => fireEvent.press(screen.getByText(word)));
 }
 
 it('puts the caret after the tapped word in the source', async () => {
   await renderEditor(['**one** two three']);
 
-  pressWord('two');
+  await pressWord('two');
 
   expect(screen.getByLabelText('Block text')).toHaveProp('selection', { start: 11, end: 11 });
 });
 
 it('renders only the edited block for a keystroke', async () => {
   const { blockIds } = await renderEditor(['one', 'two', 'three']);
-  pressWord('two');
+  await pressWord('two');
   const renderFrame = jest.mocked(TextBlockFrame).mockClear();
 
   fireEvent.changeText(screen.getByLabelText('Block text'), 'two!');
@@ -52,10 +60,10 @@ it('renders only the edited block for a keystroke', async () => {
 
 it('unmounts the previous input only after the next one has the focus', async () => {
   await renderEditor(['one', 'two']);
-  pressWord('one');
+  await pressWord('one');
   fireEvent(screen.getByDisplayValue('one'), 'focus');
 
-  pressWord('two');
+  await pressWord('two');
   expect(screen.getByDisplayValue('one')).toBeOnTheScreen();
   fireEvent(screen.getByDisplayValue('two'), 'focus');
 
@@ -64,7 +72,7 @@ it('unmounts the previous input only after the next one has the focus', async ()
 
 it('saves on unmount', async () => {
   const { workspace, pageId } = await renderEditor(['one']);
-  pressWord('one');
+  await pressWord('one');
   fireEvent.changeText(screen.getByLabelText('Block text'), 'one!');
 
   screen.unmount();
@@ -74,8 +82,8 @@ it('saves on unmount', async () => {
 
 it('reports a failed save beside the text that it kept', async () => {
   const { workspace } = await renderEditor(['one']);
-  jest.spyOn(workspace.queue, 'append').mockRejectedValueOnce(new Error('disk full'));
-  pressWord('one');
+  jest.spyOn(workspace.queue, 'append').mockRejectedValue(new Error('disk full'));
+  await pressWord('one');
 
   fireEvent.changeText(screen.getByLabelText('Block text'), 'one!');
   fireEvent(screen.getByLabelText('Block text'), 'blur');
@@ -87,7 +95,7 @@ it('reports a failed save beside the text that it kept', async () => {
 it('does not edit a page in the trash', async () => {
   await renderEditor(['one'], { deletedAt: '2027-01-01T00:00:00.000Z' });
 
-  pressWord('one');
+  await pressWord('one');
 
   expect(screen.queryByLabelText('Block text')).toBeNull();
   expect(screen.getByText('Restore')).toBeOnTheScreen();
@@ -96,8 +104,8 @@ it('does not edit a page in the trash', async () => {
 it('opens a web link and refuses another scheme', async () => {
   const { workspace } = await renderEditor(['[web](https://example.org) [script](javascript:alert(1))']);
 
-  pressWord('web');
-  pressWord('script');
+  await pressWord('web');
+  await pressWord('script');
 
   await screen.findByText('Sheaf opens only web, email and Sheaf links.');
   expect(workspace.platform.openedUrls).toEqual(['https://example.org']);
