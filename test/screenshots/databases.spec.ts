@@ -1,3 +1,4 @@
+import { deriveSampleId } from '../../src/domain/samples/samplePages';
 import { tasksSample } from '../../src/domain/samples/tasksSample';
 import { liftCard, openDatabase, selectTab } from '../e2e/databaseActions';
 import type { Device } from '../e2e/Device';
@@ -19,7 +20,7 @@ async function captureAfter(device: Device, buttons: (string | RegExp)[], expect
   await captureScreen(device, `databases/${name}`);
 }
 
-test('database table', async ({ device }) => {
+test('database table and sample pages', async ({ device }) => {
   await openSampleTasks(device);
   await captureScreenAtAllWidths(device, 'databases/table');
   await captureAfter(device, ['Status of Size a reservoir:'], 'Edit options', 'cell-select');
@@ -28,8 +29,7 @@ test('database table', async ({ device }) => {
   await device.pressButton('Close');
   await device.pressButton('Hours of Size a reservoir:');
   await device.getField('Hours of Size a reservoir').fill('12 apples');
-  await device.page.keyboard.press('Enter');
-  await captureAfter(device, [], 'Enter a number', 'cell-number-error');
+  await captureScreen(device, 'databases/cell-number-invalid');
   await device.getField('Hours of Size a reservoir').fill('3');
   await device.page.keyboard.press('Enter');
   await captureAfter(device, ['Total of Hours:'], 'Average', 'column-total');
@@ -37,6 +37,10 @@ test('database table', async ({ device }) => {
   await captureAfter(device, ['Close', 'Column Status'], 'Group by this', 'column-menu');
   await captureAfter(device, ['Group by this', 'Group Doing,'], 'No value', 'table-grouped');
   await captureAfter(device, ['Draft the briefing'], 'Add property', 'row-page');
+  await device.openScreen('Page', { pageId: deriveSampleId('Energy storage') });
+  await captureAfter(device, [], 'The answer so far', 'sample-overview');
+  await device.openScreen('Page', { pageId: deriveSampleId('Pumped hydro') });
+  await captureAfter(device, [], 'How much water?', 'sample-research');
 });
 
 test('database board and calendar', async ({ device, page }) => {

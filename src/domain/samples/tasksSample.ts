@@ -87,7 +87,7 @@ const tasks: SampleTask[] = [
     markdown: 'Every number in the briefing needs a source or a calculation.',
   },
   {
-    title: 'Read up on hydrogen',
+    title: 'Look at hydrogen',
     topics: 'Economics',
     note: 'If there is time',
     markdown: 'It loses most of the energy, but a salt cavern is a very cheap tank.',
@@ -99,8 +99,8 @@ function buildTaskChanges(today: string): RecordChange[] {
   const getPropertyId = (name: string): string => derivePropertyId(databaseId, name);
   const columns: [name: string, type: PropertyType, getValue: (task: SampleTask) => unknown][] = [
     ['Status', 'select', task => task.status],
-    ['Due', 'date', task => (task.dueOffset === undefined ? '' : addDays(today, task.dueOffset))],
     ['Hours', 'number', task => task.hours],
+    ['Due', 'date', task => (task.dueOffset === undefined ? '' : addDays(today, task.dueOffset))],
     ['Topics', 'multiSelect', task => task.topics],
     ['Urgent', 'checkbox', task => task.isUrgent],
     ['Link', 'url', task => task.link],

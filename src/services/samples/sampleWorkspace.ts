@@ -19,7 +19,9 @@ export interface SampleRemoval {
  * is also dated now and taken out of the trash.
  */
 function convertToUpsert({ entity, id, fields }: RecordChange, createdAt: string): RecordChange {
-  return { entity, id, initialFields: fields, fields: entity === 'page' ? { createdAt, deletedAt: null } : {} };
+  // The server would give an unversioned block a version of its own, and an offline edit would conflict with that.
+  const initialFields = entity === 'block' ? { ...fields, contentVersion: id } : fields;
+  return { entity, id, initialFields, fields: entity === 'page' ? { createdAt, deletedAt: null } : {} };
 }
 
 /** Adds each sample that is missing. Samples in the trash return as the user left them. */

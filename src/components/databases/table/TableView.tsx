@@ -39,10 +39,10 @@ function getItemKey(item: TableItem): string {
 
 export function TableView(props: TableViewProps): ReactElement {
   const { schema, view, result, today, groupProperty, addedRowId, findRow, onAddRow, onOpenRowMenu } = props;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
   const listRef = useRef<FlashListRef<TableItem>>(null);
   const revealedRowIdRef = useRef<string | null>(null);
-  const [viewportWidth, setViewportWidth] = useState(0);
+  const [viewportWidth, setViewportWidth] = useState(windowWidth);
   const [collapsedKeys, setCollapsedKeys] = useState<SortKey[]>([]);
   const [editedCell, setEditedCell] = useState<EditedCell | null>(null);
   const [sheet, setSheet] = useState<TableSheet | null>(null);
@@ -139,27 +139,25 @@ export function TableView(props: TableViewProps): ReactElement {
         // A screen beneath another one can be laid out at zero width.
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setViewportWidth(layout.width)}
       >
-        {viewportWidth > 0 && (
-          // The keyboard shortens the table, which can hide the edited row.
-          <View style={{ width: geometry.totalWidth }} onLayout={() => editedCell && scrollToRow(editedCell.rowId)}>
-            <TableHeader
-              geometry={geometry}
-              onOpenColumnMenu={property => setSheet({ name: 'column', property })}
-              onAddProperty={() => setSheet({ name: 'newProperty' })}
-            />
-            <FlashList
-              ref={listRef}
-              data={items}
-              renderItem={renderItem}
-              keyExtractor={getItemKey}
-              getItemType={item => (isGroupHeader(item) ? 'group' : 'row')}
-              ListFooterComponent={footer}
-              keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
-              contentContainerStyle={styles.listContent}
-            />
-          </View>
-        )}
+        {/* The keyboard shortens the table, which can hide the edited row. */}
+        <View style={{ width: geometry.totalWidth }} onLayout={() => editedCell && scrollToRow(editedCell.rowId)}>
+          <TableHeader
+            geometry={geometry}
+            onOpenColumnMenu={property => setSheet({ name: 'column', property })}
+            onAddProperty={() => setSheet({ name: 'newProperty' })}
+          />
+          <FlashList
+            ref={listRef}
+            data={items}
+            renderItem={renderItem}
+            keyExtractor={getItemKey}
+            getItemType={item => (isGroupHeader(item) ? 'group' : 'row')}
+            ListFooterComponent={footer}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.listContent}
+          />
+        </View>
       </Animated.ScrollView>
       {!editedCell && <FloatingButton label="Add row" onPress={onAddRow} />}
 

@@ -26,7 +26,7 @@ const LABEL_PADDING = 40;
 const minimumWidths: Record<PropertyType, number> = {
   text: 190,
   number: 88,
-  select: 96,
+  select: 88,
   multiSelect: 190,
   date: 120,
   checkbox: 64,
