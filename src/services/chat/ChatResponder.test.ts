@@ -67,6 +67,13 @@ it('reports no answer when the model finds none in the passages', async () => {
   expect(await askQuestion('Who discovered dendrites?')).toMatchObject({ outcome: 'notFound', text: '' });
 });
 
+it('discards an uncited answer when no passage matches the question', async () => {
+  const { ai, page, askQuestion } = await openChat();
+  ai.respondTo(chatPrompt, 'Use 75% water.');
+
+  expect((await askQuestion('Sourdough hydration?', { scopePageId: page.pageId }))?.outcome).toBe('notFound');
+});
+
 it('gives a follow-up the earlier exchange and its passages', async () => {
   const { ai, askQuestion } = await openChat();
   ai.respondTo(chatPrompt, 'Along boundaries [1].');

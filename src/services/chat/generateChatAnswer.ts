@@ -76,5 +76,8 @@ export async function generateChatAnswer(workspace: Workspace, request: AnswerRe
   reportText('');
   const variables = { roleInstructions, question, passages: formatPassages(readSources) };
   const output = await generateText(client, chatPrompt, variables, { history, signal, onText: reportText });
-  return output.includes(NO_ANSWER_MARKER) ? { ...notFoundAnswer, readSources } : buildAnswer(output, 'complete');
+  const answer = buildAnswer(output, 'complete');
+  // A small model may ignore the marker instruction and answer from memory.
+  const isUngrounded = answer.citedSources.length === 0 && !retrievedPassages.some(({ isRelevant }) => isRelevant);
+  return isUngrounded || output.includes(NO_ANSWER_MARKER) ? { ...notFoundAnswer, readSources } : answer;
 }
