@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 import type { Device } from './Device';
+import { generateTextPdf } from './documentFiles';
+import { generateAudioFile, generateVideoFile } from './mediaFiles';
 
 export function getBlockInput(device: Device) {
   return device.getField('Block text');
@@ -25,7 +27,10 @@ export async function expectOutline(device: Device, pageId: string, expectedLine
   const sql = `SELECT printf('%*s%s: %s', indent_level * 2, '', type, content ->> 'text') AS line FROM blocks
     WHERE page_id = ? AND deleted_at IS NULL ORDER BY "order", id`;
   const readLines = async () => {
-    const rows = await device.page.evaluate(query => window.sheaf.getWorkspace().database.query(query.sql, [query.pageId]), { sql, pageId });
+    const rows = await device.page.evaluate(
+      query => window.sheaf.getWorkspace().database.query(query.sql, [query.pageId]),
+      { sql, pageId },
+    );
     return rows.map(row => row.line);
   };
   await expect.poll(readLines).toEqual(expectedLines);
@@ -36,4 +41,38 @@ export async function liftBlock(device: Device, text: string) {
   await device.getText(text).hover();
   await device.page.mouse.down();
   await expect(device.page.getByRole('checkbox', { name: `Select ${text}` })).toBeVisible();
+}
+
+/** Adds a block at the end of the page through the block menu. */
+export async function addBlock(device: Device, kindLabel: string) {
+  await device.pressButton(/^(Start|Continue) writing/);
+  await device.pressButton('Add a block');
+  await device.page.getByRole('dialog').getByRole('button', { name: kindLabel, exact: true }).click();
+  await expect(device.getField('Search blocks')).toBeHidden();
+}
+
+async function addMediaBlock(
+  device: Device,
+  kindLabel: string,
+  file: { name: string; mimeType: string; buffer: Buffer },
+) {
+  const fileChooser = device.page.waitForEvent('filechooser');
+  await addBlock(device, kindLabel);
+  if (kindLabel === 'Image' || kindLabel === 'Video') await device.pressButton('Choose from library');
+  await (await fileChooser).setFiles(file);
+  await device.pressButton('Add a caption');
+  await device.getField('Caption').fill(`${kindLabel} of the cell`);
+}
+
+/** Adds an image, a PDF, an audio and a video block, each with the caption "<kind> of the cell". */
+export async function addMediaBlocks(device: Device) {
+  const png = await device.page.screenshot({ clip: { x: 0, y: 0, width: 390, height: 160 } });
+  await addMediaBlock(device, 'Image', { name: 'cell.png', mimeType: 'image/png', buffer: png });
+  await addMediaBlock(device, 'PDF', {
+    name: 'survey.pdf',
+    mimeType: 'application/pdf',
+    buffer: await generateTextPdf(1),
+  });
+  await addMediaBlock(device, 'Audio', generateAudioFile(2));
+  await addMediaBlock(device, 'Video', await generateVideoFile(device));
 }

@@ -3,13 +3,13 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { spacing } from '../../constants/theme';
 import { useBlockDrag } from '../../hooks/editor/useBlockDrag';
 import { useBlockScrolling } from '../../hooks/editor/useBlockScrolling';
 import { useEditorState } from '../../hooks/editor/useEditorState';
 import type { EditorRow } from '../../services/editor/editorState';
 import { BlockRow } from './BlockRow';
 import { DragOverlay } from './DragOverlay';
-import { spacing } from '../../constants/theme';
 
 const FIXED_POSITION = { disabled: true };
 

@@ -2,13 +2,13 @@ import type { MarkedToken, Token, Tokens } from 'marked';
 import { MAX_FOOTNOTE_LENGTH, MAX_INDENT_LEVEL } from '../blocks/blockContent';
 import type { BlockDraft } from '../blocks/blockDrafts';
 import { listFootnoteLabels } from '../blocks/blockText';
+import { formatCalendarDay } from '../dates/formatDates';
 import { hasInlineMarkup } from '../inline/parseInline';
 import { lexBlocks } from './blockLexer';
 import { DUE_DATE_MARKER, TOGGLE_MARKER, unescapeBlockStarts } from './blockSyntax';
 import { buildHeadingDrafts, buildQuoteDrafts, buildTableDrafts, buildTextDrafts } from './buildDrafts';
 import { parseFootnoteBody } from './footnoteSyntax';
 import { splitAtEmbeds, type MarkdownResolvers } from './resolveReferences';
-import { formatCalendarDay } from '../dates/formatDates';
 
 /** `text` is the TeX source, the indent level or the footnote's label. */
 interface NotebookToken {

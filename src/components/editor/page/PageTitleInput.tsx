@@ -3,8 +3,8 @@ import { useEditor } from '../../../context/EditorContext';
 import { INBOX_PAGE_ID } from '../../../domain/pages/inbox';
 import type { Page } from '../../../domain/records/recordTypes';
 import { useEditorState } from '../../../hooks/editor/useEditorState';
-import { changeTitleText } from '../../../services/editor/changeTitleText';
 import { selectBlocks } from '../../../services/editor/blockCommands';
+import { changeTitleText } from '../../../services/editor/changeTitleText';
 import { EditorInput } from '../EditorInput';
 
 export function PageTitleInput({ page, isNew }: { page: Page; isNew?: boolean }): ReactElement {
