@@ -9,11 +9,12 @@ export type FakePlatform = ReturnType<typeof createFakePlatform>;
 
 /** One in-memory device. Its stores outlive a closed workspace, as they outlive an app restart. */
 export function createFakePlatform() {
+  const mediaPlatform = createFakeMediaPlatform();
   return {
     ...createFakeCorePlatform(),
     ...createFakeAiPlatform(),
-    ...createFakeAudioPlatform(),
-    ...createFakeMediaPlatform(),
+    ...createFakeAudioPlatform(mediaPlatform.files),
+    ...mediaPlatform,
     ...createFakeSurfacesPlatform(),
     ...createFakeWritingPlatform(),
   };

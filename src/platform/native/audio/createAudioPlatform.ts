@@ -1,5 +1,7 @@
 import type { AudioPlatform } from '../../audioPlatform';
+import { systemAudioFiles } from './systemAudioFiles';
+import { systemAudioRecorder } from './systemAudioRecorder';
 
 export function createAudioPlatform(): AudioPlatform {
-  return {};
+  return { audioRecorder: systemAudioRecorder, audioFiles: systemAudioFiles };
 }

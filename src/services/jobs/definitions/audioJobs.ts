@@ -1,3 +1,8 @@
+import { transcriptionJob } from '../../audio/transcriptionJob';
+import { podcastJob } from '../../podcasts/podcastJob';
 import type { JobDefinitionLoaders } from '../JobDefinition';
 
-export const audioJobs: JobDefinitionLoaders = {};
+export const audioJobs: JobDefinitionLoaders = {
+  podcast: () => podcastJob,
+  transcription: () => transcriptionJob,
+};

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RequireAiSource } from '../../components/ai/SetUpAi';
+import { TranscriptionJobCard } from '../../components/audio/TranscriptionJobCard';
+import { Banner, CardList, EmptyState, GroupLabel, QueryBoundary, Screen } from '../../components/common';
+import { JobRow } from '../../components/jobs/JobRow';
+import { PodcastSourceForm } from '../../components/podcasts/PodcastSourceForm';
+import { spacing } from '../../constants/theme';
+import { usePlatform } from '../../context/ServicesContext';
+import type { Job } from '../../domain/records/recordTypes';
+import { useObservable } from '../../hooks/core/useObservable';
+import { useJobs } from '../../hooks/jobs/useJobs';
+import { openPage } from '../../navigation/navigator';
+
+const TOOL_DESCRIPTION = 'Turn an episode into a page with its summary, key points and timed chapters.';
+
+function renderJob(job: Job): ReactElement {
+  const { resultPageId } = job;
+  return <JobRow job={job} onPress={resultPageId ? () => openPage(resultPageId) : undefined} />;
+}
+
+export function PodcastScreen(): ReactElement {
+  const isConnected = useObservable(usePlatform().network, state => state.isConnected);
+  const jobsQuery = useJobs({ type: 'podcast' });
+  const [latestJob] = jobsQuery.data ?? [];
+  const unfinishedJob = latestJob?.status === 'done' ? undefined : latestJob;
+  const earlierJobs = jobsQuery.data?.filter(job => job !== unfinishedJob) ?? [];
+
+  const header = (
+    <View style={styles.header}>
+      {!isConnected && <Banner icon="cloud-off-outline" message="You’re offline. Feeds and links need a connection." />}
+      <PodcastSourceForm />
+      {unfinishedJob && <TranscriptionJobCard job={unfinishedJob} />}
+      {earlierJobs.length > 0 && <GroupLabel>Past summaries</GroupLabel>}
+    </View>
+  );
+
+  return (
+    <Screen title="Podcast Summarizer" isScrollable={false}>
+      <RequireAiSource message={TOOL_DESCRIPTION}>
+        <CardList
+          items={earlierJobs}
+          getKey={job => job.id}
+          renderRow={renderJob}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <QueryBoundary
+              query={jobsQuery}
+              emptyState={<EmptyState title="No summaries yet" message={TOOL_DESCRIPTION} />}
+            >
+              {() => null}
+            </QueryBoundary>
+          }
+        />
+      </RequireAiSource>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg, paddingBottom: spacing.sm },
+});
