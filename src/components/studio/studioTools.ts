@@ -14,7 +14,12 @@ export interface StudioTool {
 export const studioToolGroups: { label: string; tools: StudioTool[] }[] = [
   {
     label: 'Capture',
-    tools: [{ label: 'Scanner', icon: 'line-scan', tone: 'amber', route: 'Scanner' }],
+    tools: [
+      { label: 'Voice note', icon: 'microphone-outline', tone: 'rose', route: 'VoiceNote' },
+      { label: 'Meeting', icon: 'account-voice', tone: 'rose', route: 'Meetings' },
+      { label: 'Scanner', icon: 'line-scan', tone: 'amber', route: 'Scanner' },
+      { label: 'Podcast', icon: 'podcast', tone: 'amber', route: 'Podcast', needsAi: true },
+    ],
   },
   {
     label: 'Explore',

@@ -3,6 +3,7 @@ import { ensureInbox, INBOX_PAGE_ID } from '../../domain/pages/inbox';
 import { createPage } from '../../services/pages/createPage';
 import { activeRoute, openDestination, openPage, openScreen, replaceScreen } from '../navigator';
 import type { AppRoutes } from '../routeTypes';
+import { audioCommands } from './audioCommands';
 import type { Command } from './commandTypes';
 import { surfacesCommands } from './surfacesCommands';
 
@@ -68,6 +69,7 @@ export const staticCommands: Command[] = [
   },
   ...destinationCommands,
   ...surfacesCommands,
+  ...audioCommands,
   {
     id: 'inbox.open',
     title: 'Inbox',
