@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { radius, sizes, spacing, type Tone } from '../../constants/theme';
 import { AppText } from './AppText';
@@ -17,8 +17,11 @@ export interface GridTile {
   onPress(): void;
 }
 
+const NARROW_WINDOW_WIDTH = 350;
+
 /** A labelled two-column grid of small cards. */
 export function TileGrid({ label, tiles }: { label: string; tiles: readonly GridTile[] }): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View style={styles.group}>
       <GroupLabel>{label}</GroupLabel>
@@ -28,7 +31,7 @@ export function TileGrid({ label, tiles }: { label: string; tiles: readonly Grid
             <Card isPadded={false} style={styles.tile}>
               <IconTile icon={tile.icon} tone={tile.tone} />
               <View style={styles.texts}>
-                <AppText variant="secondaryStrong">{tile.label}</AppText>
+                <AppText variant={isNarrow ? 'label' : 'secondaryStrong'}>{tile.label}</AppText>
                 {tile.detail ? (
                   <AppText variant="badge" color="textSecondary">
                     {tile.detail}
@@ -52,7 +55,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.sm,
     padding: spacing.sm,
     borderRadius: radius.button,
   },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { UnfiledVoiceNotesCard } from '../../components/audio/UnfiledVoiceNotesCard';
 import { DestinationScreen, ListSkeleton, QueryBoundary } from '../../components/common';
 import { CaptureBar } from '../../components/home/CaptureBar';
 import { HomeEmptyState } from '../../components/home/HomeEmptyState';
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactElement {
         <HomeGreeting nowMs={nowMs} hasMascot={Boolean(recentPagesQuery.data?.length)} />
         <SyncBanner />
         <RunningTimerCard />
+        <UnfiledVoiceNotesCard />
         <QueryBoundary
           query={recentPagesQuery}
           emptyState={isAwaitingFirstPull ? <ListSkeleton /> : <HomeEmptyState />}
