@@ -55,7 +55,8 @@ One cubic metre falling 400 metres gives about one kilowatt-hour.[^1]
 \`\`\`python
 def get_volume_m3(energy_kwh, drop_m):
     joules = energy_kwh * 3.6e6
-    return joules / (0.9 * 1000 * 9.81 * drop_m)
+    per_m3 = 1000 * 9.81 * drop_m
+    return joules / (0.9 * per_m3)
 \`\`\`
 
 A gigawatt-hour therefore takes about a million cubic metres: a lake of ten hectares, ten metres deep.

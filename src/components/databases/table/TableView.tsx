@@ -14,7 +14,7 @@ import type { EditedCell } from '../cells/EditableCell';
 import { NewPropertySheet } from '../properties/NewPropertySheet';
 import type { ViewProps } from '../viewProps';
 import { ColumnMenuSheet, TotalMenuSheet } from './ColumnMenus';
-import { computeTableLayout } from './tableColumns';
+import { computeTableLayout, getRevealingScrollX } from './tableColumns';
 import { TableFooter } from './TableFooter';
 import { TableGroupHeader } from './TableGroupHeader';
 import { TableHeader } from './TableHeader';
@@ -41,6 +41,7 @@ export function TableView(props: TableViewProps): ReactElement {
   const { schema, view, result, today, groupProperty, addedRowId, findRow, onAddRow, onOpenRowMenu } = props;
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const listRef = useRef<FlashListRef<TableItem>>(null);
+  const scrollViewRef = useRef<Animated.ScrollView>(null);
   const revealedRowIdRef = useRef<string | null>(null);
   const [viewportWidth, setViewportWidth] = useState(windowWidth);
   const [collapsedKeys, setCollapsedKeys] = useState<SortKey[]>([]);
@@ -84,6 +85,11 @@ export function TableView(props: TableViewProps): ReactElement {
       revealedRowIdRef.current = addedRowId;
     }
   });
+
+  useEffect(() => {
+    if (editedCell?.editor !== 'inline') return;
+    scrollViewRef.current?.scrollTo({ x: getRevealingScrollX(geometry, editedCell.propertyId, scrollX.value) });
+  }, [editedCell, geometry, scrollX]);
 
   function renderItem({ item }: { item: TableItem }): ReactElement | null {
     if (!isGroupHeader(item)) {
@@ -131,6 +137,7 @@ export function TableView(props: TableViewProps): ReactElement {
   return (
     <View style={styles.fill}>
       <Animated.ScrollView
+        ref={scrollViewRef}
         horizontal
         bounces={false}
         overScrollMode="never"

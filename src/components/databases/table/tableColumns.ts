@@ -51,3 +51,12 @@ export function computeTableLayout(
   const titleWidth = Math.max(scrollingTitleWidth, viewportWidth - columnsWidth);
   return { titleWidth, columns, viewportWidth, totalWidth: titleWidth + columnsWidth };
 }
+
+/** Returns the scroll position nearest to `scrollX` that shows a whole column beside the pinned title, or its start. */
+export function getRevealingScrollX(layout: TableLayout, propertyId: string, scrollX: number): number {
+  const { columns, titleWidth, viewportWidth } = layout;
+  const index = columns.findIndex(({ property }) => property.id === propertyId);
+  const startX = sumBy(columns.slice(0, index), column => column.width);
+  const endX = startX + (columns[index]?.width ?? 0);
+  return Math.min(startX, Math.max(scrollX, titleWidth + endX - viewportWidth));
+}
