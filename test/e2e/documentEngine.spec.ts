@@ -1,6 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { cornerNames, WHOLE_PHOTO_CORNERS } from '../../src/domain/documents/cropCorners';
-import { generateSheetPhoto, generateTextPdf, PRINTED_PARAGRAPHS, PRINTED_TITLE } from './documentFiles';
+import {
+  generatePaddedPdf,
+  generateSheetPhoto,
+  generateTextPdf,
+  PRINTED_PARAGRAPHS,
+  PRINTED_TITLE,
+} from './documentFiles';
 import { openPdfInEngine, openScannerEngine } from './openEngine';
 
 test('the scanner finds the corners of a sheet in perspective', async ({ page }) => {
@@ -33,6 +39,16 @@ test('a PDF of 500 pages draws only the pages near the viewport', async ({ page 
 
   await expect(page.getByText('Section 400')).toBeInViewport();
   expect(await page.locator('.page canvas').count()).toBeLessThan(10);
+});
+
+test('a large PDF opens without being read in full', async ({ page }) => {
+  const pdf = await generatePaddedPdf(20_000_000);
+  let readByteCount = 0;
+
+  await openPdfInEngine(page, pdf, length => (readByteCount += length));
+
+  await expect(page.getByText('Section 1')).toBeVisible();
+  expect(readByteCount).toBeLessThan(pdf.length / 4);
 });
 
 test('a pinch redraws the PDF at a larger size', async ({ page }) => {

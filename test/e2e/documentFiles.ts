@@ -39,6 +39,13 @@ export async function generateTextPdf(pageCount: number) {
   return Buffer.from(await (await createTextDocument(pageCount)).save());
 }
 
+/** Returns a one-page PDF that also holds a stream of `byteCount` bytes, which no page uses. */
+export async function generatePaddedPdf(byteCount: number) {
+  const document = await createTextDocument(1);
+  document.context.register(document.context.stream(new Uint8Array(byteCount)));
+  return Buffer.from(await document.save());
+}
+
 export async function generateImageOnlyPdf(png: Buffer) {
   const document = await PDFDocument.create();
   const page = document.addPage([600, 800]);

@@ -27,15 +27,17 @@ export function openScannerEngine(page: Page) {
   return openEngine<ScannerEngineMethods>(page, 'scanner', {});
 }
 
-export async function openPdfInEngine(page: Page, pdf: Buffer, hostOverrides: Partial<PdfHostMethods> = {}) {
+export async function openPdfInEngine(page: Page, pdf: Buffer, onRead?: (length: number) => void) {
   const hostMethods: PdfHostMethods = {
-    readDocument: async ({ offset, length }) => pdf.toString('base64', offset, offset + length),
+    async readDocument({ offset, length }) {
+      onRead?.(length);
+      return pdf.toString('base64', offset, offset + length);
+    },
     readAsset: assetPath => readFile(path.join(ENGINE_DIRECTORY, assetPath), 'base64'),
     async openLink() {},
     reportPageNumber() {},
     reportSelection() {},
     reportHighlightPress() {},
-    ...hostOverrides,
   };
   const engine = await openEngine<PdfEngineMethods>(page, 'pdf', hostMethods);
   return { engine, result: await engine.call('openDocument', { byteCount: pdf.length, pageNumber: 1 }) };
