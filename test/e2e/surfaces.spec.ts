@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { buildTodaySchedule, buildTodayTodo, turnOnCalendarSync } from './surfacesFixtures';
+import { buildTodaySchedule, buildTodayTodo, setClockAhead, turnOnCalendarSync } from './surfacesFixtures';
 
 test('a calendar edit updates the schedule block', async ({ device }) => {
   await device.addPage({ title: 'Plans' }, [buildTodaySchedule('Supplier call')]);
@@ -28,9 +28,7 @@ test('the focus timer survives a restart and then offers a break', async ({ devi
 
   await device.launch();
   await device.pressButton('Focus Session 1 of 4');
-  await device.page.clock.fastForward('25:00');
-  await device.launch();
-  await device.runDeviceAction('Open link', 'sheaf://focus');
+  await setClockAhead(device, 26);
 
   await expect(device.getButton('Start break')).toBeVisible();
 });
@@ -54,8 +52,10 @@ test('a watch capture made while signed out reaches the Inbox with consent', asy
   await expect(device.getText('Call the lab')).toBeVisible();
 });
 
-test('a capture link writes nothing before a tap', async ({ device }) => {
+test('a capture link opened before sign-in writes nothing without a tap', async ({ newDevice: device, login }) => {
+  await device.launch();
   await device.runDeviceAction('Open link', 'sheaf://capture?text=From%20a%20link');
+  await device.page.evaluate(options => window.sheaf.signIn(options), { ...login, isNewAccount: true });
   await expect(device.getField('Note')).toHaveValue('From a link');
 
   await device.pressButton('Close');

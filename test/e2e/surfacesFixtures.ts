@@ -12,11 +12,16 @@ export function buildTodaySchedule(text: string) {
   return { type: 'schedule' as const, content };
 }
 
-/** Turns sync on from Settings and returns to Home. */
+/** Turns sync on from Settings, waits until the schedule blocks have events, and returns to Home. */
 export async function turnOnCalendarSync(device: Device) {
   await device.openDestination('Settings');
   await device.page.getByRole('switch', { name: 'Calendar sync' }).click();
   await device.page.getByRole('radio', { name: /^Personal/ }).click();
-  await expect(device.getButton('Calendar sync Personal')).toBeVisible();
+  await device.pressButton('Calendar sync Personal');
+  await expect(device.getText(/^[1-9] events? linked/)).toBeVisible();
   await device.openDestination('Home');
+}
+
+export function setClockAhead(device: Device, minuteCount: number) {
+  return device.page.clock.setSystemTime(Date.now() + minuteCount * 60_000);
 }

@@ -1,6 +1,6 @@
 import { deleteRecord, updateRecord } from '../../src/domain/records/recordChanges';
 import { expect, test } from '../e2e/fixtures';
-import { buildTodaySchedule, buildTodayTodo, turnOnCalendarSync } from '../e2e/surfacesFixtures';
+import { buildTodaySchedule, buildTodayTodo, setClockAhead, turnOnCalendarSync } from '../e2e/surfacesFixtures';
 import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
 
 const LONG_TITLE = '机器学习 reading group with a very long title that has to be cut somewhere sensible';
@@ -75,7 +75,7 @@ test('focus timer', async ({ device }) => {
   await device.pressButton('Start focusing');
   await captureScreen(device, 'surfaces/focus-notifications-denied');
   await device.pressButton('Open settings');
-  await device.page.clock.fastForward('08:20');
+  await setClockAhead(device, 8.3);
   await device.pressButton('Pause');
   await captureScreen(device, 'surfaces/focus-paused');
   await device.pressButton('Resume');
@@ -85,7 +85,7 @@ test('focus timer', async ({ device }) => {
   await device.runDeviceAction('Calendar add');
   await captureScreenAtAllWidths(device, 'surfaces/home');
   await device.pressButton('Focus Check the cycle-life figures');
-  await device.page.clock.fastForward('17:00');
+  await setClockAhead(device, 30);
   await expect(device.getButton('Start break')).toBeVisible();
   await captureScreen(device, 'surfaces/focus-break');
 });

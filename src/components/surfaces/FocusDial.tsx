@@ -62,7 +62,7 @@ export function FocusDial({ timer }: { timer: FocusTimer }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.lg },
+  container: { alignItems: 'center', gap: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.sm },
   dial: {
     width: DIAL_SIZE,
     height: DIAL_SIZE,

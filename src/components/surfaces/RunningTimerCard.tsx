@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { describeCycle, focusPhaseLabels, isTimerStarted, type FocusTimer } from '../../domain/surfaces/focusTimer';
 import { getTodoTitle } from '../../domain/surfaces/widgetSnapshot';
 import { useFocusClock, useFocusTimer } from '../../hooks/surfaces/useFocusTimer';
@@ -20,7 +22,7 @@ export function RunningTimerCard(): ReactElement | null {
   const isFocus = timer.phase === 'focus';
 
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={styles.card}>
       <ListRow
         leading={
           <IconTile
@@ -46,3 +48,7 @@ export function RunningTimerCard(): ReactElement | null {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginTop: spacing.sm },
+});

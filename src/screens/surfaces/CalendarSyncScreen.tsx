@@ -78,7 +78,7 @@ export function CalendarSyncScreen(): ReactElement {
           icon="swap-horizontal"
           tone="green"
           title="Changes go both ways"
-          subtitle="Calendar edits arrive when you next open Sheaf."
+          subtitle="Calendar edits arrive when you open Sheaf."
         />
         <ListRow
           icon="shield-check-outline"

@@ -32,7 +32,7 @@ export function RemindersScreen(): ReactElement {
           icon="bell-outline"
           tone="rose"
           title="Due todos"
-          subtitle="One reminder on the day each is due"
+          subtitle="A reminder on the due day"
           control={
             <Toggle
               label="Remind me of due todos"

@@ -20,6 +20,8 @@ import { setLiveStatus } from './liveStatuses';
 import { scheduleRefreshes } from './scheduleRefreshes';
 
 const NOTIFICATION_ID = 'focus-timer';
+/** A timeout does not follow a change of the device clock, so the end time is compared again this often. */
+const CLOCK_CHECK_INTERVAL_MS = 2000;
 
 export const getFocusTimer = defineStoredState<FocusTimer>({
   key: 'focusTimer',
@@ -77,7 +79,9 @@ export function startFocusTimer(workspace: Workspace): void {
       const timer = await storedTimer.update(current => finishElapsedPhase(current, platform.getTime()));
       clearTimeout(endTimeout);
       if (closeSignal.aborted) return;
-      if (timer.endsAtMs !== null) endTimeout = setTimeout(requestRefresh, timer.endsAtMs - platform.getTime());
+      if (timer.endsAtMs !== null) {
+        endTimeout = setTimeout(requestRefresh, Math.min(timer.endsAtMs - platform.getTime(), CLOCK_CHECK_INTERVAL_MS));
+      }
       await showTimerStatus(workspace, timer);
     }),
   });
