@@ -1,22 +1,29 @@
 import dayjs from 'dayjs';
 import type { Schedule } from '../blocks/blockContent';
 
+function getEventTitle({ text }: Schedule): string {
+  return text.trim().replace(/\s+/g, ' ') || 'Untitled event';
+}
+
+function getRangeSeconds({ start, end }: Schedule): [startSeconds: number, endSeconds: number] {
+  const startSeconds = Math.floor(Date.parse(start) / 1000);
+  return [startSeconds, Math.max(startSeconds, Math.floor(Date.parse(end) / 1000))];
+}
+
 /** Returns `schedule` as a calendar stores it: titled, in whole seconds, and never ending before it starts. */
-export function normalizeSchedule({ text, isAllDay, start, end }: Schedule): Schedule {
-  const normalizeTime = (time: string): string =>
-    isAllDay ? time : new Date(Math.floor(Date.parse(time) / 1000) * 1000).toISOString();
-  const [startTime, endTime] = [normalizeTime(start), normalizeTime(end)];
-  return {
-    text: text.trim().replace(/\s+/g, ' ') || 'Untitled event',
-    isAllDay,
-    start: startTime,
-    end: endTime < startTime ? startTime : endTime,
-  };
+export function normalizeSchedule(schedule: Schedule): Schedule {
+  const { isAllDay } = schedule;
+  const [startSeconds, endSeconds] = getRangeSeconds(schedule);
+  function formatTime(seconds: number): string {
+    const instant = new Date(seconds * 1000).toISOString();
+    return isAllDay ? instant.slice(0, 'YYYY-MM-DD'.length) : instant;
+  }
+  return { text: getEventTitle(schedule), isAllDay, start: formatTime(startSeconds), end: formatTime(endSeconds) };
 }
 
 /** Returns equal strings for schedules that a calendar cannot tell apart. */
 export function getScheduleKey(schedule: Schedule): string {
-  return JSON.stringify(normalizeSchedule(schedule));
+  return `${schedule.isAllDay} ${getRangeSeconds(schedule).join(' ')} ${getEventTitle(schedule)}`;
 }
 
 /** `day` is `YYYY-MM-DD` in the device's time zone. */
