@@ -63,6 +63,12 @@ test('a capture link opened before sign-in writes nothing without a tap', async 
   await expect(device.getText('A fresh notebook')).toBeVisible();
 });
 
+test('a record link waits for a tap before recording', async ({ device }) => {
+  await device.runDeviceAction('Open link', 'sheaf://record');
+
+  await expect(device.getButton('Start recording')).toBeVisible();
+});
+
 test('a capture is opened and saved from the keyboard', async ({ device }) => {
   await device.page.keyboard.press('Control+Shift+C');
   await device.getField('Note').fill('Typed on a keyboard');

@@ -3,13 +3,16 @@ import { TextInput } from 'react-native';
 import { Button, IconButton, Screen } from '../../components/common';
 import { spacing, typography } from '../../constants/theme';
 import { createThemedStyles, useColors, useColorSchemeName } from '../../context/ThemeContext';
+import { useWorkspace } from '../../context/WorkspaceContext';
 import { useCommands } from '../../hooks/commands/useCommands';
 import { useCaptureForm } from '../../hooks/surfaces/useCaptureForm';
 import { saveCaptureCommand } from '../../navigation/commands/surfacesCommands';
 import { goBack } from '../../navigation/navigator';
+import { openRecorder } from '../../navigation/openRecorder';
 import type { RouteProps } from '../../navigation/routeTypes';
 
 export function CaptureScreen({ route }: RouteProps<'Capture'>): ReactElement {
+  const workspace = useWorkspace();
   const styles = useStyles();
   const colors = useColors();
   const scheme = useColorSchemeName();
@@ -40,6 +43,9 @@ export function CaptureScreen({ route }: RouteProps<'Capture'>): ReactElement {
       background="surface"
       isScrollable={false}
       leading={<IconButton icon="close" label="Close" onPress={goBack} />}
+      actions={
+        <IconButton icon="microphone-outline" label="Record a voice note" onPress={() => openRecorder(workspace)} />
+      }
       footer={footer}
     >
       <TextInput
