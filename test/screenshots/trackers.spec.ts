@@ -15,6 +15,8 @@ import {
 } from '../e2e/trackerSteps';
 import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
 
+const SLOW_JOB_TIMEOUT_MS = 45_000;
+
 async function captureWhenShown(device: Device, text: string | RegExp, name: string) {
   await expect(device.getText(text)).toBeVisible();
   await captureScreen(device, `trackers/${name}`);
@@ -94,7 +96,7 @@ test('filing and call', async ({ device }) => {
   await device.pressButton('Analyze filing');
   await captureWhenShown(device, /^Writing “/, 'filing-running');
   await device.setSwitch('Slow AI', false);
-  await device.pressButton('Open page');
+  await device.getButton('Open page').click({ timeout: SLOW_JOB_TIMEOUT_MS });
   await captureWhenShown(device, /^Written by AI/, 'filing-analysis');
 
   await device.openDestination('Trackers');

@@ -17,16 +17,20 @@ export interface AnalysisSection {
 export interface AnalysisSource {
   kind: 'filing' | 'transcript';
   text: string;
+  isSample: boolean;
 }
 
-function buildVerificationCallout(unverifiedCount: number, { kind }: AnalysisSource): BlockDraft {
+function buildVerificationCallout(unverifiedCount: number, { kind, isSample }: AnalysisSource): BlockDraft {
   const result =
     unverifiedCount === 0
       ? `Every figure below also appears in the ${kind}.`
       : `${formatCount(unverifiedCount, 'figure')} marked “unverified” could not be found in the ${kind}.`;
   return {
     type: 'callout',
-    content: { variant: unverifiedCount === 0 ? 'note' : 'warning', text: `Written by AI. ${result}` },
+    content: {
+      variant: unverifiedCount === 0 ? 'note' : 'warning',
+      text: `Written by AI${isSample ? ' from sample data' : ''}. ${result}`,
+    },
   };
 }
 

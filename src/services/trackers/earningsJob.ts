@@ -9,6 +9,7 @@ import { securityReferenceSchema } from '../../domain/trackers/securities';
 import { formatTurns } from '../../domain/trackers/transcripts';
 import { condenseToFit } from '../jobs/condenseToFit';
 import { defineJob, type JobContext } from '../jobs/JobDefinition';
+import { hasSampleSources } from './marketData';
 import { buildNotesSubpage } from './securityPages';
 import { readTranscript } from './transcripts';
 
@@ -93,6 +94,7 @@ export const earningsJob = defineJob(inputSchema, async (context, call) => {
     });
     const blocks = buildAnalysisBlocks([...buildSynthesisSections(synthesis), presentation, questions], {
       kind: 'transcript',
+      isSample: !call.isPasted && (await hasSampleSources(workspace)),
       text: formatTurns([...transcript.presentation, ...transcript.questionsAndAnswers]),
     });
     const pageId = deriveId('jobResult', job.id);

@@ -17,7 +17,7 @@ import type { Filing, FilingSection, SecurityReference } from '../../domain/trac
 import { securityReferenceSchema } from '../../domain/trackers/securities';
 import { condenseToFit } from '../jobs/condenseToFit';
 import { defineJob, type JobContext } from '../jobs/JobDefinition';
-import { readMarketDocument } from './marketData';
+import { hasSampleSources, readMarketDocument } from './marketData';
 import { buildNotesSubpage } from './securityPages';
 
 /** `documentId` is the accession number. */
@@ -97,7 +97,7 @@ export const filingJob = defineJob(inputSchema, async (context, { security, docu
     const pageId = deriveId('jobResult', job.id);
     const text = filingDocument.sections.map(section => section.text).join('\n');
     const blocks = [
-      ...buildAnalysisBlocks(sections, { kind: 'filing', text }),
+      ...buildAnalysisBlocks(sections, { kind: 'filing', text, isSample: await hasSampleSources(workspace) }),
       buildFilingLink(security, filingDocument.filing),
     ];
     step.addChanges(

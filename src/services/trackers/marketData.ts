@@ -1,4 +1,4 @@
-import { sendMarketRequest, type MarketRequest } from '../../api/marketApi';
+import { buildSourcesRequest, sendMarketRequest, type MarketRequest } from '../../api/marketApi';
 import { ResponseCache } from '../../storage/trackers/ResponseCache';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 
@@ -6,6 +6,10 @@ const getResponseCache = defineWorkspaceService(workspace => new ResponseCache(w
 
 export function readCachedMarketData<Data>(workspace: Workspace, request: MarketRequest<Data>): Promise<Data | null> {
   return getResponseCache(workspace).readResponse(request.path, request.schema);
+}
+
+export async function hasSampleSources(workspace: Workspace): Promise<boolean> {
+  return (await readCachedMarketData(workspace, buildSourcesRequest()))?.isSample ?? false;
 }
 
 /** Asks the server, and keeps the response for offline use. */

@@ -9,7 +9,8 @@ import (
 
 const (
 	// A hand-over is at the end of a turn.
-	closingBytes = 350
+	closingBytes         = 350
+	maxIntroductionBytes = 200
 	// A longer turn is prepared remarks, and not a hand-over or a question.
 	maxExchangeBytes = 1800
 	// A questioner can exchange greetings for this many turns before asking.
@@ -23,6 +24,7 @@ var (
 	// presenterPattern matches a hand-over to a host or an executive.
 	presenterPattern = regexp.MustCompile(`(?i)\b(?:turn|hand|pass)\w* (?:[\w']+,? ){0,4}(?:over|call|conference|floor),? (?:\w+,? ){0,2}to\b|` +
 		`\bintroduce\b|\byour (?:host|speaker)|forward.looking|\bmay begin\b`)
+	askingPattern     = regexp.MustCompile(`(?i)\?|\b(?:my|one|two|three|couple of|quick|have a) questions?\b`)
 	operatorPattern   = regexp.MustCompile(`(?i)\bpress(?:ing)? (?:the )?(?:star|\*)|operator instructions`)
 	invitationPattern = regexp.MustCompile(`(?i)go ahead|line is (?:now )?(?:open|live)|please proceed|line of\b`)
 )
@@ -61,8 +63,9 @@ func isHandOverToQuestioner(turns []api.SpeakerTurn, index int, hasSpoken map[st
 	if hasSpoken[nextTurn.Speaker] || presenterPattern.MatchString(closing) || presenterPattern.MatchString(nextTurn.Text) {
 		return false
 	}
-	mentionsQuestions := questionsPattern.MatchString(closing) || questionsPattern.MatchString(getClosing(turns[index-1].Text))
-	return mentionsQuestions && isAskingQuestion(turns[index+1:])
+	// A moderator can give only the questioner's name, after the previous speaker has invited questions.
+	followsInvitation := len(turns[index].Text) <= maxIntroductionBytes && questionsPattern.MatchString(getClosing(turns[index-1].Text))
+	return (questionsPattern.MatchString(closing) || followsInvitation) && isAskingQuestion(turns[index+1:])
 }
 
 func isOperatorTurn(turn api.SpeakerTurn) bool {
@@ -81,7 +84,7 @@ func isAskingQuestion(turns []api.SpeakerTurn) bool {
 		case turn.Speaker != turns[0].Speaker:
 		case len(turn.Text) > maxExchangeBytes:
 			return false
-		case strings.Contains(turn.Text, "?") || questionsPattern.MatchString(turn.Text):
+		case askingPattern.MatchString(turn.Text):
 			return true
 		}
 	}

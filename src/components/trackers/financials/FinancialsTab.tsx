@@ -16,6 +16,7 @@ import { ShowMore } from '../ShowMore';
 import { DERIVED_MARK, StatementTable } from './StatementTable';
 
 const PERIOD_PAGE_SIZE = 12;
+const SOURCE_NOTE = 'From the latest filing that reports each period.';
 
 const kindOptions: { value: Statement['kind']; label: string }[] = [
   { value: 'income', label: 'Income' },
@@ -31,7 +32,7 @@ function describeDerivedValues({ kind, lines }: Statement, frequency: StatementF
   if (kind === 'income') sentences.push('Per-share figures can’t be calculated that way.');
   if (kind === 'cashFlow') sentences.push('Free cash flow is operating cash flow less capital expenditure.');
   const hasDerivedValues = lines.some(line => line.derivedIndexes.length > 0);
-  return ['From the latest filing that reports each period.', ...(hasDerivedValues ? sentences : [])].join(' ');
+  return hasDerivedValues ? `${SOURCE_NOTE}\n${sentences.join(' ')}` : SOURCE_NOTE;
 }
 
 export function FinancialsTab({ security }: { security: SecurityReference }): ReactElement {

@@ -50,7 +50,7 @@ export function WatchlistCard({ watchlist }: { watchlist: readonly Tracked[] }):
           onDrop={targetIndex => moveToIndex(tracked, targetIndex)}
           onRelease={() => setMenuTracked(tracked)}
         >
-          {index > 0 && <Divider />}
+          {index > 0 && <Divider inset={isNarrow ? spacing.lg : undefined} />}
           <WatchlistRow
             security={toSecurityReference(tracked)}
             isNarrow={isNarrow}

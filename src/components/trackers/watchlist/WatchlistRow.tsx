@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { hasErrorCode } from '../../../api/apiErrors';
-import { spacing } from '../../../constants/theme';
 import { usePlatform } from '../../../context/ServicesContext';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { formatAsOf } from '../../../domain/trackers/formatMarketDates';
@@ -55,7 +54,7 @@ export function WatchlistRow({ security, isNarrow, onOpenMenu }: WatchlistRowPro
       </View>
       {quote && (
         <>
-          <LineChart isSparkline values={quote.sparkline} width={56} height={26} />
+          <LineChart isSparkline values={quote.sparkline} width={52} height={26} />
           <View style={styles.figures}>
             <AppText variant="rowTitle" isNumeric>
               {formatPrice(quote.price)}
@@ -81,5 +80,5 @@ const useStyles = createThemedStyles(colors => ({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 14 },
   highlighted: { backgroundColor: colors.primaryTint },
   names: { flex: 1 },
-  figures: { minWidth: 80, alignItems: 'flex-end', marginLeft: -spacing.xs },
+  figures: { minWidth: 84, alignItems: 'flex-end' },
 }));

@@ -18,7 +18,8 @@ function WatchlistFootnote({ watchlist }: { watchlist: readonly Tracked[] }): Re
   const oldestQuote = minBy(quotes, quote => Date.parse(quote.asOf));
   return (
     <AppText variant="caption" color="textSecondary" style={styles.footnote}>
-      {oldestQuote && `Prices ${formatAsOf(oldestQuote, nowMs)}. `}Hold a row to move it.
+      {oldestQuote && `Prices ${formatAsOf(oldestQuote, nowMs)}. `}Lines show the last 30 closes. Hold a row to move or
+      remove it.
     </AppText>
   );
 }
