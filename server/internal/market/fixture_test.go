@@ -1,6 +1,7 @@
 package market
 
 import (
+	"log"
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
@@ -31,6 +32,12 @@ const (
 )
 
 var acme = SecurityQuery{Symbol: "ACME"}
+
+func TestMain(m *testing.M) {
+	if err := databasetest.RunWithTemplate(m); err != nil {
+		log.Fatal(err)
+	}
+}
 
 // fixture is a Service on a new database, and a source whose responses a test can change.
 type fixture struct {
