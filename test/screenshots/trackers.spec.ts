@@ -97,7 +97,7 @@ test('filing and call', async ({ device }) => {
   await captureWhenShown(device, /^Writing “/, 'filing-running');
   await device.setSwitch('Slow AI', false);
   await device.getButton('Open page').click({ timeout: SLOW_JOB_TIMEOUT_MS });
-  await captureWhenShown(device, /^Written by AI/, 'filing-analysis');
+  await captureWhenShown(device, /^Written by AI from sample data/, 'filing-analysis');
 
   await device.openDestination('Trackers');
   await device.pressButton('AAPL earnings call');

@@ -1,3 +1,4 @@
+/** @jest-environment ./test/jest/timeZoneEnvironment.js */
 import { runInTimeZone, testTimeZones } from '../../../test/support/timeZones';
 import { formatAsOf } from './formatMarketDates';
 import { formatPercent, formatPrice, formatPriceChange } from './formatNumbers';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FormError } from '../../components/account/FormError';
 import { Button, FormTextField, Screen } from '../../components/common';
-import { DiscardGuard } from '../../components/trackers/DiscardGuard';
+import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { pastedTranscriptSchema } from '../../domain/trackers/transcripts';
 import { useServerForm } from '../../hooks/core/useServerForm';
@@ -43,7 +43,7 @@ export function PasteTranscriptScreen({ route: { params: security } }: RouteProp
         autoCorrect={false}
         style={styles.transcript}
       />
-      <DiscardGuard hasUnsavedInput={form.formState.isDirty && !form.isSubmitting} />
+      <DiscardGuard hasChanges={form.formState.isDirty && !form.isSubmitting} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
-import { IconButton, MenuSheet, Screen, TabStrip, type MenuItem } from '../../components/common';
+import { hasErrorCode } from '../../api/apiErrors';
+import { EmptyState, IconButton, MenuSheet, Screen, TabStrip, type MenuItem } from '../../components/common';
 import { PriceSection } from '../../components/trackers/charts/PriceSection';
 import { EarningsTab } from '../../components/trackers/documents/EarningsTab';
 import { FilingsTab } from '../../components/trackers/documents/FilingsTab';
@@ -11,7 +12,7 @@ import { useSecurityActions } from '../../components/trackers/watchlist/useSecur
 import { describeSecurity, isCompany, isSameSecurity } from '../../domain/trackers/securities';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { useMarketRefresh } from '../../hooks/trackers/useMarketRefresh';
-import { useWatchlist } from '../../hooks/trackers/useTrackerQueries';
+import { useQuote, useWatchlist } from '../../hooks/trackers/useTrackerQueries';
 import type { RouteProps } from '../../navigation/routeTypes';
 import { trackSecurity } from '../../services/trackers/watchlist';
 
@@ -34,6 +35,7 @@ export function SecurityScreen({ route: { params: security } }: RouteProps<'Secu
   const runOperation = useRunOperation();
   const { buildNotesItem, buildRemoveItem } = useSecurityActions();
   const tracked = useWatchlist().data?.find(candidate => isSameSecurity(candidate, security));
+  const isUnknownSymbol = hasErrorCode(useQuote(security).error, 'symbol_not_found');
 
   const tabs = (isCompany(security) ? companyTabNames : otherTabNames).map(name => ({ value: name, label: name }));
   const TabContent = tabComponents[tabName];
@@ -57,9 +59,21 @@ export function SecurityScreen({ route: { params: security } }: RouteProps<'Secu
         </>
       }
     >
-      <PriceSection security={security} />
-      <TabStrip<TabName> tabs={tabs} value={tabName} onChange={setTabName} />
-      <TabContent security={security} />
+      {isUnknownSymbol ? (
+        <EmptyState
+          icon="magnify-close"
+          tone="neutral"
+          title="Symbol not found"
+          message={`${security.symbol} may have been renamed or delisted. Your notes are kept.`}
+          action={{ label: 'Open notes', variant: 'secondary', onPress: notesItem.onPress }}
+        />
+      ) : (
+        <>
+          <PriceSection security={security} />
+          <TabStrip<TabName> tabs={tabs} value={tabName} onChange={setTabName} />
+          <TabContent security={security} />
+        </>
+      )}
       {isMenuOpen && (
         <MenuSheet
           title={security.symbol}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { FormError } from '../../components/account/FormError';
 import { Button, FormTextField, Screen } from '../../components/common';
-import { DiscardGuard } from '../../components/trackers/DiscardGuard';
+import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { SourcePicker } from '../../components/trackers/topics/SourcePicker';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { topicFormSchema } from '../../domain/trackers/topics';
@@ -52,7 +52,7 @@ export function TopicFormScreen({ route }: RouteProps<'TopicForm'>): ReactElemen
           <SourcePicker sourceIds={field.value} errorMessage={fieldState.error?.message} onChange={field.onChange} />
         )}
       />
-      <DiscardGuard hasUnsavedInput={form.formState.isDirty && !form.isSubmitting} />
+      <DiscardGuard hasChanges={form.formState.isDirty && !form.isSubmitting} />
     </Screen>
   );
 }

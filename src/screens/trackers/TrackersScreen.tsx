@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
+import { z } from 'zod';
 import { DestinationScreen, EmptyState, ListGroup, QueryBoundary, SegmentedControl } from '../../components/common';
 import { SearchButton } from '../../components/search/SearchButton';
 import { SyncBanner } from '../../components/sync/SyncBanner';
@@ -8,11 +9,19 @@ import { SampleDataBadge } from '../../components/trackers/SampleDataBadge';
 import { TopicRow } from '../../components/trackers/topics/TopicRow';
 import { AddSymbolSheet } from '../../components/trackers/watchlist/AddSymbolSheet';
 import { WatchlistView } from '../../components/trackers/watchlist/WatchlistView';
+import { usePreference } from '../../hooks/core/usePreference';
 import { useMarketRefresh } from '../../hooks/trackers/useMarketRefresh';
 import { useMarketSources, useTopics, useWatchlist } from '../../hooks/trackers/useTrackerQueries';
 import { openDetail } from '../../navigation/navigator';
+import type { Preference } from '../../storage/preferences';
 
 type TrackerKind = 'watchlist' | 'topics';
+
+const kindPreference: Preference<TrackerKind> = {
+  key: 'trackers.kind',
+  schema: z.enum(['watchlist', 'topics']),
+  defaultValue: 'watchlist',
+};
 
 const kindOptions: { value: TrackerKind; label: string }[] = [
   { value: 'watchlist', label: 'Watchlist' },
@@ -60,7 +69,7 @@ function TopicsSection(): ReactElement {
 }
 
 export function TrackersScreen(): ReactElement {
-  const [kind, setKind] = useState<TrackerKind>('watchlist');
+  const { value: kind, setValue: setKind } = usePreference(kindPreference);
   const [isAddingSymbol, setIsAddingSymbol] = useState(false);
   const refreshProps = useMarketRefresh();
   const isConfigured = useMarketSources().data?.isConfigured ?? true;
@@ -80,7 +89,7 @@ export function TrackersScreen(): ReactElement {
       <SyncBanner />
       {isConfigured ? (
         <>
-          <SegmentedControl<TrackerKind> options={kindOptions} value={kind} onChange={setKind} />
+          <SegmentedControl options={kindOptions} value={kind} onChange={setKind} />
           {kind === 'watchlist' ? <WatchlistSection onAdd={addButtons.watchlist.onPress} /> : <TopicsSection />}
         </>
       ) : (

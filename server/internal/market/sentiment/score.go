@@ -12,6 +12,7 @@ const (
 	titleWeight = 2
 	// normalizationConstant maps one sentiment word in a title to ±0.5.
 	normalizationConstant = 12
+	subjectWindow         = 3
 	negationWindow        = 3
 	// "Not bad" is weaker than "good".
 	negationFactor     = -0.75
@@ -22,8 +23,6 @@ var (
 	clauseBoundary = regexp.MustCompile(`[.,;:!?](\s|$)|[—–]|\s(but|as|while|after|despite|amid|although|yet|and|on)\s`)
 	wordPattern    = regexp.MustCompile(`[\p{L}\p{N}]+`)
 	contractions   = strings.NewReplacer("won't", "not", "won’t", "not", "n't", " not", "n’t", " not")
-	// subjectOffsets lists where the subject of a direction word can be, nearest first.
-	subjectOffsets = []int{-1, 1, -2, 2, -3, 3}
 )
 
 // Score returns a value from -1 to 1, and 0 for text without a lexicon word.
@@ -77,7 +76,7 @@ func scoreWord(words []string, index int) float64 {
 	case negativeWords[word]:
 		return -1
 	case isDirection(word):
-		if risingWords[word] == hasNeighbor(words, index, isAdverseSubject) {
+		if risingWords[word] == hasAdverseSubject(words, index) {
 			return -1
 		}
 		return 1
@@ -97,8 +96,11 @@ func isAdverseSubject(word string) bool {
 	return ok
 }
 
+// hasAdverseSubject also accepts a distant subject in a clause such as "costs of new grid batteries fall".
+func hasAdverseSubject(words []string, index int) bool {
+	return hasNeighbor(words, index, isAdverseSubject) || (index > 1 && isAdverseSubject(words[0]) && words[1] == "of")
+}
+
 func hasNeighbor(words []string, index int, isMatch func(string) bool) bool {
-	return slices.ContainsFunc(subjectOffsets, func(offset int) bool {
-		return index+offset >= 0 && index+offset < len(words) && isMatch(words[index+offset])
-	})
+	return slices.ContainsFunc(words[max(0, index-subjectWindow):min(len(words), index+subjectWindow+1)], isMatch)
 }

@@ -16,6 +16,7 @@ func TestScoreSign(t *testing.T) {
 		"Acme's losses narrow":                      1,
 		"Acme is not expected to default":           1,
 		"Stocks rally as inflation eases":           1,
+		"Costs of new grid batteries fall":          1,
 		"Acme cuts guidance":                        -1,
 		"Costs rise at Acme":                        -1,
 		"Acme didn’t beat estimates":                -1,

@@ -16,7 +16,7 @@ export function TopicRow({ topic }: { topic: Topic }): ReactElement {
       icon="newspaper-variant-outline"
       tone="amber"
       title={getTopicTitle(topic)}
-      subtitle={items[0]?.title ?? topic.keywords.join(', ')}
+      subtitle={items[0]?.title}
       lineCount={1}
       trailing={unreadCount > 0 && <Badge label={`${unreadCount} unread`} />}
       isHighlighted={detailRoute?.name === 'Topic' && detailRoute.params.topicId === topic.id}
