@@ -7,9 +7,10 @@ import type { MarketSources, Quote } from '../../domain/trackers/marketTypes';
 import { trackSecurity } from '../../services/trackers/watchlist';
 import { TrackersScreen } from './TrackersScreen';
 
-// Reanimated's own mock lacks the two hooks that a gesture with worklet callbacks uses.
+// Reanimated's own mock lacks these functions, which the gesture hooks call.
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
+  isSharedValue: () => false,
   useHandler: () => ({ context: {}, doDependenciesDiffer: false }),
   useComposedEventHandler: () => jest.fn(),
 }));
