@@ -74,6 +74,13 @@ export class RecordStore {
     });
   }
 
+  /** Commits complete records with their own timestamps. None of them may exist on this device. */
+  commitRecords(kind: string, entries: RecordEntry[]): Promise<void> {
+    return this.runWrite(async () => {
+      if (entries.length > 0) this.notify('local', await this.enqueueAndApply(kind, entries, new Map()));
+    });
+  }
+
   /** Resolves when earlier writes have ended and the replica holds every queued action. */
   flush(): Promise<void> {
     return this.runWrite(() => Promise.resolve());

@@ -7,14 +7,6 @@ import type { MarketSources, Quote } from '../../domain/trackers/marketTypes';
 import { trackSecurity } from '../../services/trackers/watchlist';
 import { TrackersScreen } from './TrackersScreen';
 
-// Reanimated's own mock lacks these functions, which the gesture hooks call.
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  isSharedValue: () => false,
-  useHandler: () => ({ context: {}, doDependenciesDiffer: false }),
-  useComposedEventHandler: () => jest.fn(),
-}));
-
 /** Renders a watchlist of one cryptocurrency, and returns the quote that the server stub answers with. */
 async function renderWatchlist({ isConfigured = true } = {}) {
   const sources: MarketSources = { isConfigured, isSample: false, feeds: [] };
