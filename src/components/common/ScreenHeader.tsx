@@ -16,12 +16,16 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
+export function BackButton({ onPress = goBack }: { onPress?(): void }): ReactElement {
+  return <IconButton icon="chevron-left" label="Back" size={28} onPress={onPress} />;
+}
+
 /** The bar under the status bar. It includes the top safe-area inset. */
 export function ScreenHeader({ title, subtitle, leading, center, actions }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { marginTop: insets.top }]}>
-      {leading === undefined ? <IconButton icon="chevron-left" label="Back" size={28} onPress={goBack} /> : leading}
+      {leading === undefined ? <BackButton /> : leading}
       <View style={styles.center}>
         {center}
         {title ? (

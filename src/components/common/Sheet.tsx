@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { BACKDROP_OPACITY, radius, spacing } from '../../constants/theme';
@@ -47,10 +47,20 @@ interface SheetProps {
   children?: ReactNode;
 }
 
+const TALL_SHEET_HEIGHT = 600;
+
 /** A bottom sheet that opens when it mounts. */
 export function Sheet({ sheet, title, header, footer, isTall, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const { ref } = sheet;
+  // The library positions the sheet only when the sheet's own size changes, so each window resize changes it by a point.
+  const [resizeCount, setResizeCount] = useState(0);
+  const overlay = (
+    <>
+      <View style={styles.resizeProbe} onLayout={() => setResizeCount(count => count + 1)} />
+      <ToastHost />
+    </>
+  );
   useEffect(() => ref.current?.show(), [ref]);
 
   return (
@@ -61,10 +71,14 @@ export function Sheet({ sheet, title, header, footer, isTall, children }: SheetP
       drawUnderStatusBar={false}
       disableElevation
       defaultOverlayOpacity={BACKDROP_OPACITY}
-      containerStyle={{ ...styles.container, ...(isTall && styles.tall) }}
+      containerStyle={{
+        ...styles.container,
+        ...(isTall && { height: TALL_SHEET_HEIGHT + (resizeCount % 2) }),
+        paddingTop: resizeCount % 2,
+      }}
       indicatorStyle={styles.indicator}
       backdropProps={{ accessible: false, focusable: false }}
-      ExtraOverlayComponent={<ToastHost />}
+      ExtraOverlayComponent={overlay}
     >
       <View style={styles.titleRow}>
         <AppText role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>
@@ -88,7 +102,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
   },
-  tall: { height: 600 },
+  resizeProbe: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   indicator: { width: 36, height: 5, marginTop: spacing.sm, backgroundColor: colors.border },
   titleRow: {
     flexDirection: 'row',

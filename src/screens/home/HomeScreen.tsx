@@ -13,14 +13,23 @@ import { RunningTimerCard } from '../../components/surfaces/RunningTimerCard';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { spacing } from '../../constants/theme';
+import { formatCalendarDay } from '../../domain/dates/formatDates';
 import { useCurrentTime } from '../../hooks/core/useCurrentTime';
 import { useRecentPages } from '../../hooks/pages/usePageQueries';
+import { useDayEvents } from '../../hooks/surfaces/useDayEvents';
 import { useIsAwaitingFirstPull } from '../../hooks/sync/useSyncStatus';
 
 export function HomeScreen(): ReactElement {
   const nowMs = useCurrentTime();
   const recentPagesQuery = useRecentPages();
   const isAwaitingFirstPull = useIsAwaitingFirstPull();
+  const hasEvents = useDayEvents(formatCalendarDay(nowMs)).length > 0;
+  const emptyState = (
+    <>
+      {hasEvents && <TodaySection nowMs={nowMs} />}
+      <HomeEmptyState />
+    </>
+  );
 
   return (
     <DestinationScreen
@@ -37,10 +46,7 @@ export function HomeScreen(): ReactElement {
         <SyncBanner />
         <RunningTimerCard />
         <UnfiledVoiceNotesCard />
-        <QueryBoundary
-          query={recentPagesQuery}
-          emptyState={isAwaitingFirstPull ? <ListSkeleton /> : <HomeEmptyState />}
-        >
+        <QueryBoundary query={recentPagesQuery} emptyState={isAwaitingFirstPull ? <ListSkeleton /> : emptyState}>
           {recentPages => (
             <>
               <RecentPagesSection pages={recentPages} nowMs={nowMs} />

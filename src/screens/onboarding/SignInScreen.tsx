@@ -2,7 +2,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { CredentialsFields, credentialsSchema } from '../../components/account/CredentialsFields';
 import { OnboardingScreen } from '../../components/account/OnboardingScreen';
-import { Banner, Button, IconButton, ListGroup, ListRow } from '../../components/common';
+import { BackButton, Banner, Button, ListGroup, ListRow } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { useServerForm } from '../../hooks/core/useServerForm';
 import type { AuthRoutes } from '../../navigation/routes/onboardingRoutes';
@@ -30,7 +30,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<AuthRoutes,
     <OnboardingScreen
       title="Welcome back"
       subtitle="Sign in to open your notebook."
-      leading={<IconButton icon="chevron-left" label="Back" size={28} onPress={() => navigation.popTo('Welcome')} />}
+      leading={<BackButton onPress={() => navigation.popTo('Welcome')} />}
       footer={<Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />}
     >
       {expiredAccount && (

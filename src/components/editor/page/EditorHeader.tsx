@@ -14,6 +14,7 @@ import { goBack, openPage } from '../../../navigation/navigator';
 import { AppText, IconButton, MenuSheet, ScreenHeader, Touchable } from '../../common';
 import { PageIconTile } from '../../pages/PageIconTile';
 import { usePageMenu } from '../../pages/usePageMenu';
+import { DetailLeadingButton } from '../../shell/DetailLeadingButton';
 import { useEditorCommands } from '../useEditorCommands';
 import { usePageActions } from '../usePageActions';
 
@@ -72,7 +73,7 @@ export function EditorHeader({ page, ancestors }: { page: Page; ancestors: reado
   );
   return (
     <>
-      <ScreenHeader center={<Breadcrumb ancestors={ancestors} />} actions={actions} />
+      <ScreenHeader leading={<DetailLeadingButton />} center={<Breadcrumb ancestors={ancestors} />} actions={actions} />
       {menuSheet}
     </>
   );
