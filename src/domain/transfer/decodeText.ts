@@ -1,0 +1,12 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { attempt } from 'es-toolkit';
+import { UserFacingError } from '../errors';
+
+/** Decodes strict UTF-8 without its byte order mark, and normalizes line endings to `\n`. */
+export function decodeText(bytes: Uint8Array): string {
+  const [, text] = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  if (text === null || text.includes('\0')) {
+    throw new UserFacingError('This file isn’t UTF-8 text. Save it again with the UTF-8 encoding.');
+  }
+  return text.replace(/\r\n?/g, '\n');
+}

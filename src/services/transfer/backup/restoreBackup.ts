@@ -1,0 +1,73 @@
+import { partition } from 'es-toolkit';
+import { UserFacingError } from '../../../domain/errors';
+import { INBOX_PAGE_ID } from '../../../domain/pages/inbox';
+import { createId } from '../../../domain/records/recordIds';
+import type { EntityName, SyncedRecord } from '../../../domain/records/recordTypes';
+import { findRecords } from '../../../storage/replica/recordQueries';
+import { hasAccountContent } from '../../../storage/transfer/transferRepository';
+import { importMedia } from '../../media/importMedia';
+import type { Workspace } from '../../workspace/Workspace';
+import {
+  getTransferDirectory,
+  processInSlices,
+  runOrSkip,
+  type TransferContext,
+  type TransferReport,
+} from '../TransferContext';
+import { readBackupPart, type OpenedBackup } from './openBackup';
+
+/** Holds the id of a backup whose restore has started and not ended. */
+const UNFINISHED_RESTORE_KEY = 'transfer.unfinishedRestoreId';
+
+/** The account must be empty, unless its content comes from an interrupted restore of the same backup. */
+export async function assertCanRestore({ database, preferences }: Workspace, { manifest }: OpenedBackup): Promise<void> {
+  const isResumed = (await preferences.getItem(UNFINISHED_RESTORE_KEY)) === manifest.id;
+  if (!isResumed && (await hasAccountContent(database))) {
+    throw new UserFacingError(
+      'A backup restores only into an empty account, and this one has content. Sign in to a new account and restore it there.',
+    );
+  }
+}
+
+/**
+ * New records keep their timestamps. The settings, the Inbox and tombstones can exist in an empty account, so they are
+ * overwritten by an edit. Any other existing record is from an interrupted restore, and may have been edited since.
+ */
+async function restoreRecords({ database, store }: Workspace, entity: EntityName, records: SyncedRecord[]): Promise<void> {
+  const storedRecords = await findRecords(database, entity, records.map(record => record.id));
+  const storedRecordsById = new Map(storedRecords.map(record => [record.id, record]));
+  const [existingRecords, newRecords] = partition(records, record => storedRecordsById.has(record.id));
+  const overwrites = existingRecords
+    .filter(({ id }) => entity === 'settings' || id === INBOX_PAGE_ID || storedRecordsById.get(id)?.deletedAt)
+    .map(record => ({ entity, id: record.id, fields: record }));
+  await store.commitRecords('backup.restore', newRecords.map(record => ({ entity, record })));
+  await store.commitAction('backup.restore', overwrites);
+}
+
+export async function restoreBackup(
+  workspace: Workspace,
+  backup: OpenedBackup,
+  context: TransferContext = {},
+): Promise<TransferReport> {
+  await assertCanRestore(workspace, backup);
+  await workspace.preferences.setItem(UNFINISHED_RESTORE_KEY, backup.manifest.id);
+  const failedFiles: TransferReport['skippedFiles'] = [];
+
+  // Files come first, because an upload starts when its record is committed.
+  await processInSlices(context, 'Restoring attachments', backup.mediaFiles, async ({ id, name, mime, file }) => {
+    const path = `${getTransferDirectory(workspace)}/${createId()}`;
+    await runOrSkip(name, failedFiles, async () => {
+      await file.copyTo(path);
+      await importMedia(workspace, { path, name, mime }, { id, pageId: null });
+    });
+  });
+  await processInSlices(context, 'Restoring your notebook', backup.manifest.parts, async part =>
+    restoreRecords(workspace, part.entity, await readBackupPart(backup, part)),
+  );
+
+  await workspace.preferences.removeItem(UNFINISHED_RESTORE_KEY);
+  return {
+    counts: { ...backup.counts, attachment: backup.mediaFiles.length - failedFiles.length },
+    skippedFiles: [...backup.skippedFiles, ...failedFiles],
+  };
+}
