@@ -1,5 +1,17 @@
+import type { ImportFormat } from '../../domain/transfer/importTypes';
+import { ImportExportScreen } from '../../screens/transfer/ImportExportScreen';
+import { TransferScreen } from '../../screens/transfer/TransferScreen';
+import type { ExportFormat } from '../../services/transfer/export/exportFiles';
 import type { ScreenLoaders } from '../routeTypes';
 
-export type TransferRoutes = Record<never, undefined>;
+export type TransferRoutes = {
+  /** `exportFormat` opens the Export tab, with `pageId` as the page to export. */
+  ImportExport: { format?: ImportFormat; exportFormat?: ExportFormat; pageId?: string } | undefined;
+  /** Shows the current step of the workspace's `TransferSession`. */
+  Transfer: undefined;
+};
 
-export const transferScreens: ScreenLoaders<TransferRoutes> = {};
+export const transferScreens: ScreenLoaders<TransferRoutes> = {
+  ImportExport: () => ImportExportScreen,
+  Transfer: () => TransferScreen,
+};

@@ -54,3 +54,8 @@ export function localizeNotionUrls(markdown: string, isImported: (notionId: stri
 export function removeRelationTargets(cell: string): string {
   return cell.replace(RELATION_TARGET_PATTERN, '');
 }
+
+/** Returns `path` without the ids and the export directory that Notion adds. */
+export function formatDisplayPath(path: string): string {
+  return path.replace(/^Export-[\da-f-]{36}\/| [\da-f]{32}(?:_all)?/g, '');
+}

@@ -6,6 +6,8 @@ import { getMediaFile } from '../../media/getMediaFile';
 import type { Workspace } from '../../workspace/Workspace';
 import { getTransferDirectory, runOrSkip, type TransferReport } from '../TransferContext';
 
+export type ExportFormat = 'markdown' | 'backup';
+
 export interface ExportReport extends TransferReport {
   file: LocalFile;
 }

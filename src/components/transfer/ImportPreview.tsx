@@ -1,0 +1,67 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import type { ColumnDraft } from '../../domain/databases/columns/columnDrafts';
+import { getPageTitle } from '../../domain/pages/pageText';
+import type { ImportPlan, PlannedPage, ScannedDeck } from '../../domain/transfer/importTypes';
+import { countPlannedContent, getConfirmedColumns, getPlanError } from '../../domain/transfer/planSummary';
+import { AppText, Button, ListGroup, Screen, SectionHeader } from '../common';
+import { ColumnsPreview } from '../databases/columns/ColumnsPreview';
+import { ContentCountList } from './ContentCountList';
+import { DeckReview } from './DeckReview';
+import { SkippedFileList } from './SkippedFileList';
+import { TableReview } from './TableReview';
+
+export function ImportPreview({ initialPlan, onConfirm }: { initialPlan: ImportPlan; onConfirm(plan: ImportPlan): void }): ReactElement {
+  const [plan, setPlan] = useState(initialPlan);
+  const { rootPage, pages, decks } = plan;
+  const tablePages = useMemo(() => pages.flatMap(page => (page.table ? { page, table: page.table } : [])), [pages]);
+  const errorMessage = getPlanError(plan);
+
+  function setColumns(page: PlannedPage, columns: ColumnDraft[]): void {
+    setPlan({ ...plan, editedColumns: { ...plan.editedColumns, [page.id]: columns } });
+  }
+
+  function replaceDeck(oldDeck: ScannedDeck, newDeck: ScannedDeck): void {
+    setPlan({ ...plan, decks: decks.map(deck => (deck === oldDeck ? newDeck : deck)) });
+  }
+
+  const footer = (
+    <>
+      {errorMessage !== undefined && (
+        <AppText variant="caption" color="amber" isCentered>
+          {errorMessage}
+        </AppText>
+      )}
+      <Button label="Start import" disabled={errorMessage !== undefined} onPress={() => onConfirm(plan)} />
+    </>
+  );
+  return (
+    <Screen title="Ready to import" footer={footer}>
+      <ContentCountList
+        label="Found"
+        counts={countPlannedContent(plan)}
+        footnote={`It all goes into one new page, “${getPageTitle(rootPage)}”. Deleting that page undoes the import.`}
+      />
+      {rootPage.table && rootPage.table.columns.length > 0 && (
+        <>
+          <SectionHeader title="Properties" />
+          <ColumnsPreview
+            columns={getConfirmedColumns(plan, rootPage)}
+            rowTitles={rootPage.table.rowTitles}
+            onChange={columns => setColumns(rootPage, columns)}
+          />
+        </>
+      )}
+      {!rootPage.table && tablePages.length > 0 && (
+        <ListGroup label="Databases">
+          {tablePages.map(({ page, table }) => (
+            <TableReview key={page.id} table={table} columns={getConfirmedColumns(plan, page)} onChange={columns => setColumns(page, columns)} />
+          ))}
+        </ListGroup>
+      )}
+      {decks.map((deck, index) => (
+        <DeckReview key={index} deck={deck} onChange={newDeck => replaceDeck(deck, newDeck)} />
+      ))}
+      <SkippedFileList label="Will be skipped" files={plan.skippedFiles} />
+    </Screen>
+  );
+}
