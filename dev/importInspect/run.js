@@ -11,7 +11,13 @@ async function main() {
   const outfile = path.join(outputDirectory, 'inspectImport.js');
   [globalThis.sqlite] = await Promise.all([
     import('@sqlite.org/sqlite-wasm').then(({ default: initializeSqlite }) => initializeSqlite()),
-    build({ entryPoints: [path.join(__dirname, 'inspectImport.ts')], outfile, bundle: true, platform: 'node', tsconfigRaw: {} }),
+    build({
+      entryPoints: [path.join(__dirname, 'inspectImport.ts')],
+      outfile,
+      bundle: true,
+      platform: 'node',
+      tsconfigRaw: {},
+    }),
   ]);
   await require(outfile).printInspection(process.argv.slice(2));
 }

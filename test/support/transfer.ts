@@ -17,7 +17,10 @@ import { openTestWorkspace } from './openTestWorkspace';
 export type FileContent = string | Uint8Array;
 
 export function buildZip(contentsByPath: Record<string, FileContent>, level: 0 | 6 = 6) {
-  return zipSync(mapValues(contentsByPath, content => (typeof content === 'string' ? strToU8(content) : content)), { level });
+  return zipSync(
+    mapValues(contentsByPath, content => (typeof content === 'string' ? strToU8(content) : content)),
+    { level },
+  );
 }
 
 /** Imports one file into a new workspace. */

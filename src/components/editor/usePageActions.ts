@@ -35,6 +35,11 @@ export function usePageActions(page: Page): PageAction[] {
       run: () => openScreen('PageHistory', { pageId }),
     },
     { title: 'Share as Markdown', icon: 'export-variant', isInHeader: true, run: () => sharePage(session, page) },
+    {
+      title: 'Export',
+      icon: 'tray-arrow-up',
+      run: () => openScreen('ImportExport', { exportFormat: 'markdown', pageId }),
+    },
     { title: 'Show in graph', icon: 'graph-outline', run: () => openScreen('Graph', { pageId }) },
     page.isDatabase && { title: 'Show as database', icon: 'table', run: () => replaceScreen('Page', { pageId }) },
     !page.isDatabase &&

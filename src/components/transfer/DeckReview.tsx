@@ -34,7 +34,11 @@ export function DeckReview({ deck, onChange }: { deck: ScannedDeck; onChange(dec
           subtitle="For a file that starts with column names"
           lineCount={2}
           control={
-            <Toggle label={HEADER_ROW_LABEL} isOn={deck.hasHeaderRow} onChange={hasHeaderRow => onChange({ ...deck, hasHeaderRow })} />
+            <Toggle
+              label={HEADER_ROW_LABEL}
+              isOn={deck.hasHeaderRow}
+              onChange={hasHeaderRow => onChange({ ...deck, hasHeaderRow })}
+            />
           }
         />
       )}

@@ -5,7 +5,13 @@ import type { ExportScope } from '../../services/transfer/export/exportMarkdown'
 import { ListGroup, ListRow, Toggle } from '../common';
 import { PagePickerSheet } from '../pages/PagePickerSheet';
 
-export function ExportScopeList({ scope, onChange }: { scope: ExportScope; onChange(scope: ExportScope): void }): ReactElement {
+export function ExportScopeList({
+  scope,
+  onChange,
+}: {
+  scope: ExportScope;
+  onChange(scope: ExportScope): void;
+}): ReactElement {
   const [isPickingPage, setIsPickingPage] = useState(false);
   const page = usePage(scope.pageId ?? '').data;
   const hasPage = scope.pageId !== null;

@@ -9,11 +9,16 @@ interface FormatCardsProps<Value extends string> {
   label: string;
   options: readonly FormatOption<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** A two-column grid of cards of which one is selected, with the selected one's explanation below. */
-export function FormatCards<Value extends string>({ label, options, value, onChange }: FormatCardsProps<Value>): ReactElement {
+export function FormatCards<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: FormatCardsProps<Value>): ReactElement {
   const styles = useStyles();
   const selectedOption = options.find(option => option.value === value);
   return (

@@ -11,7 +11,13 @@ import { Button, ListGroup, ListRow, Screen } from '../common';
 import { FormatCards } from './FormatCards';
 import { importFormats } from './transferFormats';
 
-export function ImportForm({ header, initialFormat }: { header: ReactNode; initialFormat: ImportFormat }): ReactElement {
+export function ImportForm({
+  header,
+  initialFormat,
+}: {
+  header: ReactNode;
+  initialFormat: ImportFormat;
+}): ReactElement {
   const { session, step } = useTransfer();
   const runOperation = useRunOperation();
   const [format, setFormat] = useState(initialFormat);
@@ -19,7 +25,11 @@ export function ImportForm({ header, initialFormat }: { header: ReactNode; initi
 
   // Document providers disagree on the media types of Markdown, CSV and zip, so a filter would hide such files.
   async function pickImportFiles({ platform }: Workspace): Promise<void> {
-    const files = await platform.pickers.pickDocuments({ types: ['any'], allowsMultiple: true, maxBytes: MAX_PICKED_BYTES });
+    const files = await platform.pickers.pickDocuments({
+      types: ['any'],
+      allowsMultiple: true,
+      maxBytes: MAX_PICKED_BYTES,
+    });
     if (files.length === 0) return;
     openScreen('Transfer');
     await session.previewImport(files, format);
@@ -37,7 +47,12 @@ export function ImportForm({ header, initialFormat }: { header: ReactNode; initi
     <Screen
       title="Import and export"
       footer={
-        <Button label="Choose files" icon="folder-open-outline" disabled={isBusy} onPress={() => runOperation(pickImportFiles)} />
+        <Button
+          label="Choose files"
+          icon="folder-open-outline"
+          disabled={isBusy}
+          onPress={() => runOperation(pickImportFiles)}
+        />
       }
     >
       {header}

@@ -10,7 +10,13 @@ import { DeckReview } from './DeckReview';
 import { SkippedFileList } from './SkippedFileList';
 import { TableReview } from './TableReview';
 
-export function ImportPreview({ initialPlan, onConfirm }: { initialPlan: ImportPlan; onConfirm(plan: ImportPlan): void }): ReactElement {
+export function ImportPreview({
+  initialPlan,
+  onConfirm,
+}: {
+  initialPlan: ImportPlan;
+  onConfirm(plan: ImportPlan): void;
+}): ReactElement {
   const [plan, setPlan] = useState(initialPlan);
   const { rootPage, pages, decks } = plan;
   const tablePages = useMemo(() => pages.flatMap(page => (page.table ? { page, table: page.table } : [])), [pages]);
@@ -54,7 +60,12 @@ export function ImportPreview({ initialPlan, onConfirm }: { initialPlan: ImportP
       {!rootPage.table && tablePages.length > 0 && (
         <ListGroup label="Databases">
           {tablePages.map(({ page, table }) => (
-            <TableReview key={page.id} table={table} columns={getConfirmedColumns(plan, page)} onChange={columns => setColumns(page, columns)} />
+            <TableReview
+              key={page.id}
+              table={table}
+              columns={getConfirmedColumns(plan, page)}
+              onChange={columns => setColumns(page, columns)}
+            />
           ))}
         </ListGroup>
       )}

@@ -7,13 +7,26 @@ import { ListGroup, ListRow } from '../common';
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_STEP = 50;
 
-export function SkippedFileList({ label, files }: { label: string; files: readonly SkippedFile[] }): ReactElement | null {
+export function SkippedFileList({
+  label,
+  files,
+}: {
+  label: string;
+  files: readonly SkippedFile[];
+}): ReactElement | null {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   if (files.length === 0) return null;
   return (
     <ListGroup label={label}>
       {files.slice(0, rowCount).map(({ path, reason }, index) => (
-        <ListRow key={index} icon="file-alert-outline" tone="amber" title={formatDisplayPath(path)} subtitle={reason} lineCount={6} />
+        <ListRow
+          key={index}
+          icon="file-alert-outline"
+          tone="amber"
+          title={formatDisplayPath(path)}
+          subtitle={reason}
+          lineCount={6}
+        />
       ))}
       {files.length > rowCount && (
         <ListRow

@@ -21,7 +21,8 @@ export const importFormats: FormatOption<ImportFormat>[] = [
     detail: 'Obsidian, Logseq or plain files',
     icon: 'language-markdown-outline',
     tone: 'violet',
-    explanation: 'Choose notes, or zip your vault’s folder and choose that. Folders, links, tags and attachments come along.',
+    explanation:
+      'Choose notes, or zip your vault’s folder and choose that. Folders, links, tags and attachments come along.',
   },
   {
     value: 'notion',
@@ -37,7 +38,8 @@ export const importFormats: FormatOption<ImportFormat>[] = [
     detail: 'CSV or TSV, as a database',
     icon: 'table',
     tone: 'green',
-    explanation: 'Save the sheet as “CSV UTF-8” with a header row. You check each column’s type before anything is added.',
+    explanation:
+      'Save the sheet as “CSV UTF-8” with a header row. You check each column’s type before anything is added.',
   },
   {
     value: 'flashcards',

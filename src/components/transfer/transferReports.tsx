@@ -32,7 +32,12 @@ export function ImportReportView({ report }: { report: ImportReport }): ReactEle
   );
   return (
     <Screen title="Imported" footer={footer}>
-      <TransferStatusCard icon="check" tone="green" title={getPageTitle(report)} detail="Now at the end of your pages" />
+      <TransferStatusCard
+        icon="check"
+        tone="green"
+        title={getPageTitle(report)}
+        detail="Now at the end of your pages"
+      />
       <ContentCountList label="Added" counts={report.counts} />
       <SkippedFileList label="Skipped" files={report.skippedFiles} />
     </Screen>
@@ -62,7 +67,11 @@ export function RestorePreview({ backup, onConfirm }: { backup: OpenedBackup; on
   return (
     <Screen title="Ready to restore" footer={<Button label="Start restore" onPress={onConfirm} />}>
       <TransferStatusCard icon="archive-outline" tone="teal" title="Sheaf backup" detail={detail} />
-      <ContentCountList label="Found" counts={backup.counts} footnote="The backup’s trash, chats, trackers, theme and mascot come back too." />
+      <ContentCountList
+        label="Found"
+        counts={backup.counts}
+        footnote="The backup’s trash, chats, trackers, theme and mascot come back too."
+      />
       <SkippedFileList label="Missing" files={backup.skippedFiles} />
     </Screen>
   );
@@ -76,7 +85,12 @@ export function RestoreReportView({ report }: { report: TransferReport }): React
 
   return (
     <Screen title="Restored" footer={<Button label="Show my pages" onPress={showPages} />}>
-      <TransferStatusCard icon="check" tone="green" title="Your notebook is back" detail="It syncs to your other devices as usual" />
+      <TransferStatusCard
+        icon="check"
+        tone="green"
+        title="Your notebook is back"
+        detail="It syncs to your other devices as usual"
+      />
       <ContentCountList label="Added" counts={report.counts} />
       <SkippedFileList label="Missing" files={report.skippedFiles} />
     </Screen>

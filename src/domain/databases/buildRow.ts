@@ -6,7 +6,7 @@ import { convertValue } from './values/convertValue';
 const DIGIT_RUN_LENGTH = 15;
 
 /** Ignores case and accents, and pads digits so that "Item 2" precedes "Item 10". */
-function getTextSortKey(text: string): string {
+export function getTextSortKey(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')

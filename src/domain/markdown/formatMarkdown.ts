@@ -27,11 +27,11 @@ function formatCallout(name: string, body: string): string {
   return prefixLines(`[!${name}] ${body}`, '> ');
 }
 
-function formatUrlLink(label: string, encodedUrl: string): string {
+export function formatUrlLink(label: string, encodedUrl: string): string {
   return `[${escapeInline(label).replaceAll('\n', ' ')}](${/[\s()]/.test(encodedUrl) ? `<${encodedUrl}>` : encodedUrl})`;
 }
 
-function formatCode(text: string, language: string): string {
+export function formatCode(text: string, language: string): string {
   let fence = '```';
   while (text.includes(fence)) fence += '`';
   return `${fence}${language}\n${text}\n${fence}`;

@@ -16,7 +16,10 @@ export function createNameAllocator(): (fileName: string) => string {
   const lastNumbersByName = new Map<string, number>([[`${ATTACHMENT_DIRECTORY}.md`, 1]]);
   return fileName => {
     const safeName = sanitizeFileName(fileName.normalize('NFC').replace(LINK_SYNTAX_PATTERN, ' '));
-    const stem = removeFileExtension(safeName).replace(/\s+/g, ' ').replace(/\.(md|markdown|txt)$/i, ' $1').replace(/[. ]+$/, '');
+    const stem = removeFileExtension(safeName)
+      .replace(/\s+/g, ' ')
+      .replace(/\.(md|markdown|txt)$/i, ' $1')
+      .replace(/[. ]+$/, '');
     const formatName = (number: number): string =>
       `${stem}${number === 1 ? '' : ` (${number})`}.${getFileExtension(safeName)}`;
 

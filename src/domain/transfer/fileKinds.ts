@@ -10,7 +10,8 @@ export type FileKind = 'markdown' | 'delimited' | 'plainText' | 'attachment';
 
 const SYSTEM_FILE_PATTERN = /(?:^|\/)(?:__MACOSX\/|\._|(?:\.DS_Store|Thumbs\.db|desktop\.ini)$)/i;
 /** A name with a space is a title, such as ".NET notes". */
-const HIDDEN_PATH_PATTERN = /^(?:[^/]+\/)*?(?:\.[\w.-]+(?=\/|$)|logseq(?=\/(?:bak\/|version-files\/|[^/]+\.(?:edn|css)$)))/;
+const HIDDEN_PATH_PATTERN =
+  /^(?:[^/]+\/)*?(?:\.[\w.-]+(?=\/|$)|logseq(?=\/(?:bak\/|version-files\/|[^/]+\.(?:edn|css)$)))/;
 
 const textKindsByExtension = new Map<string, FileKind>([
   ['md', 'markdown'],

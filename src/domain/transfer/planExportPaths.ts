@@ -29,6 +29,7 @@ export function planExportPaths(
   }
 
   // The second pass reaches pages in a cycle, which moves on two devices can form until the next sync.
-  for (const page of [...sortedPages.filter(({ parentId }) => !pageIds.has(parentId)), ...sortedPages]) addPage(page, '');
+  for (const page of [...sortedPages.filter(({ parentId }) => !pageIds.has(parentId)), ...sortedPages])
+    addPage(page, '');
   return exportedPages;
 }

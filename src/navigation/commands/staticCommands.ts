@@ -6,6 +6,7 @@ import type { AppRoutes } from '../routeTypes';
 import { audioCommands } from './audioCommands';
 import type { Command } from './commandTypes';
 import { surfacesCommands } from './surfacesCommands';
+import { transferCommands } from './transferCommands';
 
 function openSearch(params: AppRoutes['Search']): void {
   const showScreen = activeRoute.getState().route?.name === 'Search' ? replaceScreen : openScreen;
@@ -70,6 +71,7 @@ export const staticCommands: Command[] = [
   ...destinationCommands,
   ...surfacesCommands,
   ...audioCommands,
+  ...transferCommands,
   {
     id: 'inbox.open',
     title: 'Inbox',

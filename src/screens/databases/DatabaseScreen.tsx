@@ -38,6 +38,11 @@ export function DatabaseScreen({ page }: { page: Page }): ReactElement {
         onPress: () => openScreen('Page', { pageId: page.id, showsText: true }),
       },
       {
+        title: 'Export',
+        icon: 'tray-arrow-up',
+        onPress: () => openScreen('ImportExport', { exportFormat: 'markdown', pageId: page.id }),
+      },
+      {
         title: 'Turn back into a page',
         icon: 'file-restore-outline',
         onPress: () => runUndoable('The rows are sub-pages again', workspace => convertToPage(workspace, page.id)),

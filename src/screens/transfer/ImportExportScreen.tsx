@@ -8,6 +8,8 @@ import { openScreen } from '../../navigation/navigator';
 import type { RouteProps } from '../../navigation/routeTypes';
 import type { TransferStep } from '../../services/transfer/TransferSession';
 
+type Tab = 'import' | 'export';
+
 const tabs = [
   { value: 'import', label: 'Import' },
   { value: 'export', label: 'Export' },
@@ -27,13 +29,13 @@ const phaseDescriptions: Record<TransferStep['phase'], string | null> = {
 
 export function ImportExportScreen({ route }: RouteProps<'ImportExport'>): ReactElement {
   const { format = 'markdown', exportFormat, pageId = null } = route.params ?? {};
-  const [tab, setTab] = useState<'import' | 'export'>(exportFormat ? 'export' : 'import');
+  const [tab, setTab] = useState<Tab>(exportFormat ? 'export' : 'import');
   const { kind, step } = useTransfer();
   const phaseDescription = phaseDescriptions[step.phase];
 
   const header = (
     <>
-      <SegmentedControl options={tabs} value={tab} onChange={setTab} />
+      <SegmentedControl<Tab> options={tabs} value={tab} onChange={setTab} />
       {phaseDescription !== null && (
         <Banner
           tone="blue"

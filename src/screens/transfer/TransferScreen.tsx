@@ -45,13 +45,25 @@ export function TransferScreen(): ReactElement {
     case 'cancelled':
       return (
         <Screen title={title}>
-          <EmptyState icon="cancel" tone="neutral" title={`${title} cancelled`} message={cancellationMessages[kind]} action={backAction} />
+          <EmptyState
+            icon="cancel"
+            tone="neutral"
+            title={`${title} cancelled`}
+            message={cancellationMessages[kind]}
+            action={backAction}
+          />
         </Screen>
       );
     case 'failed':
       return (
         <Screen title={title}>
-          <EmptyState icon="file-alert-outline" tone="rose" title={`Couldn’t ${title.toLowerCase()}`} message={step.message} action={backAction} />
+          <EmptyState
+            icon="file-alert-outline"
+            tone="rose"
+            title={`Couldn’t ${title.toLowerCase()}`}
+            message={step.message}
+            action={backAction}
+          />
         </Screen>
       );
   }

@@ -10,7 +10,12 @@ import type { ExportReport } from './export/exportFiles';
 import { exportMarkdown, type ExportScope } from './export/exportMarkdown';
 import { planImport } from './import/planImport';
 import { runImport, type ImportReport } from './import/runImport';
-import { getTransferDirectory, type TransferContext, type TransferProgress, type TransferReport } from './TransferContext';
+import {
+  getTransferDirectory,
+  type TransferContext,
+  type TransferProgress,
+  type TransferReport,
+} from './TransferContext';
 
 export type TransferKind = 'import' | 'export' | 'restore';
 
@@ -27,7 +32,10 @@ export type TransferStep =
 
 /** Runs one import, export or restore at a time. It outlives its screen, so the user can work meanwhile. */
 export class TransferSession {
-  readonly state = createStore<{ kind: TransferKind; step: TransferStep }>(() => ({ kind: 'import', step: { phase: 'idle' } }));
+  readonly state = createStore<{ kind: TransferKind; step: TransferStep }>(() => ({
+    kind: 'import',
+    step: { phase: 'idle' },
+  }));
   /** One for all steps of a transfer, because the files that a preview opens keep its signal. */
   private controller = new AbortController();
   private pickedFiles: readonly LocalFile[] = [];
@@ -44,7 +52,10 @@ export class TransferSession {
   }
 
   confirmImport(plan: ImportPlan): Promise<void> {
-    return this.runStep(async context => ({ phase: 'imported', report: await runImport(this.workspace, plan, context) }));
+    return this.runStep(async context => ({
+      phase: 'imported',
+      report: await runImport(this.workspace, plan, context),
+    }));
   }
 
   previewRestore(file: LocalFile): Promise<void> {
@@ -58,7 +69,10 @@ export class TransferSession {
   }
 
   confirmRestore(backup: OpenedBackup): Promise<void> {
-    return this.runStep(async context => ({ phase: 'restored', report: await restoreBackup(this.workspace, backup, context) }));
+    return this.runStep(async context => ({
+      phase: 'restored',
+      report: await restoreBackup(this.workspace, backup, context),
+    }));
   }
 
   startMarkdownExport(scope: ExportScope): Promise<void> {

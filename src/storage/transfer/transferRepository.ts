@@ -10,7 +10,11 @@ export function listLivePages(database: SqlDatabase): Promise<Page[]> {
 }
 
 /** Returns the first id of each group of `groupSize` records in id order, tombstones included. */
-export async function listGroupStartIds(database: SqlDatabase, entity: EntityName, groupSize: number): Promise<string[]> {
+export async function listGroupStartIds(
+  database: SqlDatabase,
+  entity: EntityName,
+  groupSize: number,
+): Promise<string[]> {
   const rows = await database.query<{ id: string }>(
     `SELECT id FROM (SELECT id, row_number() OVER (ORDER BY id) - 1 AS position FROM ${recordTables[entity].name})
      WHERE position % ? = 0 ORDER BY id`,

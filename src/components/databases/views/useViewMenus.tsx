@@ -7,6 +7,7 @@ import { useRunOperation } from '../../../hooks/core/useRunOperation';
 import { useRunUndoable } from '../../../hooks/databases/useRunUndoable';
 import { moveRecord } from '../../../services/databases/moveRecord';
 import { createView, deleteView, duplicateView, updateView } from '../../../services/databases/views';
+import { shareViewAsCsv } from '../../../services/transfer/export/shareViewAsCsv';
 import { MenuSheet, TextPromptSheet, type MenuItem } from '../../common';
 import { viewKindIcons } from '../databaseIcons';
 
@@ -50,6 +51,12 @@ export function useViewMenus({ databaseId, views }: DatabaseSchema, selectView: 
         title: 'Duplicate',
         icon: 'content-copy',
         onPress: () => runOperation(async () => selectView(await duplicateView(workspace, view))),
+      },
+      {
+        title: 'Export as CSV',
+        subtitle: 'The rows that this view shows',
+        icon: 'tray-arrow-up',
+        onPress: () => runOperation(() => shareViewAsCsv(workspace, view)),
       },
       index > 0 && { title: 'Move left', icon: 'arrow-left', onPress: () => moveView(index - 1) },
       index < views.length - 1 && { title: 'Move right', icon: 'arrow-right', onPress: () => moveView(index + 1) },

@@ -45,7 +45,10 @@ function getVerbatimLine(node: HtmlNode): string {
 /** Markers must touch their text and cannot span lines. */
 function wrapLines(markdown: string, marker: string): string {
   if (markdown.includes('```')) return markdown;
-  return markdown.replace(/^( *(?:- |\d+\. )?)(\S(?:.*\S)?)/gm, (_line, prefix, text) => prefix + marker + text + marker);
+  return markdown.replace(
+    /^( *(?:- |\d+\. )?)(\S(?:.*\S)?)/gm,
+    (_line, prefix, text) => prefix + marker + text + marker,
+  );
 }
 
 function renderList({ name, children }: HtmlElement): string {
@@ -110,5 +113,9 @@ function renderNodes(nodes: readonly HtmlNode[]): string {
 export function convertCardSide(source: string, isHtml: boolean): string {
   const html = isHtml ? source : escapeHtml(source).replaceAll('\n', '<br>');
   const lines = renderNodes(parseDocument(markFormulas(html)).children).split('\n');
-  return lines.map(line => line.trimEnd()).join('\n').replace(/\n{3,}/g, '\n\n').trim();
+  return lines
+    .map(line => line.trimEnd())
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
 }

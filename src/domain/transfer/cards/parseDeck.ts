@@ -80,7 +80,9 @@ export function parseDeck(text: string, defaultDeckName: string): ParsedDeck {
   ];
   const mediaCardCount = cards.filter(({ front, back }) => MEDIA_PATTERN.test(front + back)).length;
   if (mediaCardCount > 0) {
-    omissions.push(`A text export has no pictures or sounds. Their names stay on ${formatCount(mediaCardCount, 'card')}.`);
+    omissions.push(
+      `A text export has no pictures or sounds. Their names stay on ${formatCount(mediaCardCount, 'card')}.`,
+    );
   }
   if (rows.some(row => row[getColumnIndex('tags')])) omissions.push('Cards in Sheaf have a deck, but no tags.');
 

@@ -24,12 +24,16 @@ export function getLogseqTitle(stem: string): string {
 /** Splits off the leading `name:: value` lines, and rewrites task keywords as checkboxes. */
 export function splitLogseqNote(text: string): SplitNote {
   const [header = ''] = PAGE_PROPERTIES_PATTERN.exec(text) ?? [];
-  const properties = [...header.matchAll(/^(.+?):: (.*)$/gm)].map(
-    ([, name = '', value = '']): NoteProperty => [name, value.trim()],
-  );
+  const properties = [...header.matchAll(/^(.+?):: (.*)$/gm)].map(([, name = '', value = '']): NoteProperty => [
+    name,
+    value.trim(),
+  ]);
   const body = text
     .slice(header.length)
     .replace(DISPLAY_STATE_PATTERN, '')
-    .replace(TASK_PATTERN, (_match, bullet: string, keyword: string) => `${bullet}[${keyword === 'DONE' ? 'x' : ' '}] `);
+    .replace(
+      TASK_PATTERN,
+      (_match, bullet: string, keyword: string) => `${bullet}[${keyword === 'DONE' ? 'x' : ' '}] `,
+    );
   return { properties, body };
 }

@@ -6,8 +6,10 @@ import { removeFileExtension } from '../../media/fileNames';
 const ID_SUFFIX_PATTERN = /[ -]([\da-f]{32}|[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})(?:_all)?$/;
 const TITLE_PATTERN = /^\s*# (.*)\n*/;
 const CALLOUT_PATTERN = /^( *)<aside>\s*\n([^]*?)\n *<\/aside>/gm;
-const PAGE_URL_PATTERN = /\]\(https:\/\/(?:www\.notion\.so|app\.notion\.com)\/[^\s)?#]*([\da-f]{32})(?:[?#][^\s)]*)?\)/g;
+const PAGE_URL_PATTERN =
+  /\]\(https:\/\/(?:www\.notion\.so|app\.notion\.com)\/[^\s)?#]*([\da-f]{32})(?:[?#][^\s)]*)?\)/g;
 const RELATION_TARGET_PATTERN = / \(\S*[\da-f]{32}(?:\.md|\.csv|\?pvs=\d+)?\)/g;
+const RELATION_PATTERN = /(^[^:\n]+: |, )(.{1,200}?) \((\S*[\da-f]{32}(?:\.md|\?pvs=\d+))\)/gm;
 
 export function findNotionId(path: string): string | undefined {
   return ID_SUFFIX_PATTERN.exec(removeFileExtension(path))?.[1]?.replaceAll('-', '');
@@ -40,7 +42,10 @@ export function splitNotionTitle(text: string): { title: string | undefined; bod
 export function convertNotionCallouts(markdown: string): string {
   return markdown.replace(CALLOUT_PATTERN, (_match, indent: string, content: string) => {
     // The callout's emoji is a paragraph of its own.
-    const text = content.replaceAll(`\n${indent}`, '\n').trim().replace(/^(\S{1,4})\n\n/, '$1 ');
+    const text = content
+      .replaceAll(`\n${indent}`, '\n')
+      .trim()
+      .replace(/^(\S{1,4})\n\n/, '$1 ');
     return prefixLines(`[!${DEFAULT_CALLOUT_VARIANT}] ${text}`, `${indent}> `);
   });
 }
@@ -48,6 +53,11 @@ export function convertNotionCallouts(markdown: string): string {
 /** Rewrites the web addresses of pages that `isImported` as relative links. */
 export function localizeNotionUrls(markdown: string, isImported: (notionId: string) => boolean): string {
   return markdown.replace(PAGE_URL_PATTERN, (link, id: string) => (isImported(id) ? `](page-${id}.md)` : link));
+}
+
+/** Rewrites the relations in a row's property lines, which are its first paragraph, as links. */
+export function linkRelations(body: string): string {
+  return body.replace(/^(?:.+\n?)+/, propertyLines => propertyLines.replace(RELATION_PATTERN, '$1[$2]($3)'));
 }
 
 /** Reduces a relation cell, `Title (Title%20id.md)`, to its titles. */

@@ -5,7 +5,13 @@ import { getBaseName } from '../archivePaths';
 import type { NoteDialect } from '../importTypes';
 import { EXACT_TITLE_KEY, splitFrontMatter, type NoteProperty, type SplitNote } from './frontMatter';
 import { getLogseqTitle, splitLogseqNote } from './logseq';
-import { convertNotionCallouts, removeNotionId, splitNotionTitle } from './notion';
+import {
+  convertNotionCallouts,
+  linkRelations,
+  removeNotionId,
+  removeRelationTargets,
+  splitNotionTitle,
+} from './notion';
 
 export interface ParsedNote {
   title: string;
@@ -24,11 +30,14 @@ export function isPageFieldKey(name: string): boolean {
   return name === EXACT_TITLE_KEY || TAGS_KEY_PATTERN.test(name) || ALIASES_KEY_PATTERN.test(name);
 }
 
+function parseNotionNote(stem: string, text: string): ParsedNote {
+  const { title = removeNotionId(stem), body } = splitNotionTitle(text);
+  const [firstParagraph = ''] = body.split('\n\n', 1);
+  const markdown = convertNotionCallouts(linkRelations(body));
+  return { title, tags: [], aliases: [], propertyText: removeRelationTargets(firstParagraph), markdown };
+}
+
 function splitNote(stem: string, text: string, dialect: NoteDialect): SplitNote & { title: string } {
-  if (dialect === 'notion') {
-    const { title = removeNotionId(stem), body } = splitNotionTitle(text);
-    return { title, properties: [], body: convertNotionCallouts(body) };
-  }
   const note = splitFrontMatter(text);
   if (dialect === 'markdown') return { ...note, title: stem };
   const { properties, body } = splitLogseqNote(note.body);
@@ -45,7 +54,10 @@ export function formatPropertyLine(name: string, text: string): string {
 }
 
 export function parseNote(path: string, text: string, dialect: NoteDialect): ParsedNote {
-  const note = splitNote(removeFileExtension(getBaseName(path)), text, dialect);
+  const stem = removeFileExtension(getBaseName(path));
+  if (dialect === 'notion') return parseNotionNote(stem, text);
+
+  const note = splitNote(stem, text, dialect);
   const titleKey = dialect === 'logseq' ? 'title' : EXACT_TITLE_KEY;
   const tagSeparator = dialect === 'logseq' ? /,/ : /[,\s]/;
   let { title } = note;
@@ -63,7 +75,7 @@ export function parseNote(path: string, text: string, dialect: NoteDialect): Par
     title,
     tags: uniq(tags.map(tag => tag.replace(/^#/, '').replace(/\s+/g, '-')).filter(Boolean)),
     aliases: uniq(aliases),
-    propertyText: (dialect === 'notion' ? note.body.split('\n\n', 1) : lines).join('\n'),
+    propertyText: lines.join('\n'),
     markdown: [...lines, note.body].join('\n\n'),
   };
 }

@@ -21,22 +21,45 @@ function scoreMatch({ note }: PlannedPage, lines: readonly string[]): number {
   return lines.filter(line => text.includes(`\n${line}\n`)).length + 1 / text.length;
 }
 
-/** Returns a page for each row: the note among `subPages` with the row's title and values, or else a new page. */
+function getLinesKey(text: string): string {
+  return text.split('\n').sort().join('\n').trim();
+}
+
+/** Groups the notes among `pages` that are not rows yet. */
+function groupUnjoinedNotes(
+  pages: readonly PlannedPage[],
+  getKey: (page: PlannedPage) => string,
+): Map<string, Set<PlannedPage>> {
+  const pagesByKey = new Map<string, Set<PlannedPage>>();
+  for (const page of pages.filter(({ note, rowIndex }) => note && rowIndex === undefined)) {
+    const key = getKey(page);
+    if (key !== '') pagesByKey.set(key, (pagesByKey.get(key) ?? new Set<PlannedPage>()).add(page));
+  }
+  return pagesByKey;
+}
+
+/** Returns a page for each row: the note among `subPages` with the row's title or values, or else a new page. */
 export function joinRows(table: ParsedTable, subPages: readonly PlannedPage[]): PlannedPage[] {
-  const candidatesByTitle = new Map<string, Set<PlannedPage>>();
-  for (const page of subPages.filter(({ note }) => note)) {
-    const key = getTitleKey(page.title);
-    candidatesByTitle.set(key, (candidatesByTitle.get(key) ?? new Set<PlannedPage>()).add(page));
+  function takeBestMatch(candidates: Set<PlannedPage> | undefined, rowIndex: number): PlannedPage | undefined {
+    if (!candidates) return undefined;
+    const lines = listPropertyLines(table, rowIndex);
+    const page = maxBy([...candidates], candidate => scoreMatch(candidate, lines));
+    if (page) candidates.delete(Object.assign(page, { rowIndex }));
+    return page;
   }
 
+  const notesByTitle = groupUnjoinedNotes(subPages, page => getTitleKey(page.title));
+  const titleMatches = table.rowTitles.map((title, rowIndex) =>
+    takeBestMatch(notesByTitle.get(getTitleKey(title)), rowIndex),
+  );
+
+  // Notion titles a page "@Yesterday" where its CSV has the date, so the remaining rows match by their values.
+  const notesByLines = groupUnjoinedNotes(subPages, page => getLinesKey(page.note?.propertyText ?? ''));
   return table.rowTitles.map((title, rowIndex) => {
-    const candidates = candidatesByTitle.get(getTitleKey(title));
-    const lines = candidates && candidates.size > 1 ? listPropertyLines(table, rowIndex) : [];
-    const page = maxBy([...(candidates ?? [])], candidate => scoreMatch(candidate, lines));
-    if (!page) return { id: createId(), title, children: [], rowIndex };
-    candidates?.delete(page);
-    page.rowIndex = rowIndex;
-    return page;
+    if (titleMatches[rowIndex]) return titleMatches[rowIndex];
+    const key = notesByLines.size === 0 ? '' : getLinesKey(listPropertyLines(table, rowIndex).join('\n'));
+    const page = takeBestMatch(notesByLines.get(key), rowIndex) ?? { id: createId(), children: [], rowIndex };
+    return Object.assign(page, { title });
   });
 }
 

@@ -18,7 +18,12 @@ const EXCEL_DELIMITER_PATTERN = /^"?sep=(.)"?(?=\n)/i;
 /** Returns the most frequent of `widths`, the greater on a tie. */
 function getModalWidth(widths: readonly number[]): number {
   const counts = countBy(widths, width => width);
-  return maxBy([...widths].sort((left, right) => right - left), width => counts[width] ?? 0) ?? 0;
+  return (
+    maxBy(
+      [...widths].sort((left, right) => right - left),
+      width => counts[width] ?? 0,
+    ) ?? 0
+  );
 }
 
 /** Returns the number of cells up to the last filled one. */
@@ -38,7 +43,12 @@ function chooseDelimiter(text: string): string {
     const splitRowCount = data.filter(row => row.length > 1).length;
     return { delimiter, score: splitRowCount * 2 >= data.length ? rowCount - 1 / width : 0 };
   });
-  return maxBy(candidates.filter(({ score }) => score > 0), ({ score }) => score)?.delimiter ?? ',';
+  return (
+    maxBy(
+      candidates.filter(({ score }) => score > 0),
+      ({ score }) => score,
+    )?.delimiter ?? ','
+  );
 }
 
 /** Returns the rows that have any text, with trimmed cells. */

@@ -21,7 +21,9 @@ function assertRowFits(row: readonly string[], columnCount: number): void {
     );
   }
   if (row.some(cell => cell.length > MAX_FIELD_LENGTH)) {
-    throw new UserFacingError(`${describeRow()} has a cell of more than ${formatCount(MAX_FIELD_LENGTH, 'character')}.`);
+    throw new UserFacingError(
+      `${describeRow()} has a cell of more than ${formatCount(MAX_FIELD_LENGTH, 'character')}.`,
+    );
   }
 }
 

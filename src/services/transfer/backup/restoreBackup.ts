@@ -20,7 +20,10 @@ import { readBackupPart, type OpenedBackup } from './openBackup';
 const UNFINISHED_RESTORE_KEY = 'transfer.unfinishedRestoreId';
 
 /** The account must be empty, unless its content comes from an interrupted restore of the same backup. */
-export async function assertCanRestore({ database, preferences }: Workspace, { manifest }: OpenedBackup): Promise<void> {
+export async function assertCanRestore(
+  { database, preferences }: Workspace,
+  { manifest }: OpenedBackup,
+): Promise<void> {
   const isResumed = (await preferences.getItem(UNFINISHED_RESTORE_KEY)) === manifest.id;
   if (!isResumed && (await hasAccountContent(database))) {
     throw new UserFacingError(
@@ -33,14 +36,25 @@ export async function assertCanRestore({ database, preferences }: Workspace, { m
  * New records keep their timestamps. The settings, the Inbox and tombstones can exist in an empty account, so they are
  * overwritten by an edit. Any other existing record is from an interrupted restore, and may have been edited since.
  */
-async function restoreRecords({ database, store }: Workspace, entity: EntityName, records: SyncedRecord[]): Promise<void> {
-  const storedRecords = await findRecords(database, entity, records.map(record => record.id));
+async function restoreRecords(
+  { database, store }: Workspace,
+  entity: EntityName,
+  records: SyncedRecord[],
+): Promise<void> {
+  const storedRecords = await findRecords(
+    database,
+    entity,
+    records.map(record => record.id),
+  );
   const storedRecordsById = new Map(storedRecords.map(record => [record.id, record]));
   const [existingRecords, newRecords] = partition(records, record => storedRecordsById.has(record.id));
   const overwrites = existingRecords
     .filter(({ id }) => entity === 'settings' || id === INBOX_PAGE_ID || storedRecordsById.get(id)?.deletedAt)
     .map(record => ({ entity, id: record.id, fields: record }));
-  await store.commitRecords('backup.restore', newRecords.map(record => ({ entity, record })));
+  await store.commitRecords(
+    'backup.restore',
+    newRecords.map(record => ({ entity, record })),
+  );
   await store.commitAction('backup.restore', overwrites);
 }
 

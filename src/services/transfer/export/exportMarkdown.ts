@@ -85,8 +85,14 @@ class MarkdownArchive {
 
     const frontMatterProperties = properties.filter(({ name }) => !isPageFieldKey(name));
     for (const row of rows) {
-      const cells = frontMatterProperties.map((property): FrontMatterEntry => [property.name, getExportedValue(row, property)]);
-      this.pendingCellsByRowId.set(row.id, cells.filter(([, value]) => value !== ''));
+      const cells = frontMatterProperties.map((property): FrontMatterEntry => [
+        property.name,
+        getExportedValue(row, property),
+      ]);
+      this.pendingCellsByRowId.set(
+        row.id,
+        cells.filter(([, value]) => value !== ''),
+      );
     }
   }
 

@@ -40,7 +40,11 @@ export class NoteConverter {
   }
 
   async importAttachment(file: SourceFile): Promise<ResolvedAttachment | null> {
-    const localFile = { path: `${getTransferDirectory(this.workspace)}/${createId()}`, name: getBaseName(file.path), mime: '' };
+    const localFile = {
+      path: `${getTransferDirectory(this.workspace)}/${createId()}`,
+      name: getBaseName(file.path),
+      mime: '',
+    };
     const imported = await runOrSkip(file.path, this.skippedFiles, async () => {
       await file.copyTo(localFile.path);
       return importMedia(this.workspace, localFile, { pageId: this.plan.rootPage.id });

@@ -32,7 +32,9 @@ function createLimitGuard(): (entries: readonly SourceFile[]) => void {
     byteCount += sumBy(entries, entry => entry.byteCount);
     if (entryCount > MAX_ENTRY_COUNT) throw new TooManyEntriesError();
     if (byteCount > MAX_UNPACKED_BYTES) {
-      throw new UserFacingError(`This zip unpacks to more than ${formatByteCount(MAX_UNPACKED_BYTES)}. Import it in parts.`);
+      throw new UserFacingError(
+        `This zip unpacks to more than ${formatByteCount(MAX_UNPACKED_BYTES)}. Import it in parts.`,
+      );
     }
     if (entries.some(({ path }) => countSegments(path) - 1 > MAX_DIRECTORY_DEPTH)) {
       throw new UserFacingError(`This zip has folders nested more than ${MAX_DIRECTORY_DEPTH} levels deep.`);

@@ -25,7 +25,12 @@ export class ZipWriter {
   /** `Zip` retains every entry until the end, so a `ZipDeflate` for each would keep all their buffers alive. */
   async addText(entryPath: string, text: string): Promise<void> {
     const bytes = utf8fromStringLoose(text);
-    const entry: ZipInputFile = { filename: entryPath, size: bytes.length, crc: crc32(bytes), compression: DEFLATE_METHOD };
+    const entry: ZipInputFile = {
+      filename: entryPath,
+      size: bytes.length,
+      crc: crc32(bytes),
+      compression: DEFLATE_METHOD,
+    };
     this.zip.add(entry);
     entry.ondata?.(null, deflateSync(bytes), true);
     if (this.bufferedByteCount >= CHUNK_BYTES) await this.flushChunks();

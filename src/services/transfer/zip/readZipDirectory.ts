@@ -52,7 +52,11 @@ function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 }
 
-async function locateDirectory(files: FileStore, path: string, size: number): Promise<[offset: number, length: number]> {
+async function locateDirectory(
+  files: FileStore,
+  path: string,
+  size: number,
+): Promise<[offset: number, length: number]> {
   if (size < END_LENGTH) throw new DamagedZipError();
   const tailLength = Math.min(size, ZIP64_LOCATOR_LENGTH + END_LENGTH + MAX_COMMENT_LENGTH);
   const tail = await readView(files, path, size - tailLength, tailLength);
@@ -106,7 +110,7 @@ export async function readZipDirectory(files: FileStore, path: string): Promise<
 
   const view = await readView(files, path, directoryOffset, length);
   const entries: ZipEntry[] = [];
-  for (let offset = 0; offset < length; ) {
+  for (let offset = 0; offset < length;) {
     const [entry, nextOffset] = parseEntry(view, offset);
     if (entry.headerOffset + entry.compressedByteCount > directoryOffset) throw new DamagedZipError();
     if (entries.push(entry) > MAX_ENTRY_COUNT) throw new TooManyEntriesError();
