@@ -69,6 +69,7 @@ export function SettingsScreen(): ReactElement {
           title="Offline queue"
           trailing={<QueueBadge />}
         />
+        <SettingsLink route="ImportExport" icon="swap-vertical" tone="green" title="Import and export" />
         <SampleWorkspaceRow />
         <SettingsLink route="Trash" icon="trash-can-outline" tone="neutral" title="Trash" />
       </ListGroup>
