@@ -1,3 +1,4 @@
+import { translationJob } from '../../translator/translationJob';
 import type { JobDefinitionLoaders } from '../JobDefinition';
 
-export const studyJobs: JobDefinitionLoaders = {};
+export const studyJobs: JobDefinitionLoaders = { translation: () => translationJob };

@@ -1,0 +1,51 @@
+import { sumBy } from 'es-toolkit';
+import type { ReactElement, ReactNode } from 'react';
+import { describeNextReview } from '../../domain/flashcards/describeCards';
+import { isPassingGrade } from '../../domain/flashcards/scheduleReview';
+import { formatCount } from '../../domain/text/formatCount';
+import { useToday } from '../../hooks/databases/useToday';
+import { useDecks } from '../../hooks/flashcards/useFlashcardQueries';
+import { goBack } from '../../navigation/navigator';
+import type { ReviewSession } from '../../services/flashcards/reviewSession';
+import { Button, EmptyState } from '../common';
+import { RoundSummary } from './RoundSummary';
+import { StudyScreen } from './StudyScreen';
+
+interface ReviewSummaryProps {
+  session: ReviewSession;
+  actions: ReactNode;
+  onContinue(): void;
+}
+
+export function ReviewSummary({
+  session: { deckName, reviews },
+  actions,
+  onContinue,
+}: ReviewSummaryProps): ReactElement {
+  const today = useToday();
+  const decks = (useDecks().data ?? []).filter(deck => deckName === null || deck.name === deckName);
+  const dueCount = sumBy(decks, deck => deck.dueCount);
+  const message =
+    dueCount > 0 ? `${formatCount(dueCount, 'more card is', 'more cards are')} due.` : describeNextReview(decks, today);
+
+  const footer = (
+    <>
+      {dueCount > 0 && <Button label="Keep reviewing" onPress={onContinue} />}
+      <Button variant={dueCount > 0 ? 'secondary' : 'primary'} label="Done" onPress={goBack} />
+    </>
+  );
+
+  return (
+    <StudyScreen title="Review" actions={actions} footer={footer}>
+      {reviews.length === 0 ? (
+        <EmptyState title="Nothing is due" message={message} />
+      ) : (
+        <RoundSummary
+          title={`${formatCount(reviews.length, 'card')} reviewed`}
+          message={message}
+          results={reviews.map(({ card, grade }) => ({ card, isCorrect: isPassingGrade(grade) }))}
+        />
+      )}
+    </StudyScreen>
+  );
+}

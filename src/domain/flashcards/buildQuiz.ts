@@ -1,0 +1,34 @@
+import { shuffle, uniqBy } from 'es-toolkit';
+import type { CardText } from './cardFields';
+
+export interface QuizQuestion {
+  card: CardText;
+  /** The backs of `card` and of other cards, shuffled. */
+  choices: string[];
+}
+
+const MAX_QUESTION_COUNT = 10;
+const MAX_DISTRACTOR_COUNT = 3;
+
+export function getComparisonKey(text: string): string {
+  return text.replace(/\s+/g, ' ').trim().toLowerCase();
+}
+
+/** The back of any card with the same front is also correct, so it is never a distractor. */
+function pickDistractors(card: CardText, cards: readonly CardText[]): string[] {
+  const frontKey = getComparisonKey(card.front);
+  const correctKeys = cards
+    .filter(({ front }) => getComparisonKey(front) === frontKey)
+    .map(({ back }) => getComparisonKey(back));
+  const wrongAnswers = cards.map(({ back }) => back).filter(back => !correctKeys.includes(getComparisonKey(back)));
+  return shuffle(uniqBy(wrongAnswers, getComparisonKey)).slice(0, MAX_DISTRACTOR_COUNT);
+}
+
+/** Returns multiple-choice questions in random order. It is empty unless `cards` have two different answers. */
+export function buildQuiz(cards: readonly CardText[]): QuizQuestion[] {
+  const answeredCards = cards.filter(({ back }) => back.trim() !== '');
+  return shuffle(answeredCards)
+    .slice(0, MAX_QUESTION_COUNT)
+    .map(card => ({ card, choices: shuffle([card.back, ...pickDistractors(card, answeredCards)]) }))
+    .filter(({ choices }) => choices.length > 1);
+}
