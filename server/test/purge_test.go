@@ -29,9 +29,10 @@ func TestPurgeLeavesBareTombstonesOfEverythingInTheSubtree(t *testing.T) {
 	child := buildChildPage(page, "Child")
 	erased := []mutation{page, block, child}
 	for pageField, entities := range map[string][]string{
-		"pageId":     {"block", "blockConflict", "footnote", "highlight", "recording", "job", "jobCheckpoint", "writingProject", "media"},
-		"databaseId": {"property", "propertyOption", "view"},
-		"rowPageId":  {"rowValue"},
+		"pageId":       {"block", "blockConflict", "footnote", "highlight", "recording", "job", "jobCheckpoint", "writingProject", "media"},
+		"databaseId":   {"property", "propertyOption", "view"},
+		"rowPageId":    {"rowValue"},
+		"sourcePageId": {"flashcard"},
 	} {
 		for _, entity := range entities {
 			erased = append(erased, buildSampleRecord(entity).withFields(object{pageField: child.getID()}))
@@ -60,11 +61,12 @@ func TestPurgeErasesRevisions(t *testing.T) {
 	assert.Empty(t, phone.getHistory(page))
 }
 
-func TestFlashcardSurvivesItsSourcePage(t *testing.T) {
+func TestUnlinkedFlashcardSurvivesItsFormerSourcePage(t *testing.T) {
 	t.Parallel()
 	_, phone, page, _ := startWithBlock(t)
 	flashcard := buildSampleRecord("flashcard").withFields(object{"sourcePageId": page.getID()})
 	phone.pushMutations(flashcard)
+	phone.pushMutations(flashcard.editFields(monday, object{"sourcePageId": nil}))
 
 	phone.trashAndPurge(page)
 

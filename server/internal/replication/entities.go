@@ -11,7 +11,7 @@ import (
 )
 
 // pageReferenceFields are the field names through which a record belongs to a page.
-var pageReferenceFields = []string{"parentId", "pageId", "databaseId", "rowPageId"}
+var pageReferenceFields = []string{"parentId", "pageId", "databaseId", "rowPageId", "sourcePageId"}
 
 // entities describes each value of EntityName. It is read from the OpenAPI document, so a new entity needs no Go code.
 var entities = loadEntities()

@@ -1,30 +1,14 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
-import { useColors } from '../../context/ThemeContext';
 import type { RunningTask } from '../../hooks/documents/useDocumentTask';
-import { AppText, Button, Card, ProgressBar } from '../common';
+import { ProgressCard } from '../common/ProgressCard';
 
-export function TaskProgressCard({
-  task: { label, pageNumber, pageCount, cancel },
-}: {
-  task: RunningTask;
-}): ReactElement {
+export function TaskProgressCard({ task }: { task: RunningTask }): ReactElement {
+  const { label, pageNumber, pageCount, cancel } = task;
   return (
-    <Card style={styles.card}>
-      <ActivityIndicator aria-hidden color={useColors().primary} />
-      <View style={styles.status}>
-        <AppText variant="secondaryStrong" isNumeric>
-          {pageCount > 1 ? `${label} · ${pageNumber} of ${pageCount}` : label}
-        </AppText>
-        {pageCount > 1 && <ProgressBar fraction={(pageNumber - 1) / pageCount} label={label} />}
-      </View>
-      <Button isCompact variant="plain" label="Cancel" onPress={cancel} />
-    </Card>
+    <ProgressCard
+      label={pageCount > 1 ? `${label} · ${pageNumber} of ${pageCount}` : label}
+      fraction={pageCount > 1 ? (pageNumber - 1) / pageCount : null}
+      onCancel={cancel}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm, paddingRight: spacing.xs },
-  status: { flex: 1, gap: 6 },
-});

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { createElement } from 'react';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 import { useEditor } from '../../context/EditorContext';
@@ -10,6 +11,7 @@ import { openScreen, replaceScreen } from '../../navigation/navigator';
 import { sharePage } from '../../services/editor/sharePage';
 import { summarizePage } from '../../services/summary/summaryCommands';
 import { openAiSettings } from '../ai/SetUpAi';
+import { TranslatePageSheet } from '../translator/TranslatePageSheet';
 
 export interface PageAction {
   title: string;
@@ -22,7 +24,7 @@ export interface PageAction {
 
 /** The editor's actions for the header, the page menu and the command palette. Each saves the page before it runs. */
 export function usePageActions(page: Page): PageAction[] {
-  const { session, runCommand } = useEditor();
+  const { session, runCommand, openSheet } = useEditor();
   const { hasFixedSidebar } = useLayout();
   const { isConfigured } = useAiSource();
   const { workspace, pageId } = session;
@@ -55,6 +57,21 @@ export function usePageActions(page: Page): PageAction[] {
       run: isConfigured ? () => summarizePage(workspace, pageId) : openAiSettings,
     },
     { title: 'Ask about this page', icon: 'chat-outline', tone: 'violet', run: () => openScreen('Chat', { pageId }) },
+    {
+      title: 'Translate',
+      icon: 'translate',
+      tone: 'violet',
+      run: isConfigured
+        ? () => openSheet(onClose => createElement(TranslatePageSheet, { pageId, onClose }))
+        : openAiSettings,
+    },
+    { title: 'Check the writing', icon: 'spellcheck', tone: 'violet', run: () => openScreen('PageCoach', { pageId }) },
+    {
+      title: 'Make flashcards',
+      icon: 'cards-outline',
+      tone: 'teal',
+      run: () => openScreen('GenerateCards', { pageId }),
+    },
   ];
 
   return compact(actions).map(action => ({

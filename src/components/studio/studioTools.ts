@@ -26,6 +26,7 @@ export const studioToolGroups: { label: string; tools: StudioTool[] }[] = [
     tools: [
       { label: 'Graph', icon: 'graph-outline', tone: 'blue', route: 'Graph' },
       { label: 'Synthesis', icon: 'set-merge', tone: 'teal', route: 'Synthesis', needsAi: true },
+      { label: 'Flashcards', icon: 'cards-outline', tone: 'teal', route: 'Flashcards' },
       { label: 'PDF reader', icon: 'file-pdf-box', tone: 'amber', route: 'PdfLibrary' },
       { label: 'Summarizer', icon: 'creation-outline', tone: 'violet', route: 'Summarizer', needsAi: true },
     ],
@@ -33,6 +34,8 @@ export const studioToolGroups: { label: string; tools: StudioTool[] }[] = [
   {
     label: 'Write',
     tools: [
+      { label: 'Translator', icon: 'translate', tone: 'violet', route: 'Translator', needsAi: true },
+      { label: 'Writing Coach', icon: 'spellcheck', tone: 'violet', route: 'Coach' },
       { label: 'Roles', icon: 'drama-masks', tone: 'primary', route: 'Roles' },
       { label: 'Focus timer', icon: 'timer-outline', tone: 'primary', route: 'FocusTimer' },
     ],

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { Page } from '../../domain/records/recordTypes';
 import type { Language } from '../../domain/translator/languages';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { openScreen } from '../../navigation/navigator';
@@ -7,17 +6,17 @@ import { startPageTranslation } from '../../services/translator/translatorComman
 import { LanguageSheet } from './LanguageSheet';
 
 interface TranslatePageSheetProps {
-  page: Pick<Page, 'id' | 'title'>;
+  pageId: string;
   onClose(): void;
 }
 
-/** Asks for a language, then starts and shows the job that translates `page`. */
-export function TranslatePageSheet({ page, onClose }: TranslatePageSheetProps): ReactElement {
+/** Asks for a language, then starts and shows the job that translates the page. */
+export function TranslatePageSheet({ pageId, onClose }: TranslatePageSheetProps): ReactElement {
   const runOperation = useRunOperation();
 
   function startTranslation(language: Language): void {
     runOperation(async workspace =>
-      openScreen('Job', { jobId: await startPageTranslation(workspace, page, language) }),
+      openScreen('Job', { jobId: await startPageTranslation(workspace, pageId, language) }),
     );
   }
 

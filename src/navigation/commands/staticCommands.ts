@@ -5,6 +5,7 @@ import { activeRoute, openDestination, openPage, openScreen, replaceScreen } fro
 import type { AppRoutes } from '../routeTypes';
 import { audioCommands } from './audioCommands';
 import type { Command } from './commandTypes';
+import { studyCommands } from './studyCommands';
 import { surfacesCommands } from './surfacesCommands';
 import { transferCommands } from './transferCommands';
 
@@ -71,6 +72,7 @@ export const staticCommands: Command[] = [
   ...destinationCommands,
   ...surfacesCommands,
   ...audioCommands,
+  ...studyCommands,
   ...transferCommands,
   {
     id: 'inbox.open',

@@ -5,6 +5,7 @@ import { ChatHistorySheet } from '../../components/chat/ChatHistorySheet';
 import { ChatMessageList } from '../../components/chat/ChatMessageList';
 import { ChatSettingsChips } from '../../components/chat/ChatSettingsChips';
 import { Chip, ChipRow, EmptyState, IconButton, QueryBoundary, Screen } from '../../components/common';
+import { MakeFlashcardsChip } from '../../components/flashcards/MakeFlashcardsChip';
 import { createId } from '../../domain/records/recordIds';
 import { useAiSource } from '../../hooks/ai/useAiSource';
 import { useChat } from '../../hooks/chat/useChat';
@@ -18,8 +19,6 @@ interface OpenThread {
   pageId?: string;
 }
 
-const FOLLOW_UP_QUESTIONS = ['What is missing?', 'Explain it simply'];
-
 function ThreadScreen(props: OpenThread & { onOpenThread(threadId: string): void }): ReactElement {
   const { threadId, question, pageId = null, onOpenThread } = props;
   const { messagesQuery, settings, activity, changeSettings, askQuestion, answerAgain } = useChat(threadId, pageId);
@@ -27,16 +26,28 @@ function ThreadScreen(props: OpenThread & { onOpenThread(threadId: string): void
   const { isConfigured } = useAiSource();
   const runOperation = useRunOperation();
   const [isShowingHistory, setIsShowingHistory] = useState(false);
-  const canFollowUp = !activity && Boolean(messagesQuery.data?.at(-1)?.citations.length);
-  const hasMessages = Boolean(messagesQuery.data?.length);
+  const lastMessage = messagesQuery.data?.at(-1);
+  const hasMessages = lastMessage !== undefined;
+  const canFollowUp = !activity && hasMessages && lastMessage.citations.length > 0;
+
+  function renderFollowUp(text: string): ReactElement {
+    return <Chip label={text} onPress={() => runOperation(() => askQuestion(text))} />;
+  }
 
   const composer = (
     <>
       <ChipRow>
-        {canFollowUp &&
-          FOLLOW_UP_QUESTIONS.map(text => (
-            <Chip key={text} label={text} onPress={() => runOperation(() => askQuestion(text))} />
-          ))}
+        {canFollowUp && (
+          <>
+            {renderFollowUp('What is missing?')}
+            <MakeFlashcardsChip
+              key={lastMessage.id}
+              question={messagesQuery.data?.at(-2)?.text ?? ''}
+              answer={lastMessage}
+            />
+            {renderFollowUp('Explain it simply')}
+          </>
+        )}
         <ChatSettingsChips settings={settings} onChange={changeSettings} />
       </ChipRow>
       <ChatComposer

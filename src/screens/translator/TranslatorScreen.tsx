@@ -10,7 +10,6 @@ import { SaveAsPageButton } from '../../components/pages/SaveAsPageButton';
 import { LanguageBar } from '../../components/translator/LanguageBar';
 import { TranslatePageSheet } from '../../components/translator/TranslatePageSheet';
 import { TranslationCard } from '../../components/translator/TranslationCard';
-import type { Page } from '../../domain/records/recordTypes';
 import { getTypedTextError } from '../../domain/text/typedTextLimit';
 import { useAiSource } from '../../hooks/ai/useAiSource';
 import { useJobs } from '../../hooks/jobs/useJobs';
@@ -24,7 +23,7 @@ export function TranslatorScreen(): ReactElement {
   const { isConfigured } = useAiSource();
   const jobs = useJobs({ type: 'translation' }).data ?? [];
   const [isPickingPage, setIsPickingPage] = useState(false);
-  const [pickedPage, setPickedPage] = useState<Pick<Page, 'id' | 'title'> | null>(null);
+  const [pickedPageId, setPickedPageId] = useState<string | null>(null);
   const translatedText = translation?.text ?? partialText;
   const hasValidText = draft.sourceText.trim() !== '' && !getTypedTextError(draft.sourceText);
 
@@ -64,9 +63,13 @@ export function TranslatorScreen(): ReactElement {
         )}
       </RequireAiSource>
       {isPickingPage && (
-        <PagePickerSheet title="Translate a page" onSelect={setPickedPage} onClose={() => setIsPickingPage(false)} />
+        <PagePickerSheet
+          title="Translate a page"
+          onSelect={({ id }) => setPickedPageId(id)}
+          onClose={() => setIsPickingPage(false)}
+        />
       )}
-      {pickedPage && <TranslatePageSheet page={pickedPage} onClose={() => setPickedPage(null)} />}
+      {pickedPageId !== null && <TranslatePageSheet pageId={pickedPageId} onClose={() => setPickedPageId(null)} />}
     </Screen>
   );
 }

@@ -2,11 +2,11 @@ import type { ChainOptions } from '../../agent/chains';
 import { isJobActive } from '../../domain/jobs/jobStatus';
 import { deriveTitle } from '../../domain/pages/deriveTitle';
 import { getPageTitle } from '../../domain/pages/pageText';
-import type { Page } from '../../domain/records/recordTypes';
 import { assertTypedTextLength } from '../../domain/text/typedTextLimit';
 import type { Language } from '../../domain/translator/languages';
 import type { Translation, TranslationRequest } from '../../domain/translator/translatorDraft';
 import { listJobs } from '../../storage/jobs/jobRepository';
+import { findRecord } from '../../storage/replica/recordQueries';
 import { getAiClient } from '../ai/getAiClient';
 import { createMarkdownPage } from '../editor/markdownPages';
 import { startJob } from '../jobs/jobCommands';
@@ -35,16 +35,16 @@ export function saveTranslationAsPage(workspace: Workspace, { text, sourceText }
   return createMarkdownPage(workspace, { title: deriveTitle(text), icon: 'translate' }, markdown);
 }
 
-/** Starts a job that translates `page`, unless one for the same language is active. Returns the job's id. */
+/** Starts a job that translates the page, unless one for the same language is active. Returns the job's id. */
 export async function startPageTranslation(
   workspace: Workspace,
-  page: Pick<Page, 'id' | 'title'>,
+  pageId: string,
   targetLanguage: Language,
 ): Promise<string> {
-  const pageId = page.id;
   const jobs = await listJobs(workspace.database, { type: 'translation', pageId });
   const activeJob = jobs.find(job => isJobActive(job) && job.inputParameters.targetLanguage === targetLanguage);
   if (activeJob) return activeJob.id;
-  const title = `${getPageTitle(page)} in ${targetLanguage}`;
+  const page = await findRecord(workspace.database, 'page', pageId);
+  const title = `${getPageTitle(page ?? { title: '' })} in ${targetLanguage}`;
   return startJob(workspace, { type: 'translation', title, pageId, input: { pageId, targetLanguage } });
 }
