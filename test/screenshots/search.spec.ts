@@ -65,7 +65,7 @@ test('tags, graph and knowledge gaps', async ({ device }) => {
 
 test('a large notebook', async ({ device }) => {
   const pageIds: string[] = [];
-  const changes = range(4)
+  const changes = range(2)
     .flatMap(() => paraphrases.cases)
     .flatMap(({ title, text }, index) => {
       const links = { Earlier: pageIds[Math.floor(index / 5)] };

@@ -26,7 +26,7 @@ function hasHiddenNeighbors({ edges }: Graph, { id, linkCount, similarCount }: G
 
 function getHint({ nodes, edges, totalPageCount }: Graph): string {
   if (edges.length === 0) return 'No connections here yet. Type [[ on a page to link it to another.';
-  if (nodes.length >= totalPageCount) return 'Tap a page to preview it. Dashed lines join similar pages.';
+  if (nodes.length >= totalPageCount) return 'Tap a page. Dashed lines join similar ones.';
   return `Showing ${nodes.length} of ${formatCount(totalPageCount, 'page')}. Tap one to see more around it.`;
 }
 

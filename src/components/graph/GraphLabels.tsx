@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { getLabelTop, LABEL_SIZE, selectLabelledIds, type ProjectedNode } from '../../domain/graph/graphViewport';
+import { LABEL_SIZE, placeLabels, type ProjectedNode } from '../../domain/graph/graphViewport';
 import { getPageTitle } from '../../domain/pages/pageText';
 import { AppText } from '../common';
 
@@ -15,11 +15,14 @@ interface GraphLabelsProps {
 /** Titles for the nodes that have room for one, and a screen reader target for every node. */
 export function GraphLabels({ nodes, selectedId, onActivate }: GraphLabelsProps): ReactElement[] {
   const styles = useStyles();
-  const labelledIds = selectLabelledIds(nodes, selectedId);
+  const labelTops = placeLabels(nodes, selectedId);
   return nodes.map(node => (
     <Fragment key={node.id}>
-      {labelledIds.has(node.id) && (
-        <View aria-hidden style={[styles.labelFrame, { left: node.x - LABEL_SIZE.width / 2, top: getLabelTop(node) }]}>
+      {labelTops.has(node.id) && (
+        <View
+          aria-hidden
+          style={[styles.labelFrame, { left: node.x - LABEL_SIZE.width / 2, top: labelTops.get(node.id) }]}
+        >
           <AppText
             variant="badge"
             numberOfLines={1}

@@ -19,7 +19,7 @@ interface NodePreviewCardProps {
 
 export function NodePreviewCard({ node, onFocus }: NodePreviewCardProps): ReactElement {
   const { topics = [], entities = [], keywords = [] } = useExtraction(node.id).data ?? {};
-  const concepts = [...entities.slice(0, 1), ...topics, ...keywords].slice(0, CONCEPT_COUNT);
+  const concepts = [...topics, ...entities, ...keywords].slice(0, CONCEPT_COUNT);
   return (
     <Card>
       <View style={styles.heading}>

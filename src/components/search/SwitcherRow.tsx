@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { getPageTitle } from '../../domain/pages/pageText';
+import { useLayout } from '../../hooks/core/useLayout';
 import type { SearchHit } from '../../services/search/searchPages';
 import { ListRow, type ListRowProps } from '../common';
 import { PageIconTile } from '../pages/PageIconTile';
+import { ShortcutKeys } from '../surfaces/ShortcutKeys';
 import type { SwitcherItem } from './buildSwitcherSections';
 import { HighlightedText } from './HighlightedText';
 
@@ -38,5 +40,15 @@ function describeItem(item: SwitcherItem, words: readonly string[]): ListRowProp
 }
 
 export function SwitcherRow({ item, words, isSelected, onPress }: SwitcherRowProps): ReactElement {
-  return <ListRow {...describeItem(item, words)} hasChevron={false} isHighlighted={isSelected} onPress={onPress} />;
+  // Wide layouts are the ones that usually have a keyboard.
+  const shortcut = useLayout().hasFixedSidebar && 'command' in item && !item.query && item.command.shortcut;
+  return (
+    <ListRow
+      {...describeItem(item, words)}
+      trailing={shortcut && <ShortcutKeys shortcut={shortcut} />}
+      hasChevron={false}
+      isHighlighted={isSelected}
+      onPress={onPress}
+    />
+  );
 }

@@ -2,15 +2,18 @@ import { clamp, minBy, orderBy } from 'es-toolkit';
 import { getPageTitle } from '../pages/pageText';
 import type { GraphNode, NodePositions, Point, Size } from './graphTypes';
 
-export const LABEL_SIZE: Size = { width: 112, height: 16 };
+export const LABEL_SIZE: Size = { width: 128, height: 16 };
 export const HALO_WIDTH = 4;
 
 const MIN_NODE_RADIUS = 4;
 const MAX_NODE_RADIUS = 15;
-const MAX_FITTED_SCALE = 4;
-const FIT_PADDING = { x: LABEL_SIZE.width / 2, y: 36 };
+const MAX_FITTED_SCALE = 6;
+const FIT_PADDING = { x: 58, y: 40 };
 const HIT_RADIUS = 26;
-const AVERAGE_CHARACTER_WIDTH = 7;
+const AVERAGE_CHARACTER_WIDTH = 6.5;
+const LABEL_GAP = HALO_WIDTH + 2;
+/** This many labels may cover smaller nodes, so that a dense graph still names its hubs. */
+const PRIORITY_LABEL_COUNT = 4;
 
 /** A layout point appears at the viewport's centre plus `point * scale + (x, y)`. */
 export type Camera = { x: number; y: number; scale: number };
@@ -65,10 +68,6 @@ export function findNodeAt(nodes: readonly ProjectedNode[], point: Point): Proje
   );
 }
 
-export function getLabelTop({ y, radius }: ProjectedNode): number {
-  return y + radius + HALO_WIDTH + 2;
-}
-
 /** A rectangle by its centre. */
 type Box = Point & Size;
 
@@ -85,17 +84,30 @@ function estimateLabelWidth(node: GraphNode): number {
   return Math.min((characterCount + 1) * AVERAGE_CHARACTER_WIDTH, LABEL_SIZE.width);
 }
 
-/** Returns the nodes whose labels cover no other label or labelled node. The selected and the largest nodes go first. */
-export function selectLabelledIds(nodes: readonly ProjectedNode[], selectedId: string | null): Set<string> {
-  const labelledIds = new Set<string>();
+function getNodeBox({ x, y, radius }: ProjectedNode): Box {
+  return { x, y, width: 2 * radius, height: 2 * radius };
+}
+
+/** Returns the box below the node, then the one above it. */
+function listLabelBoxes(node: ProjectedNode): Box[] {
+  const size = { width: estimateLabelWidth(node), height: LABEL_SIZE.height };
+  const distance = node.radius + LABEL_GAP + size.height / 2;
+  return [distance, -distance].map(offset => ({ ...size, x: node.x, y: node.y + offset }));
+}
+
+/** Returns the top of each label that has room, by page id. The selected node and the largest nodes go first. */
+export function placeLabels(nodes: readonly ProjectedNode[], selectedId: string | null): Map<string, number> {
+  const nodeBoxes = nodes.map(getNodeBox);
   const occupiedBoxes: Box[] = [];
-  for (const node of orderBy(nodes, [({ id }) => id === selectedId, 'radius'], ['desc', 'desc'])) {
-    const { height } = LABEL_SIZE;
-    const labelBox = { x: node.x, y: getLabelTop(node) + height / 2, width: estimateLabelWidth(node), height };
-    const nodeBox = { x: node.x, y: node.y, width: 2 * node.radius, height: 2 * node.radius };
-    if (occupiedBoxes.some(box => doBoxesOverlap(box, labelBox) || doBoxesOverlap(box, nodeBox))) continue;
-    occupiedBoxes.push(labelBox, nodeBox);
-    labelledIds.add(node.id);
-  }
-  return labelledIds;
+  const labelTops = new Map<string, number>();
+  const isClearOf = (boxes: Box[]) => (box: Box) => !boxes.some(other => doBoxesOverlap(box, other));
+
+  orderBy(nodes, [({ id }) => id === selectedId, 'radius'], ['desc', 'desc']).forEach((node, rank) => {
+    const freeBoxes = listLabelBoxes(node).filter(isClearOf(occupiedBoxes));
+    const box = freeBoxes.find(isClearOf(nodeBoxes)) ?? (rank < PRIORITY_LABEL_COUNT ? freeBoxes[0] : undefined);
+    if (!box) return;
+    occupiedBoxes.push(box, getNodeBox(node));
+    labelTops.set(node.id, box.y - box.height / 2);
+  });
+  return labelTops;
 }

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { countEdgeCrossings, runLayout } from '../../../test/support/graphLayout';
 import type { GraphNode } from './graphTypes';
-import { findNodeAt, fitCamera, isInViewport, projectNodes, selectLabelledIds } from './graphViewport';
+import { findNodeAt, fitCamera, isInViewport, placeLabels, projectNodes } from './graphViewport';
 
 const nodeIds = range(30).map(String);
 const ringEdges = range(30).map(index => ({ fromPageId: String(index), toPageId: String((index + 7) % 30) }));
@@ -52,11 +52,11 @@ describe('the viewport', () => {
     expect(findNodeAt(closeNodes, { x: 114, y: 100 })?.id).toBe('small');
   });
 
-  it('labels the larger of two close nodes', () => {
-    expect(selectLabelledIds(closeNodes, null)).toEqual(new Set(['large']));
+  it('puts a label above its node when the space below is taken', () => {
+    expect(placeLabels(closeNodes, 'small').get('large')).toBeLessThan(100);
   });
 
-  it('always labels the selected node', () => {
-    expect(selectLabelledIds(closeNodes, 'small')).toEqual(new Set(['small']));
+  it('omits a label that would cover a larger node or its label', () => {
+    expect([...placeLabels(closeNodes, null).keys()]).toEqual(['large']);
   });
 });

@@ -1,6 +1,6 @@
 import { forceLink, forceManyBody, forceSimulation, forceX, forceY, type SimulationNodeDatum } from 'd3-force';
 import type { GraphEdge, NodePositions, Point } from './graphTypes';
-import { getSpiralPoint, seedPositions, type AdjacencyLists } from './seedPositions';
+import { findLargestComponent, getSpiralPoint, seedPositions, type AdjacencyLists } from './seedPositions';
 
 const EDGE_LENGTH = 20;
 const SEED_EDGE_LENGTH = 60;
@@ -10,8 +10,9 @@ const UPDATE_ALPHA = 0.2;
 const FINAL_ALPHA = 0.05;
 const VELOCITY_DECAY = 0.3;
 const BARNES_HUT_THETA = 1.2;
-/** Keeps unconnected pages near the rest. It is stronger across than down, because phones are tall. */
-const GRAVITY = { x: 0.02, y: 0.008 };
+const GRAVITY = { x: 0.025, y: 0.008 };
+/** Pages that no edge ties to the main component would otherwise drift far from it. */
+const DETACHED_GRAVITY = { x: 0.2, y: 0.1 };
 
 type LayoutNode = SimulationNodeDatum & Point & { id: string };
 
@@ -60,6 +61,10 @@ export function* layOutGraph(input: LayoutInput): Generator<void, NodePositions>
   });
   const links = input.edges.map(({ fromPageId, toPageId }) => ({ source: fromPageId, target: toPageId }));
   const alpha = input.previousPositions ? UPDATE_ALPHA : INITIAL_ALPHA;
+  const mainComponent = findLargestComponent(buildAdjacencyLists(input));
+  const hasMainComponent = mainComponent.size > nodes.length / 2;
+  const getGravity = (index: number): Point =>
+    hasMainComponent && mainComponent.has(index) ? GRAVITY : DETACHED_GRAVITY;
 
   const simulation = forceSimulation(nodes)
     .stop()
@@ -73,8 +78,14 @@ export function* layOutGraph(input: LayoutInput): Generator<void, NodePositions>
         .distance(EDGE_LENGTH),
     )
     .force('charge', forceManyBody().theta(BARNES_HUT_THETA))
-    .force('x', forceX().strength(GRAVITY.x))
-    .force('y', forceY().strength(GRAVITY.y));
+    .force(
+      'x',
+      forceX().strength((_node, index) => getGravity(index).x),
+    )
+    .force(
+      'y',
+      forceY().strength((_node, index) => getGravity(index).y),
+    );
   for (let tick = 0; tick < TICK_COUNT; tick++) {
     simulation.tick();
     yield;

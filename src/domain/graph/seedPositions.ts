@@ -1,3 +1,4 @@
+import { meanBy, sumBy } from 'es-toolkit';
 import type { Point } from './graphTypes';
 
 // Stochastic stress minimization: pairs of nodes move towards a distance equal to the number of edges between them.
@@ -23,6 +24,35 @@ function measureHopCounts(adjacencyLists: AdjacencyLists, startIndex: number): U
     }
   }
   return hopCounts;
+}
+
+/** Returns the indexes of the nodes in the largest connected component. */
+export function findLargestComponent(adjacencyLists: AdjacencyLists): ReadonlySet<number> {
+  const unvisitedIndexes = new Set(adjacencyLists.keys());
+  let largestComponent: number[] = [];
+  for (const startIndex of adjacencyLists.keys()) {
+    const component = unvisitedIndexes.delete(startIndex) ? [startIndex] : [];
+    for (const index of component) {
+      for (const neighborIndex of adjacencyLists[index] ?? []) {
+        if (unvisitedIndexes.delete(neighborIndex)) component.push(neighborIndex);
+      }
+    }
+    if (component.length > largestComponent.length) largestComponent = component;
+  }
+  return new Set(largestComponent);
+}
+
+/** Centres `points` on the origin and turns their principal axis upright, because phones are tall. */
+function orientVertically(points: readonly Point[]): Point[] {
+  const center = { x: meanBy(points, ({ x }) => x), y: meanBy(points, ({ y }) => y) };
+  const offsets = points.map(({ x, y }) => ({ x: x - center.x, y: y - center.y }));
+  const axisAngle =
+    Math.atan2(
+      sumBy(offsets, ({ x, y }) => 2 * x * y),
+      sumBy(offsets, ({ x, y }) => x * x - y * y),
+    ) / 2;
+  const [sine, cosine] = [Math.sin(axisAngle), Math.cos(axisAngle)];
+  return offsets.map(({ x, y }) => ({ x: x * sine - y * cosine, y: x * cosine + y * sine }));
 }
 
 function relaxPair(first: Point, second: Point, targetDistance: number, stepSize: number): void {
@@ -74,5 +104,5 @@ export function* seedPositions(adjacencyLists: AdjacencyLists): Generator<void, 
       yield;
     }
   }
-  return nodes.map(({ x, y }) => ({ x, y }));
+  return orientVertically(nodes);
 }

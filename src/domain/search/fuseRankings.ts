@@ -1,4 +1,4 @@
-import { compact, orderBy, uniq, zip } from 'es-toolkit';
+import { clamp, compact, orderBy, uniq, zip } from 'es-toolkit';
 import { countMatchedWords } from './findMatches';
 import type { Passage } from './passageTypes';
 
@@ -9,7 +9,7 @@ const SEMANTIC_WEIGHT = 0.25;
 const EXPANSION_WEIGHT = 0.5;
 /** The vector of a few words reaches higher cosines than that of a paragraph on the same subject. */
 const TITLE_SIMILARITY_FACTOR = 0.8;
-const MIN_TERM_COVERAGE = 0.5;
+const SUFFICIENT_TERM_COUNT = 3;
 const INFLECTION_SUFFIX = /^(.{3,}?)(?:ies|ing|ed|es|[esy])$/;
 
 /** Scores by passage id. */
@@ -23,14 +23,15 @@ interface RankingSignals {
   similarities: PassageScores;
 }
 
-/** Returns the fraction of `terms` that `text` has, in any inflection. */
-function getTermCoverage(text: string, terms: readonly string[]): number {
+/** Counts the `terms` that `text` has, in any inflection. */
+function countCoveredTerms(text: string, terms: readonly string[]): number {
   const stems = terms.map(term => term.replace(INFLECTION_SUFFIX, '$1'));
-  return countMatchedWords(text, stems) / Math.max(terms.length, 1);
+  return countMatchedWords(text, stems);
 }
 
+/** True when `text` has half of `terms`. A long question needs only a few, because most of its words are framing. */
 export function coversTerms(text: string, terms: readonly string[]): boolean {
-  return getTermCoverage(text, terms) >= MIN_TERM_COVERAGE;
+  return countCoveredTerms(text, terms) >= clamp(terms.length / 2, 1, SUFFICIENT_TERM_COUNT);
 }
 
 export function getSimilarity({ id, kind }: Passage, similarities: PassageScores): number {
@@ -46,10 +47,10 @@ function createScaledLookup(scores: PassageScores): (passage: Passage) => number
 function sortByCombinedScore(passages: readonly Passage[], signals: RankingSignals): Passage[] {
   const getKeywordScore = createScaledLookup(signals.keywordScores);
   const getExpansionScore = createScaledLookup(signals.expansionScores);
+  const getCoverage = ({ text }: Passage): number =>
+    countCoveredTerms(text, signals.terms) / (signals.terms.length || 1);
   const titles = passages.filter(({ kind }) => kind === 'title');
-  const titleScores = new Map(
-    titles.map(title => [title.pageId, getKeywordScore(title) * getTermCoverage(title.text, signals.terms) ** 2]),
-  );
+  const titleScores = new Map(titles.map(title => [title.pageId, getKeywordScore(title) * getCoverage(title) ** 2]));
 
   const getScore = (passage: Passage): number =>
     (passage.kind === 'title' ? 0 : getKeywordScore(passage)) +

@@ -15,6 +15,7 @@ import { DEFAULT_HIT_LIMIT } from '../../services/search/searchPages';
 
 /** Under "All", few enough keyword hits that related pages and actions are within reach. */
 const OVERVIEW_HIT_LIMIT = 6;
+const RECENT_PAGE_LIMIT = 8;
 
 const filterChips: { filter: SwitcherFilter; label: string }[] = [
   { filter: 'all', label: 'All' },
@@ -33,7 +34,8 @@ export function SearchScreen({ route, navigation }: RouteProps<'Search'>): React
   const query = text.trim();
   const resetKey = `${filter} ${query}`;
   const [paging, setPaging] = useState({ resetKey: '', limit: 0 });
-  const initialLimit = filter === 'all' ? OVERVIEW_HIT_LIMIT : DEFAULT_HIT_LIMIT;
+  const overviewLimit = query === '' ? RECENT_PAGE_LIMIT : OVERVIEW_HIT_LIMIT;
+  const initialLimit = filter === 'all' ? overviewLimit : DEFAULT_HIT_LIMIT;
   const limit = paging.resetKey === resetKey ? paging.limit : initialLimit;
 
   // One hit beyond the limit shows whether there are more.

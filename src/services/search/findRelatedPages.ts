@@ -9,6 +9,7 @@ import { rankPassages } from './rankPassages';
 import { buildSearchHit, type SearchHit } from './searchPages';
 
 const RELATED_PAGE_COUNT = 5;
+const BEST_MATCH_COUNT = 3;
 const CANDIDATE_COUNT = 30;
 
 interface RelatedPagesRequest {
@@ -26,9 +27,9 @@ export async function findRelatedPages(
 ): Promise<SearchHit[]> {
   const { database } = workspace;
   const rankedPassages = await rankPassages(workspace, { query, expansions, candidateCount: CANDIDATE_COUNT, signal });
-  // A half-typed or rare word has no vector, so the pages that resemble the best match stand in for it.
-  const [bestPageId] = matchedPageIds;
-  const similarPages = bestPageId ? await listPageLabels(database, await listSimilarPageIds(database, bestPageId)) : [];
+  // A half-typed or rare word has no vector, so the pages that resemble the best matches stand in for it.
+  const similarPageIds = await listSimilarPageIds(database, matchedPageIds.slice(0, BEST_MATCH_COUNT));
+  const similarPages = await listPageLabels(database, similarPageIds);
   const candidates: { page: PageLabel; passage?: Passage }[] = [
     ...rankedPassages.filter(({ isRelated }) => isRelated),
     ...similarPages.map(page => ({ page })),

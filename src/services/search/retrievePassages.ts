@@ -31,7 +31,7 @@ export interface RetrievedPassage {
 
 export interface Retrieval {
   passages: RetrievedPassage[];
-  /** False when no passage shares half of the query's words or is close to it in meaning. */
+  /** False when no passage shares enough of the query's words or is close to it in meaning. */
   isRelevant: boolean;
 }
 

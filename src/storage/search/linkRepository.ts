@@ -43,11 +43,12 @@ export function buildSemanticLinkStatements(pageId: string, links: readonly Sema
   ];
 }
 
-/** Returns the pages that are most similar to `pageId`, closest first. */
-export async function listSimilarPageIds(database: SqlDatabase, pageId: string): Promise<string[]> {
+/** Returns the pages that are most similar to one of `pageIds`, closest first. */
+export async function listSimilarPageIds(database: SqlDatabase, pageIds: readonly string[]): Promise<string[]> {
   const rows = await database.query<{ id: string }>(
-    'SELECT to_page_id AS id FROM semantic_links WHERE from_page_id = ? ORDER BY weight DESC',
-    [pageId],
+    `SELECT to_page_id AS id FROM semantic_links WHERE from_page_id IN (SELECT value FROM json_each(?))
+     GROUP BY to_page_id ORDER BY max(weight) DESC`,
+    [JSON.stringify(pageIds)],
   );
   return rows.map(({ id }) => id);
 }

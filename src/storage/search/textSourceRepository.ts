@@ -27,7 +27,7 @@ const TEXT_SOURCES = `
     UNION ALL SELECT 2, id, 'text', 'plain', text, text, NULL, NULL, NULL FROM (${CELL_TEXTS})
     UNION ALL SELECT 3, id,
         CASE WHEN type = 'todo' THEN 'todo' WHEN type = 'pdf' OR pdf_page_number NOTNULL THEN 'pdf' ELSE 'text' END,
-        type, content, coalesce(content_version, id || content), id, "order", pdf_page_number
+        type, content, coalesce(content_version || updated_at, id || content), id, "order", pdf_page_number
       FROM page_blocks
     UNION ALL SELECT 4, id, 'text', 'plain', concat_ws(' ', text, source_url), concat(block_id, text, source_url),
         block_id, NULL, NULL
