@@ -11,7 +11,7 @@ import { IconButton } from '../common';
 import { GraphLabels } from './GraphLabels';
 import { GraphScene } from './GraphScene';
 
-const PREVIEW_CARD_HEIGHT = 190;
+const PREVIEW_CARD_HEIGHT = 220;
 const ZOOM_STEP = 1.6;
 
 export interface GraphCanvasHandle {

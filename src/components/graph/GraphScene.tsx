@@ -35,8 +35,8 @@ export function GraphScene({ nodes, edges, selectedId, viewport }: GraphScenePro
         x2={to?.x}
         y2={to?.y}
         stroke={isSelected ? colors.primary : colors.textSecondary}
-        strokeOpacity={weight * (isSelected ? 1 : 0.5)}
-        strokeWidth={kind === 'wiki' ? 1.2 : 2.2 * weight * weight}
+        strokeOpacity={isSelected ? 1 : 0.55}
+        strokeWidth={kind === 'wiki' ? 1.2 : 2.6 * weight * weight}
         strokeDasharray={kind === 'semantic' ? '3 4' : undefined}
       />
     );

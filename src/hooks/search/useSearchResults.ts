@@ -55,12 +55,16 @@ export function useSearchResults(query: string, filter: SwitcherFilter, limit: n
   const relatedQuery = useIndexQuery({
     stage: 'similarity',
     queryKey: ['related', hasRelated && { query, expansions, matchedPageIds }],
-    read: async (workspace, signal) =>
-      hasRelated ? findRelatedPages(workspace, { query, expansions, matchedPageIds, signal }) : [],
+    read: async (workspace, signal) => ({
+      query,
+      hits: hasRelated ? await findRelatedPages(workspace, { query, expansions, matchedPageIds, signal }) : [],
+    }),
     enabled: !hasRelated || (isSettled && !isLoadingKey(hitsQuery)),
   });
 
-  const relatedHits = hasRelated ? (relatedQuery.data ?? []) : [];
+  // Earlier hits stay only while the user extends the same query.
+  const related = relatedQuery.data;
+  const relatedHits = hasRelated && related && query.startsWith(related.query) ? related.hits : [];
   return {
     hitsQuery,
     relatedHits: relatedHits.filter(hit => !matchedPageIds.includes(hit.page.id)),

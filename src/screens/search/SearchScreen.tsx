@@ -72,6 +72,7 @@ export function SearchScreen({ route, navigation }: RouteProps<'Search'>): React
   return (
     <Screen
       isScrollable={false}
+      maxWidth="100%"
       leading={null}
       center={searchField}
       actions={<Button label="Cancel" variant="plain" isCompact onPress={goBack} />}

@@ -35,6 +35,13 @@ describe('related pages', () => {
     expect(await findRelatedTitles('trucks', { matchedPageIds: [carPageId] })).toEqual([]);
   });
 
+  it('offers the pages that resemble the matches of a half-typed word', async () => {
+    await addPage(workspace, { title: 'Monday' }, ['A dealership sold us a sedan and two trucks.']);
+    await drainIndexQueue(workspace, 'similarity');
+
+    expect(await findRelatedTitles('truc', { matchedPageIds: [carPageId] })).toEqual(['Monday']);
+  });
+
   it('adds the pages that an expansion matches', async () => {
     expect(await findRelatedTitles('dough', { expansions: ['面团'] })).toEqual(['面包']);
   });

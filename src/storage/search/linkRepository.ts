@@ -46,8 +46,11 @@ export function buildSemanticLinkStatements(pageId: string, links: readonly Sema
 /** Returns the pages that are most similar to one of `pageIds`, closest first. */
 export async function listSimilarPageIds(database: SqlDatabase, pageIds: readonly string[]): Promise<string[]> {
   const rows = await database.query<{ id: string }>(
-    `SELECT to_page_id AS id FROM semantic_links WHERE from_page_id IN (SELECT value FROM json_each(?))
-     GROUP BY to_page_id ORDER BY max(weight) DESC`,
+    `WITH ids AS (SELECT value FROM json_each(?))
+     SELECT id FROM (
+       SELECT to_page_id AS id, weight FROM semantic_links WHERE from_page_id IN ids
+       UNION ALL SELECT from_page_id, weight FROM semantic_links WHERE to_page_id IN ids
+     ) GROUP BY id ORDER BY max(weight) DESC`,
     [JSON.stringify(pageIds)],
   );
   return rows.map(({ id }) => id);

@@ -80,3 +80,10 @@ export function listBodyPassages(database: SqlDatabase, pageId: string, limit: n
     limit,
   ]);
 }
+
+/** Returns the text length of each passage of a page, by passage id. */
+export async function getPassageLengths(database: SqlDatabase, pageId: string): Promise<Map<number | null, number>> {
+  const sql = 'SELECT id, length(text) AS textLength FROM passages WHERE page_id = ?';
+  const rows = await database.query<{ id: number; textLength: number }>(sql, [pageId]);
+  return new Map(rows.map(({ id, textLength }) => [id, textLength]));
+}

@@ -2,6 +2,7 @@ import { sumVectors } from '../../../domain/vectors/vectorMath';
 import { WORD_VECTOR_MODEL_ID } from '../../../domain/vectors/wordVectors';
 import type { SqlDatabase, SqlStatement } from '../../../platform/storage';
 import { buildAdvanceStatement, type QueuedPage } from '../../../storage/search/indexQueue';
+import { getPassageLengths } from '../../../storage/search/passageRepository';
 import {
   buildPageVectorStatement,
   buildPassageVectorStatement,
@@ -15,14 +16,20 @@ const MAX_SLICE_PASSAGES = 24;
 
 async function buildCompletionStatements(database: SqlDatabase, page: QueuedPage): Promise<SqlStatement[]> {
   const passageVectors = await listPagePassageVectors(database, WORD_VECTOR_MODEL_ID, page.pageId);
-  const pageVector = sumVectors(passageVectors.map(({ vector, norm }) => ({ vector, weight: 1 / norm })));
+  const lengths = await getPassageLengths(database, page.pageId);
+  const pageVector = sumVectors(
+    passageVectors.map(({ passageId, vector, norm }) => ({
+      vector,
+      weight: Math.sqrt(lengths.get(passageId) ?? 0) / norm,
+    })),
+  );
   return [
     buildPageVectorStatement(WORD_VECTOR_MODEL_ID, page.pageId, pageVector),
     buildAdvanceStatement(page, 'vectors'),
   ];
 }
 
-/** Embeds new passages with the bundled word vectors, then each page as the mean of its passages. */
+/** Embeds new passages with the bundled word vectors, then each page as their mean, longer ones counting more. */
 export async function embedPages(workspace: Workspace, queuedPages: readonly QueuedPage[]): Promise<void> {
   const { database } = workspace;
   const wordVectors = await loadWordVectors(workspace);
