@@ -49,6 +49,11 @@ export class RecordStore {
     return this.platform.getTime() + this.replica.getSyncState().clockOffsetMs;
   }
 
+  /** Returns `getTime` as an ISO instant, for a record's time fields. */
+  getTimestamp(): string {
+    return new Date(this.getTime()).toISOString();
+  }
+
   getCursor(): string | null {
     return this.replica.getSyncState().cursor;
   }

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import { UserFacingError } from '../../domain/errors';
+import { logUnexpectedError } from '../../domain/errors';
 import type { Workspace } from '../../services/workspace/Workspace';
 import { showErrorToast } from './toasts';
 
@@ -13,7 +13,7 @@ export function useRunOperation(): RunOperation {
     operation => {
       operation(workspace).catch((error: unknown) => {
         if (workspace.closeSignal.aborted) return;
-        if (!(error instanceof UserFacingError)) workspace.platform.logError('User operation failed', error);
+        logUnexpectedError(workspace.platform, 'User operation failed', error);
         showErrorToast(error);
       });
     },

@@ -3,7 +3,7 @@ import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormR
 import type { ZodType } from 'zod';
 import { ApiError } from '../../api/apiErrors';
 import { usePlatform } from '../../context/ServicesContext';
-import { getUserMessage, UserFacingError } from '../../domain/errors';
+import { getUserMessage, logUnexpectedError } from '../../domain/errors';
 
 interface ServerFormOptions<Values extends FieldValues> {
   schema: ZodType<Values, Values>;
@@ -24,7 +24,7 @@ export function useServerForm<Values extends FieldValues>({
   defaultValues,
   onSubmit,
 }: ServerFormOptions<Values>): ServerForm<Values> {
-  const { logError } = usePlatform();
+  const platform = usePlatform();
   const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting, errors } = form.formState;
 
@@ -32,7 +32,7 @@ export function useServerForm<Values extends FieldValues>({
     try {
       await onSubmit(values);
     } catch (error) {
-      if (!(error instanceof UserFacingError)) logError('Form submission failed', error);
+      logUnexpectedError(platform, 'Form submission failed', error);
       const field =
         error instanceof ApiError && error.field && error.field in values ? (error.field as Path<Values>) : 'root';
       form.setError(field, { message: getUserMessage(error) });

@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { runWithAbortListener } from '../../agent/abortSignals';
 import { encodeAnswer, type ChatAnswer } from '../../domain/chat/chatMessages';
-import { UserFacingError } from '../../domain/errors';
+import { logUnexpectedError, UserFacingError } from '../../domain/errors';
 import { createRecord } from '../../domain/records/recordChanges';
 import { deriveId } from '../../domain/records/recordIds';
 import type { ChatMessage } from '../../domain/records/recordTypes';
@@ -47,7 +47,7 @@ class ChatResponder {
   }
 
   private reportFailure(threadId: string, error: unknown): void {
-    if (!(error instanceof UserFacingError)) this.workspace.platform.logError(`Answer in thread ${threadId}`, error);
+    logUnexpectedError(this.workspace.platform, `Answer in thread ${threadId}`, error);
     this.activities.setState({ [threadId]: { status: 'failed', error } });
   }
 
@@ -84,7 +84,7 @@ class ChatResponder {
 
   private saveAnswer({ id, threadId, order }: ChatMessage, answer: ChatAnswer): Promise<void> {
     const { store } = this.workspace;
-    const createdAt = new Date(store.getTime()).toISOString();
+    const createdAt = store.getTimestamp();
     const change = createRecord(
       'chatMessage',
       { threadId, role: 'assistant', order: order + 1, createdAt, ...encodeAnswer(answer) },

@@ -1,5 +1,5 @@
-import { allocateOrders, type OrderedItem } from '../../domain/records/orderKeys';
-import { updateRecord } from '../../domain/records/recordChanges';
+import { buildReorderChanges } from '../../domain/records/buildReorderChanges';
+import type { OrderedItem } from '../../domain/records/orderKeys';
 import type { Workspace } from '../workspace/Workspace';
 
 /** Moves the record with `id` to `targetIndex` among `siblings`, which are in display order and include it. */
@@ -10,10 +10,5 @@ export function moveRecord(
   id: string,
   targetIndex: number,
 ): Promise<void> {
-  const otherSiblings = siblings.filter(sibling => sibling.id !== id);
-  const { orders, rebalancedItems } = allocateOrders(otherSiblings, targetIndex);
-  const changes = [{ id, order: orders[0] }, ...rebalancedItems].map(item =>
-    updateRecord(entity, item.id, { order: item.order }),
-  );
-  return store.commitAction(`${entity}.reorder`, changes);
+  return store.commitAction(`${entity}.reorder`, buildReorderChanges(entity, siblings, id, targetIndex));
 }

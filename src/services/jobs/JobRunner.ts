@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { AiError } from '../../agent/AiError';
-import { getUserMessage, UserFacingError } from '../../domain/errors';
+import { getUserMessage, logUnexpectedError, UserFacingError } from '../../domain/errors';
 import { updateRecord } from '../../domain/records/recordChanges';
 import type { Job, RecordFields } from '../../domain/records/recordTypes';
 import { listActiveJobs, listDisconnectedOvernightJobs } from '../../storage/jobs/jobRepository';
@@ -116,7 +116,7 @@ export class JobRunner {
       return { status: 'done', progress: 100, stepLabel: null, resultPageId };
     } catch (error) {
       if (control.controller.signal.aborted || this.mustWait(job)) return { status: 'waiting' };
-      if (!(error instanceof UserFacingError)) this.workspace.platform.logError(`Run ${job.type} job ${job.id}`, error);
+      logUnexpectedError(this.workspace.platform, `Run ${job.type} job ${job.id}`, error);
       return {
         status: 'failed',
         error: getUserMessage(error),

@@ -22,7 +22,7 @@ export interface NewJob {
 export async function startJob(workspace: Workspace, newJob: NewJob): Promise<string> {
   const { store, deviceId } = workspace;
   const { type, title, input, pageId = null, overnight = false, id } = newJob;
-  const createdAt = new Date(store.getTime()).toISOString();
+  const createdAt = store.getTimestamp();
   const change = createRecord(
     'job',
     { type, title, inputParameters: input, pageId, overnight, status: 'queued', deviceId, createdAt },
@@ -68,7 +68,7 @@ export function setJobOvernight(workspace: Workspace, jobId: string, overnight: 
 export function removeJob(workspace: Workspace, jobId: string): Promise<void> {
   return getJobRunner(workspace).changeJobs(async () => {
     const steps = await listCompletedSteps(workspace.database, jobId);
-    const deletedAt = new Date(workspace.store.getTime()).toISOString();
+    const deletedAt = workspace.store.getTimestamp();
     await workspace.store.commitAction('job.remove', [
       deleteRecord('job', jobId),
       ...steps.map(({ id }) => updateRecord('jobCheckpoint', id, { output: null, deletedAt })),

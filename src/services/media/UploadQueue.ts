@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { ApiError, ServerUnreachableError } from '../../api/apiErrors';
 import { MAX_SYNC_ATTEMPTS } from '../../constants/limits';
-import { getUserMessage, UserFacingError } from '../../domain/errors';
+import { getUserMessage, logUnexpectedError } from '../../domain/errors';
 import { deleteRecord } from '../../domain/records/recordChanges';
 import {
   listUploadEntries,
@@ -11,7 +11,8 @@ import {
   type DeliveryState,
   type UploadEntry,
 } from '../../storage/media/mediaFileRepository';
-import { getBackoffDelayMs } from '../sync/getBackoffDelayMs';
+import { coalesceRuns } from '../surfaces/coalesceRuns';
+import { BackoffTimer } from '../sync/BackoffTimer';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import { deleteStoredFiles, evictCachedFiles } from './mediaCache';
 import { sendMediaFile } from './sendMediaFile';
@@ -20,31 +21,22 @@ import { sendMediaFile } from './sendMediaFile';
 class UploadQueue {
   readonly entries = createStore<readonly UploadEntry[]>(() => []);
   private readonly mutex = new Mutex();
-  /** The pass that waits for the running one. Further requests share it. */
-  private waitingPass: Promise<void> | null = null;
-  private backoffTimer: ReturnType<typeof setTimeout> | undefined;
-  private failedPassCount = 0;
+  private readonly backoff = new BackoffTimer(() => this.workspace.runInBackground('Retry uploads', this.sendFiles));
+
+  /** Tries each file that has not failed once, in a pass that starts after this call. */
+  readonly sendFiles = coalesceRuns(() => this.runPass(), this.mutex);
 
   constructor(private readonly workspace: Workspace) {
     workspace.onClose(async () => {
       await this.mutex.waitForUnlock();
-      clearTimeout(this.backoffTimer);
+      this.backoff.cancelRetry();
     });
-  }
-
-  /** Tries each file that has not failed once, in a pass that starts after this call. */
-  sendFiles(): Promise<void> {
-    this.waitingPass ??= this.mutex.runExclusive(() => {
-      this.waitingPass = null;
-      return this.runPass();
-    });
-    return this.waitingPass;
   }
 
   /** Updates `entries`, then sends files unless a retry is already scheduled. */
   async requestPass(): Promise<void> {
     await this.loadEntries();
-    if (this.backoffTimer === undefined) await this.sendFiles();
+    if (!this.backoff.isRetryScheduled()) await this.sendFiles();
   }
 
   /** Resets the attempts of the failed upload of `mediaId`, by default of all failed ones, and sends files. */
@@ -73,8 +65,7 @@ class UploadQueue {
 
   private async runPass(): Promise<void> {
     const { closeSignal, platform } = this.workspace;
-    clearTimeout(this.backoffTimer);
-    this.backoffTimer = undefined;
+    this.backoff.cancelRetry();
     if (closeSignal.aborted) return;
     await this.loadEntries();
     const passEntries = this.getWaitingEntries();
@@ -87,8 +78,8 @@ class UploadQueue {
       if (outcome === 'sent') sentCount += 1;
     }
 
-    if (sentCount === passEntries.length) this.failedPassCount = 0;
-    else this.scheduleRetry();
+    if (sentCount === passEntries.length) this.backoff.resetFailures();
+    else this.backoff.scheduleRetry();
     await evictCachedFiles(this.workspace);
   }
 
@@ -102,7 +93,7 @@ class UploadQueue {
     } catch (error) {
       const isSessionOver = closeSignal.aborted || (error instanceof ApiError && error.status === 401);
       if (isSessionOver || error instanceof ServerUnreachableError) return 'unreachable';
-      if (!(error instanceof UserFacingError)) platform.logError('Upload failed', error);
+      logUnexpectedError(platform, 'Upload failed', error);
 
       const attempts = entry.attempts + 1;
       const failureMessage = attempts >= MAX_SYNC_ATTEMPTS ? getUserMessage(error) : null;
@@ -118,14 +109,6 @@ class UploadQueue {
     this.entries.setState(
       entries.filter(entry => entry.uploadState !== 'sent'),
       true,
-    );
-  }
-
-  private scheduleRetry(): void {
-    this.failedPassCount += 1;
-    this.backoffTimer = setTimeout(
-      () => this.workspace.runInBackground('Retry uploads', () => this.sendFiles()),
-      getBackoffDelayMs(this.failedPassCount),
     );
   }
 }

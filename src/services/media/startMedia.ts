@@ -1,4 +1,5 @@
 import { getSharedCopyDirectory } from '../../platform/files';
+import { subscribeToAvailability } from '../workspace/availability';
 import type { Workspace } from '../workspace/Workspace';
 import { getAccountDirectory, getAccountTemporaryDirectory } from './accountDirectories';
 import { deleteOrphanedFiles } from './mediaCache';
@@ -11,11 +12,8 @@ function startAutomaticUploads(workspace: Workspace): void {
   const retryUploads = (): void => workspace.runInBackground('Retry uploads', () => uploadQueue.retryUploads());
 
   const unsubscribeCallbacks = [
-    platform.network.subscribe((state, previous) => {
-      if (state.isConnected && !previous.isConnected) retryUploads();
-    }),
-    platform.lifecycle.subscribe((state, previous) => {
-      if (state.isForeground && !previous.isForeground) retryUploads();
+    subscribeToAvailability(platform, isGained => {
+      if (isGained) retryUploads();
     }),
     store.subscribe(({ records, hasErasedRecords }) => {
       if (hasErasedRecords || records.some(({ entity }) => entity === 'media'))

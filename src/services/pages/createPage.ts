@@ -19,11 +19,7 @@ export async function buildNewPage(
   const parentId = fields.parentId ?? null;
   if (parentId) assertPageDepth((await listPagePath(database, parentId)).length + 1);
   const order = (await getLastPageOrder(database, parentId)) + ORDER_STEP;
-  return createRecord(
-    'page',
-    { order, createdAt: new Date(store.getTime()).toISOString(), ...fields, parentId },
-    pageId,
-  );
+  return createRecord('page', { order, createdAt: store.getTimestamp(), ...fields, parentId }, pageId);
 }
 
 /** Creates an empty page and returns its id. */

@@ -1,6 +1,7 @@
 import { UserFacingError } from '../../domain/errors';
 import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
-import { allocateOrders, ORDER_STEP } from '../../domain/records/orderKeys';
+import { buildReorderChanges } from '../../domain/records/buildReorderChanges';
+import { ORDER_STEP } from '../../domain/records/orderKeys';
 import { updateRecord } from '../../domain/records/recordChanges';
 import type { Page } from '../../domain/records/recordTypes';
 import { getLastPageOrder, getSubtreeHeight, listPagePath } from '../../storage/pages/pageRepository';
@@ -31,13 +32,5 @@ export async function reorderPage(
   const targetIndex = siblings.findIndex(page => page.id === id) + offset;
   if (targetIndex < 0 || targetIndex >= siblings.length) return;
 
-  const { orders, rebalancedItems } = allocateOrders(
-    siblings.filter(page => page.id !== id),
-    targetIndex,
-  );
-  const movedPages = [{ id, order: orders[0] }, ...rebalancedItems];
-  await store.commitAction(
-    'page.reorder',
-    movedPages.map(page => updateRecord('page', page.id, { order: page.order })),
-  );
+  await store.commitAction('page.reorder', buildReorderChanges('page', siblings, id, targetIndex));
 }

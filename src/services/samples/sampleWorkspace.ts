@@ -28,7 +28,7 @@ function convertToUpsert({ entity, id, fields }: RecordChange, createdAt: string
 export async function addSampleWorkspace({ database, store, platform }: Workspace): Promise<void> {
   const presentIds = new Set((await listSamplePages(database)).map(page => page.id));
   const today = formatCalendarDay(platform.getTime());
-  const createdAt = new Date(store.getTime()).toISOString();
+  const createdAt = store.getTimestamp();
   for (const part of sampleParts.filter(({ rootPageId }) => !presentIds.has(rootPageId))) {
     const changes = part.buildChanges(today).map(change => convertToUpsert(change, createdAt));
     await store.commitAction('samples.add', changes);

@@ -1,5 +1,5 @@
 import type { OpenSocket } from '../../platform/device';
-import { getBackoffDelayMs } from './getBackoffDelayMs';
+import { BackoffTimer } from './BackoffTimer';
 
 interface ChangeStreamOptions {
   serverUrl: string;
@@ -14,8 +14,7 @@ interface ChangeStreamOptions {
 /** Keeps a WebSocket to `/changes/stream` open between `connect` and `disconnect`. */
 export class ChangeStream {
   private closeSocket: (() => void) | null = null;
-  private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
-  private failureCount = 0;
+  private readonly backoff = new BackoffTimer(() => this.connect());
 
   constructor(private readonly options: ChangeStreamOptions) {}
 
@@ -26,16 +25,15 @@ export class ChangeStream {
 
     const closeSocket = openSocket(url, ['sheaf.v1', `bearer.${token}`], {
       onOpen: () => {
-        onOpen(this.failureCount > 0);
-        this.failureCount = 0;
+        onOpen(this.backoff.hasFailed());
+        this.backoff.resetFailures();
       },
       onMessage: onChanges,
       onClose: () => {
         // A socket that `disconnect` closed also reports here.
         if (this.closeSocket !== closeSocket) return;
         this.closeSocket = null;
-        this.failureCount += 1;
-        this.reconnectTimer = setTimeout(() => this.connect(), getBackoffDelayMs(this.failureCount));
+        this.backoff.scheduleRetry();
         onDisconnect();
       },
     });
@@ -43,7 +41,7 @@ export class ChangeStream {
   }
 
   disconnect(): void {
-    clearTimeout(this.reconnectTimer);
+    this.backoff.cancelRetry();
     const { closeSocket } = this;
     this.closeSocket = null;
     closeSocket?.();

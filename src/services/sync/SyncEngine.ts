@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ServerUnreachableError } from '../../api/apiErrors';
-import { getUserMessage, UserFacingError } from '../../domain/errors';
+import { getUserMessage, logUnexpectedError } from '../../domain/errors';
 import type { SyncStatus } from '../../domain/sync/summarizeSync';
-import { getBackoffDelayMs } from './getBackoffDelayMs';
+import { coalesceRuns } from '../surfaces/coalesceRuns';
+import { BackoffTimer } from './BackoffTimer';
 import { pullChanges } from './pullChanges';
 import { pushActions } from './pushActions';
 import type { SyncDependencies } from './syncTypes';
@@ -12,29 +13,20 @@ import type { SyncDependencies } from './syncTypes';
 export class SyncEngine {
   readonly status: StoreApi<SyncStatus>;
   private readonly mutex = new Mutex();
-  /** The cycle that waits for the running one. Further requests share it. */
-  private waitingCycle: Promise<void> | null = null;
-  private backoffTimer: ReturnType<typeof setTimeout> | undefined;
-  private failureCount = 0;
+  private readonly backoff = new BackoffTimer(() => void this.synchronize());
   private isStopped = false;
+
+  /** Runs a cycle that starts after this call. It never rejects: a failure is reported through `status`. */
+  readonly synchronize = coalesceRuns(() => this.runCycle(), this.mutex);
 
   constructor(private readonly dependencies: SyncDependencies) {
     const hasPulled = dependencies.store.getCursor() !== null;
     this.status = createStore<SyncStatus>(() => ({ phase: 'idle', progress: null, errorMessage: null, hasPulled }));
   }
 
-  /** Runs a cycle that starts after this call. It never rejects: a failure is reported through `status`. */
-  synchronize(): Promise<void> {
-    this.waitingCycle ??= this.mutex.runExclusive(() => {
-      this.waitingCycle = null;
-      return this.runCycle();
-    });
-    return this.waitingCycle;
-  }
-
   /** Starts a cycle unless a retry is already scheduled. */
   requestSync(): void {
-    if (this.backoffTimer === undefined) void this.synchronize();
+    if (!this.backoff.isRetryScheduled()) void this.synchronize();
   }
 
   /** Resets the attempts of the actions with `counters`, by default all failed ones, and runs a cycle. */
@@ -57,14 +49,14 @@ export class SyncEngine {
 
   async stop(): Promise<void> {
     this.isStopped = true;
-    this.cancelBackoff();
+    this.backoff.cancelRetry();
     await this.mutex.waitForUnlock();
   }
 
   private async runCycle(): Promise<void> {
     const { platform, queue, store } = this.dependencies;
     if (this.isStopped) return;
-    this.cancelBackoff();
+    this.backoff.cancelRetry();
     if (!platform.network.getState().isConnected) return this.setPhase('offline');
 
     try {
@@ -74,7 +66,7 @@ export class SyncEngine {
         await this.push();
         await this.pull();
       } while (!this.isStopped && queue.entries.getState().some(entry => entry.failureMessage === null));
-      this.failureCount = 0;
+      this.backoff.resetFailures();
       this.setPhase('idle');
     } catch (error) {
       if (!this.isStopped) this.handleFailure(error);
@@ -83,12 +75,12 @@ export class SyncEngine {
 
   private async push(): Promise<void> {
     // During retries the status keeps showing the failure, so that banners do not flicker.
-    if (this.failureCount === 0) this.setPhase('pushing');
+    if (!this.backoff.hasFailed()) this.setPhase('pushing');
     await pushActions(this.dependencies, progress => this.status.setState({ phase: 'pushing', progress }));
   }
 
   private async pull(): Promise<void> {
-    if (this.failureCount === 0) this.setPhase('pulling');
+    if (!this.backoff.hasFailed()) this.setPhase('pulling');
     await pullChanges(this.dependencies, progress => this.status.setState({ phase: 'pulling', progress }));
     this.status.setState({ hasPulled: true });
   }
@@ -96,15 +88,9 @@ export class SyncEngine {
   private handleFailure(error: unknown): void {
     if (error instanceof ServerUnreachableError) this.setPhase('unreachable');
     else this.setPhase('error', getUserMessage(error));
-    if (!(error instanceof UserFacingError)) this.dependencies.platform.logError('Sync cycle failed', error);
+    logUnexpectedError(this.dependencies.platform, 'Sync cycle failed', error);
 
-    this.failureCount += 1;
-    this.backoffTimer = setTimeout(() => void this.synchronize(), getBackoffDelayMs(this.failureCount));
-  }
-
-  private cancelBackoff(): void {
-    clearTimeout(this.backoffTimer);
-    this.backoffTimer = undefined;
+    this.backoff.scheduleRetry();
   }
 
   private setPhase(phase: SyncStatus['phase'], errorMessage: string | null = null): void {

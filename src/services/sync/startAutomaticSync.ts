@@ -1,3 +1,4 @@
+import { isOnlineInForeground, subscribeToAvailability } from '../workspace/availability';
 import type { Workspace } from '../workspace/Workspace';
 import { ChangeStream } from './ChangeStream';
 
@@ -17,26 +18,18 @@ export function startAutomaticSync(workspace: Workspace): void {
   });
 
   function updateStream(): void {
-    if (platform.network.getState().isConnected && platform.lifecycle.getState().isForeground) stream.connect();
+    if (isOnlineInForeground(platform)) stream.connect();
     else stream.disconnect();
   }
 
-  function handleAvailabilityChange(isAvailable: boolean, wasAvailable: boolean): void {
-    if (isAvailable === wasAvailable) return;
+  function handleAvailabilityChange(isGained: boolean): void {
     updateStream();
-    if (isAvailable) retryFailedActions();
+    if (isGained) retryFailedActions();
     else void sync.synchronize();
   }
 
   workspace.onClose(() => stream.disconnect());
-  workspace.onClose(
-    platform.network.subscribe((state, previous) => handleAvailabilityChange(state.isConnected, previous.isConnected)),
-  );
-  workspace.onClose(
-    platform.lifecycle.subscribe((state, previous) =>
-      handleAvailabilityChange(state.isForeground, previous.isForeground),
-    ),
-  );
+  workspace.onClose(subscribeToAvailability(platform, handleAvailabilityChange));
   workspace.onClose(
     store.subscribe(({ origin }) => {
       if (origin === 'local') sync.requestSync();

@@ -7,7 +7,7 @@ import { estimateTokens, getInputTokenBudget } from '../../agent/tokenBudget';
 import { removeImages, resolveCitations } from '../../domain/ai/citations';
 import { noteSourceSchema } from '../../domain/chat/chatMessages';
 import { UserFacingError } from '../../domain/errors';
-import { deriveId } from '../../domain/records/recordIds';
+import { deriveResultPageId } from '../../domain/jobs/deriveResultPageId';
 import { addExcerpts, buildCitedPage } from '../ai/noteSources';
 import { defineJob, type JobContext } from '../jobs/JobDefinition';
 import { retrievePassages } from '../search/retrievePassages';
@@ -49,7 +49,7 @@ export const synthesisJob = defineJob(inputSchema, async (context, { concept }) 
     const { pageId, changes } = await buildCitedPage(
       workspace,
       { title: job.title, icon: 'lightbulb-outline' },
-      { text: draft.text, sources: draft.citedSources, pageId: deriveId('jobResult', job.id) },
+      { text: draft.text, sources: draft.citedSources, pageId: deriveResultPageId(job.id) },
     );
     step.addChanges(changes);
     return pageId;

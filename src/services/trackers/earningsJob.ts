@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { generateObject } from '../../agent/chains';
 import { wrapAsData } from '../../agent/definePrompt';
 import { callPartPrompt, callSynthesisPrompt } from '../../agent/prompts/marketPrompts';
-import { deriveId } from '../../domain/records/recordIds';
+import { deriveResultPageId } from '../../domain/jobs/deriveResultPageId';
 import { buildAnalysisBlocks, type AnalysisSection } from '../../domain/trackers/analysisBlocks';
 import type { Transcript } from '../../domain/trackers/marketTypes';
 import { securityReferenceSchema } from '../../domain/trackers/securities';
@@ -97,7 +97,7 @@ export const earningsJob = defineJob(inputSchema, async (context, call) => {
       isSample: !call.isPasted && (await hasSampleSources(workspace)),
       text: formatTurns([...transcript.presentation, ...transcript.questionsAndAnswers]),
     });
-    const pageId = deriveId('jobResult', job.id);
+    const pageId = deriveResultPageId(job.id);
     step.addChanges(
       await buildNotesSubpage(workspace, call.security, { pageId, blocks, title: job.title, icon: 'bank-outline' }),
     );

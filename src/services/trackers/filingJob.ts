@@ -4,7 +4,7 @@ import { wrapAsData } from '../../agent/definePrompt';
 import { filingSectionPrompt } from '../../agent/prompts/marketPrompts';
 import { buildFilingDocumentRequest } from '../../api/marketApi';
 import type { BlockDraft } from '../../domain/blocks/blockDrafts';
-import { deriveId } from '../../domain/records/recordIds';
+import { deriveResultPageId } from '../../domain/jobs/deriveResultPageId';
 import { buildAnalysisBlocks, type AnalysisSection } from '../../domain/trackers/analysisBlocks';
 import {
   filingOutline,
@@ -94,7 +94,7 @@ export const filingJob = defineJob(inputSchema, async (context, { security, docu
   }
 
   return runStep('save', 'Checking the figures', z.string(), async step => {
-    const pageId = deriveId('jobResult', job.id);
+    const pageId = deriveResultPageId(job.id);
     const text = filingDocument.sections.map(section => section.text).join('\n');
     const blocks = [
       ...buildAnalysisBlocks(sections, { kind: 'filing', text, isSample: await hasSampleSources(workspace) }),

@@ -1,5 +1,6 @@
-import { allocateOrders, ORDER_STEP } from '../../domain/records/orderKeys';
-import { deleteRecord, restoreRecord, updateRecord, upsertRecord } from '../../domain/records/recordChanges';
+import { buildReorderChanges } from '../../domain/records/buildReorderChanges';
+import { ORDER_STEP } from '../../domain/records/orderKeys';
+import { deleteRecord, restoreRecord, upsertRecord } from '../../domain/records/recordChanges';
 import type { SecurityReference } from '../../domain/trackers/marketTypes';
 import { getTrackedId, isSameSecurity, toSecurityReference } from '../../domain/trackers/securities';
 import { listTracked } from '../../storage/trackers/trackerRepository';
@@ -11,7 +12,7 @@ export async function trackSecurity({ database, store }: Workspace, security: Se
   if (watchlist.some(tracked => isSameSecurity(tracked, security))) return;
   const fields = {
     ...toSecurityReference(security),
-    addedAt: new Date(store.getTime()).toISOString(),
+    addedAt: store.getTimestamp(),
     order: (watchlist.at(-1)?.order ?? 0) + ORDER_STEP,
   };
   await store.commitAction('tracked.add', [
@@ -32,13 +33,5 @@ export async function moveTracked({ database, store }: Workspace, trackedId: str
   const watchlist = await listTracked(database);
   const targetIndex = watchlist.findIndex(tracked => tracked.id === targetId);
   if (targetIndex === -1) return;
-  const { orders, rebalancedItems } = allocateOrders(
-    watchlist.filter(tracked => tracked.id !== trackedId),
-    targetIndex,
-  );
-  const movedItems = [...orders.map(order => ({ id: trackedId, order })), ...rebalancedItems];
-  await store.commitAction(
-    'tracked.move',
-    movedItems.map(({ id, order }) => updateRecord('tracked', id, { order })),
-  );
+  await store.commitAction('tracked.move', buildReorderChanges('tracked', watchlist, trackedId, targetIndex));
 }

@@ -1,5 +1,5 @@
 import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
-import { UserFacingError } from '../../domain/errors';
+import { logUnexpectedError } from '../../domain/errors';
 import type { EntityRecord } from '../../domain/records/recordTypes';
 import type { CorePlatform } from '../../platform/corePlatform';
 import { defineWorkspaceService } from './Workspace';
@@ -11,7 +11,7 @@ declare module '@tanstack/react-query' {
 }
 
 /** Queries run regardless of connectivity, because most of them read SQLite. */
-export function createQueryClient({ logError }: Pick<CorePlatform, 'logError'>): QueryClient {
+export function createQueryClient(platform: Pick<CorePlatform, 'logError'>): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', retry: false },
@@ -19,7 +19,7 @@ export function createQueryClient({ logError }: Pick<CorePlatform, 'logError'>):
     },
     queryCache: new QueryCache({
       onError(error, { queryKey }) {
-        if (!(error instanceof UserFacingError)) logError(`Query ${String(queryKey[0])} failed`, error);
+        logUnexpectedError(platform, `Query ${String(queryKey[0])} failed`, error);
       },
     }),
   });
