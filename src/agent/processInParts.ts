@@ -1,4 +1,5 @@
 import { deriveId } from '../domain/records/recordIds';
+import { findSplitIndex } from '../domain/text/findSplitIndex';
 import { AiError } from './AiError';
 import { BYTES_PER_TOKEN, estimateTokens, getInputTokenBudget, type ModelLimits } from './tokenBudget';
 
@@ -18,20 +19,12 @@ export interface PartOptions {
 }
 
 const MIN_PART_TOKENS = 50;
-const SEPARATORS = ['\n\n', '\n', '. ', '。', ' '];
 
-/** Returns the length of the first part of `text`, which ends at the strongest separator in its second half. */
+/** Returns the length of the first part of `text`, which has at most `maxTokens`. */
 function findPartLength(text: string, maxTokens: number): number {
   let length = Math.min(text.length, maxTokens * BYTES_PER_TOKEN);
   while (estimateTokens(text.slice(0, length)) > maxTokens) length = Math.floor(length * 0.9);
-  if (length === text.length) return length;
-
-  for (const separator of SEPARATORS) {
-    const separatorIndex = text.lastIndexOf(separator, length - separator.length);
-    if (separatorIndex > length / 2) return separatorIndex + separator.length;
-  }
-  const splitsSurrogatePair = (text.codePointAt(length - 1) ?? 0) > 0xffff;
-  return splitsSurrogatePair ? length - 1 : length;
+  return findSplitIndex(text, length);
 }
 
 /** Calls `processPart` in order on parts of `text` that each fit the model's context. The parts concatenate to `text`. */

@@ -1,8 +1,9 @@
 import dayjs from 'dayjs';
 import type { Schedule } from '../blocks/blockContent';
+import { collapseWhitespace } from '../text/collapseWhitespace';
 
 function getEventTitle({ text }: Schedule): string {
-  return text.trim().replace(/\s+/g, ' ') || 'Untitled event';
+  return collapseWhitespace(text) || 'Untitled event';
 }
 
 function getRangeSeconds({ start, end }: Schedule): [startSeconds: number, endSeconds: number] {

@@ -5,6 +5,21 @@ export function formatCalendarDay(time: ConfigType): string {
   return dayjs(time).format('YYYY-MM-DD');
 }
 
+/** Returns "Mar 4", or "Mar 4, 2026" when `time` is not in the year of `now`. */
+export function formatShortDate(time: ConfigType, now: ConfigType): string {
+  const date = dayjs(time);
+  return date.format(date.year() === dayjs(now).year() ? 'MMM D' : 'MMM D, YYYY');
+}
+
+/** Returns "yesterday", "today", "tomorrow", a weekday within the next week, or a date. Both days are `YYYY-MM-DD`. */
+export function formatDueDay(dueDate: string, today: string): string {
+  const dayCount = dayjs(dueDate).diff(today, 'day');
+  if (dayCount === -1) return 'yesterday';
+  if (dayCount === 0) return 'today';
+  if (dayCount === 1) return 'tomorrow';
+  return dayCount > 1 && dayCount < 7 ? dayjs(dueDate).format('dddd') : formatShortDate(dueDate, today);
+}
+
 /** Returns "Just now", "5 min ago", "3 h ago", "Yesterday", a weekday or a date, for a `time` before `now`. */
 export function formatRelativeTime(time: ConfigType, now: ConfigType = Date.now()): string {
   const past = dayjs(time);
@@ -17,5 +32,5 @@ export function formatRelativeTime(time: ConfigType, now: ConfigType = Date.now(
   if (dayCount === 0) return `${present.diff(past, 'hour')} h ago`;
   if (dayCount === 1) return 'Yesterday';
   if (dayCount < 7) return past.format('dddd');
-  return past.format(past.isSame(present, 'year') ? 'MMM D' : 'MMM D, YYYY');
+  return formatShortDate(past, present);
 }

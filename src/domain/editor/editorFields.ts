@@ -2,18 +2,14 @@ import { z } from 'zod';
 import { MAX_FOOTNOTE_LENGTH } from '../blocks/blockContent';
 import { UserFacingError } from '../errors';
 import { parseInline } from '../inline/parseInline';
+import { addDefaultScheme } from '../text/addDefaultScheme';
 import { isOpenableUrl } from '../text/isOpenableUrl';
 
 const INVALID_ADDRESS_MESSAGE = 'Enter a web address, such as example.org/article.';
-const HOST_PATTERN = /^[^\s/:@]+\.[^\s/:@]+(?:[/?#]|$)/;
-
-function addScheme(address: string): string {
-  return HOST_PATTERN.test(address) ? `https://${address}` : address;
-}
 
 /** Returns the URL for an address that the user typed, with or without a scheme. */
 export function parseAddress(address: string): string {
-  const url = addScheme(address);
+  const url = addDefaultScheme(address);
   if (!isOpenableUrl(url)) throw new UserFacingError(INVALID_ADDRESS_MESSAGE);
   return url;
 }
@@ -25,7 +21,7 @@ export const footnoteFormSchema = z
       .string()
       .trim()
       .max(4096, INVALID_ADDRESS_MESSAGE)
-      .transform(addScheme)
+      .transform(addDefaultScheme)
       .refine(url => url === '' || isOpenableUrl(url), INVALID_ADDRESS_MESSAGE),
   })
   .refine(({ text, sourceUrl }) => text !== '' || sourceUrl !== '', {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import type { BlockDraft } from '../blocks/blockDrafts';
+import { buildParagraphDrafts } from '../documents/buildParagraphDrafts';
+import { splitParagraphs } from '../documents/paragraphs';
 import { escapeInline } from '../inline/parseInline';
 import { createId } from '../records/recordIds';
 import type { Schemas } from '../records/recordTypes';
@@ -66,10 +68,9 @@ export function buildSharedTextDrafts(text: string, title: string = ''): BlockDr
 
 /** Returns a link card for the source, then the article's paragraphs as literal text. */
 export function buildArticleDrafts({ url, title, siteName, text }: Schemas['WebArticle']): BlockDraft[] {
-  const paragraphs = text.split('\n\n').filter(paragraph => paragraph.trim() !== '');
   return [
     { type: 'embed', content: { url, text: title.slice(0, MAX_TITLE_LENGTH), siteName } },
-    ...paragraphs.flatMap(paragraph => buildTextDrafts(escapeInline(paragraph.trim()))),
+    ...buildParagraphDrafts(splitParagraphs(text)),
   ];
 }
 

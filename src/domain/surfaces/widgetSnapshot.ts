@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { getBlockPlainText } from '../blocks/blockText';
 import { formatCalendarDay } from '../dates/formatDates';
 import type { Block } from '../records/recordTypes';
+import { truncateToLine } from '../text/truncateToLine';
 import { buildAppUrl } from './appLinks';
 import { liveStatusSchema, type LiveStatus } from './liveStatus';
 
@@ -36,8 +37,7 @@ const MAX_TITLE_LENGTH = 120;
 
 /** Returns a todo's text on one line, without markup. */
 export function getTodoTitle(todo: Block): string {
-  const characters = Array.from(getBlockPlainText(todo).trim().replace(/\s+/g, ' ') || 'Untitled todo');
-  return characters.slice(0, MAX_TITLE_LENGTH).join('') + (characters.length > MAX_TITLE_LENGTH ? '…' : '');
+  return truncateToLine(getBlockPlainText(todo), MAX_TITLE_LENGTH) || 'Untitled todo';
 }
 
 /** `todos` have due dates. When there are too many, those of `today` are kept, the open ones first. */

@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Topic } from '../records/recordTypes';
+import { collapseWhitespace } from '../text/collapseWhitespace';
 import type { NewsItem } from './marketTypes';
 
 // These equal the limits of GET /market/topic-feed.
@@ -10,7 +11,7 @@ const MAX_NAME_LENGTH = 100;
 
 /** Splits `text` at commas and line breaks, and drops blank and repeated keywords. */
 export function parseKeywords(text: string): string[] {
-  const keywords = text.split(/[,，、،\n]/).map(keyword => keyword.trim().replace(/\s+/g, ' '));
+  const keywords = text.split(/[,，、،\n]/).map(keyword => collapseWhitespace(keyword));
   return uniqBy(keywords.filter(Boolean), keyword => keyword.toLowerCase());
 }
 

@@ -18,7 +18,7 @@ function getChosenParagraphs({ text, cleanedText, usesCleanedText }: ScanPage): 
 export function suggestScanTitle(pages: readonly ScanPage[], nowMs: number): string {
   const [heading] = pages.slice(0, 1).flatMap(getChosenParagraphs);
   const isHeading = heading !== undefined && heading.length <= MAX_HEADING_LENGTH && !heading.includes('\n');
-  return isHeading ? heading : `Scan, ${dayjs(nowMs).format('D MMM YYYY')}`;
+  return isHeading ? heading : `Scan, ${dayjs(nowMs).format('MMM D, YYYY')}`;
 }
 
 /** Saves the draft as a page that has each image followed by its text, and returns the page's id. */

@@ -1,9 +1,10 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useEditor } from '../../../context/EditorContext';
 import { getBlockPlainText } from '../../../domain/blocks/blockText';
+import { formatDueDay } from '../../../domain/dates/formatDates';
+import { useToday } from '../../../hooks/databases/useToday';
 import { updateBlock } from '../../../services/editor/blockCommands';
 import { Badge, Checkbox, Touchable } from '../../common';
 import { openDueDateSheet } from '../sheets/DueDateSheet';
@@ -32,13 +33,11 @@ function TodoCheckbox({ block }: BlockViewProps): ReactElement {
 
 function DueDateBadge({ block: { id, dueDate, checked } }: BlockViewProps): ReactElement | null {
   const editor = useEditor();
+  const today = useToday();
   if (dueDate === null) return null;
-  const day = dayjs(dueDate);
-  const dayOffset = day.diff(dayjs().startOf('day'), 'day');
-  const dayName =
-    ['yesterday', 'today', 'tomorrow'][dayOffset + 1] ??
-    day.format(day.isSame(dayjs(), 'year') ? 'MMM D' : 'MMM D, YYYY');
-  const isOverdue = dayOffset < 0 && !checked;
+
+  const dayName = formatDueDay(dueDate, today);
+  const isOverdue = dueDate < today && !checked;
   return (
     <Touchable
       disabled={editor.isReadOnly}

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '../../text/collapseWhitespace';
 import type { TextColumn } from './columnDrafts';
 
 const MAX_COLUMN_COUNT = 30;
@@ -14,7 +15,7 @@ function parseKeyValueLine(line: string): { key: string; value: string } | null 
   const [, rawKey, rawValue = ''] = KEY_VALUE_PATTERN.exec(plainLine) ?? [];
   if (rawKey === undefined || URL_OR_TIME_PATTERN.test(plainLine)) return null;
 
-  const key = rawKey.replace(/\s+/g, ' ').trim();
+  const key = collapseWhitespace(rawKey);
   const value = rawValue.trim().replace(MARKDOWN_LINK_PATTERN, '$1$2');
   return key === '' || value === '' || key.split(' ').length > MAX_KEY_WORD_COUNT ? null : { key, value };
 }

@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit';
+import { collapseWhitespace } from '../../text/collapseWhitespace';
 import type { CellValue, PropertyType } from '../databaseTypes';
 import { getNameKey } from '../properties';
 import { normalizeValueText } from './normalizeValueText';
@@ -42,14 +43,10 @@ function parseCheckbox(text: string): boolean | null {
   return UNCHECKED_PATTERN.test(normalizedText) ? false : null;
 }
 
-function parseOptionName(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
 /** Returns the option names in `text`: one for a select, and a comma-separated list for a multi-select. */
 export function parseOptionNames(text: string, type: PropertyType): string[] {
   const parts = type === 'multiSelect' ? text.split(/[,;\n，、]/) : [text];
-  return uniqBy(parts.map(parseOptionName).filter(Boolean), getNameKey);
+  return uniqBy(parts.map(collapseWhitespace).filter(Boolean), getNameKey);
 }
 
 /**
@@ -68,7 +65,7 @@ export function parseValue(text: string, type: PropertyType, notation?: Notation
     case 'checkbox':
       return parseCheckbox(trimmedText);
     case 'select':
-      return parseOptionName(trimmedText);
+      return collapseWhitespace(trimmedText);
     case 'multiSelect': {
       const names = parseOptionNames(trimmedText, type);
       return names.length > 0 ? names : null;

@@ -1,3 +1,4 @@
+import { addDefaultScheme } from '../../text/addDefaultScheme';
 import type { CellValue, PropertyType } from '../databaseTypes';
 import type { DecimalSeparator } from './parseNumber';
 import { parseValue } from './parseValue';
@@ -6,16 +7,14 @@ export type TypedValue = { value: CellValue; errorMessage?: undefined } | { erro
 
 export const MAX_CELL_TEXT_LENGTH = 100_000;
 
-const BARE_DOMAIN_PATTERN = /^[^\s/:@.]+(?:\.[^\s/:@.]+)+(?::\d+)?(?:[/?#]\S*)?$/;
-
 export function getDeviceDecimalSeparator(): DecimalSeparator {
   return (1.5).toLocaleString().includes(',') ? ',' : '.';
 }
 
 /** Returns the address that a URL cell opens, or null when `text` is not a web or mail address. */
 export function getLinkAddress(text: string): string | null {
-  if (BARE_DOMAIN_PATTERN.test(text)) return `https://${text}`;
-  return parseValue(text, 'url') === null ? null : text;
+  const address = addDefaultScheme(text);
+  return parseValue(address, 'url') === null ? null : address;
 }
 
 /** Reads what the user typed into a text, number or URL field. */
