@@ -60,13 +60,19 @@ function getRowLength(row: readonly string[]): number {
   return sumBy(row, cell => cell.length + 1);
 }
 
-/** A long table continues in further blocks under the same header. A table with an over-long row stays text. */
+/** marked drops the cells of a row that are beyond the header's. */
+function hasExcessCells({ raw, header }: Tokens.Table): boolean {
+  const lines = raw.replace(/\\./g, 'x').split('\n');
+  return lines.some(line => line.replace(/^\s*\||[\s|]+$/g, '').split('|').length > header.length);
+}
+
+/** A long table continues in further blocks under the same header. A table with a row that does not fit stays text. */
 export function buildTableDrafts(table: Tokens.Table, resolvers: MarkdownResolvers): BlockDraft[] {
   const [header = [], ...bodyRows] = [table.header, ...table.rows].map(row =>
     row.map(cell => cell.text.replaceAll('<br>', '\n')),
   );
   const capacity = MAX_TABLE_LENGTH - getRowLength(header);
-  if (capacity < 0 || bodyRows.some(row => getRowLength(row) > capacity)) {
+  if (capacity < 0 || hasExcessCells(table) || bodyRows.some(row => getRowLength(row) > capacity)) {
     return buildTextDrafts('text', table.raw.trim(), resolvers);
   }
 

@@ -31,6 +31,16 @@ describe('parseMarkdown', () => {
     },
   );
 
+  it('keeps every cell of a table row that is wider than its header', () => {
+    const markdown = '| a | b |\n|---|---|\n| 1 | 2 | excess |';
+
+    expect(parseMarkdown(markdown).map(getBlockText)).toEqual([markdown]);
+  });
+
+  it('keeps a year that starts a line', () => {
+    expect(formatOutline(parseMarkdown('1984. A good year'))).toEqual(['text: 1984. A good year']);
+  });
+
   it('rewrites a relative link as a bound page link', () => {
     const [draft] = parseMarkdown('see [the plan](Plan%20abc.md)', resolvers);
 

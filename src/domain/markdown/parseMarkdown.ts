@@ -20,6 +20,7 @@ interface NotebookToken {
 
 const BLOCK_MARKUP_PATTERN = /^(?:[ \t>+=<-]|\d+[.)])|\|/m;
 const DUE_DATE_PATTERN = new RegExp(` ?${DUE_DATE_MARKER} (\\d{4}-\\d\\d-\\d\\d)$`);
+const MAX_LIST_START = 99;
 const CHECKBOX_PATTERN = /^\[[ xX]\] */;
 /** marked does not treat a checkbox without text as a task. */
 const EMPTY_TASK_PATTERN = /^\[[ xX]\]$/;
@@ -100,7 +101,7 @@ class DraftCollector {
       case 'hr':
         return this.addDrafts([{ type: 'divider', content: {} }], indentLevel);
       case 'list':
-        return token.items.forEach(item => this.addListItem(item, token.ordered, indentLevel));
+        return this.addList(token, indentLevel);
       case 'footnoteDefinition':
         return this.addDefinition(token, indentLevel);
       default: {
@@ -115,6 +116,14 @@ class DraftCollector {
     const staysText = this.definitionsByLabel.has(token.text) || token.body.length > MAX_FOOTNOTE_LENGTH;
     if (staysText) this.addParts([token.raw.trim()], indentLevel);
     else this.definitionsByLabel.set(token.text, token);
+  }
+
+  /** Blocks number from 1, so a list that starts at a number such as a year stays text, which keeps that number. */
+  private addList({ items, ordered, start }: Tokens.List, indentLevel: number): void {
+    for (const item of items) {
+      if (Number(start) > MAX_LIST_START) this.addParts(splitAtEmbeds(item.raw.trim(), this.resolvers), indentLevel);
+      else this.addListItem(item, ordered, indentLevel);
+    }
   }
 
   private addListItem(item: Tokens.ListItem, isOrdered: boolean, indentLevel: number): void {
