@@ -73,3 +73,7 @@ it('displays escaped text literally', () => {
     { seed: 1 },
   );
 });
+
+it.each(['https://example.org/a_b_c#top', 'www.example.org/~ada'])('leaves %s intact in escaped text', address => {
+  expect(listMarkup(escapeInline(`*see* ${address} now`))).toEqual([`url: ${address}`]);
+});

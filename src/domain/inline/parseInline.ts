@@ -33,6 +33,8 @@ export type InlineSpan = PageLinkSpan | UrlSpan | (SpanBase & { kind: 'text' | '
 
 const MARKUP_PATTERN = /[*_~`[$#\\@]|==|:\/\/|www\./;
 const ESCAPED_PATTERN = /[*_~`[\]$#\\]|=(?==)/g;
+/** marked reads a bare address up to the next space, and does not apply escapes inside it. */
+const BARE_URL_PATTERN = /((?:https?:\/\/|ftp:\/\/|www\.)[a-zA-Z\d-][^\s<]*)/;
 /** A `#` beside a space belongs to the title, as in "C# notes". */
 const HEADING_PATTERN = /^(.*?\S)#(\S.*)$/;
 
@@ -104,9 +106,15 @@ export function getInlinePlainText(source: string): string {
   return hasInlineMarkup(source) ? joinSpanTexts(parseInline(source)) : source;
 }
 
-/** Returns inline source that displays `text` literally. */
-export function escapeInline(text: string): string {
+/** Escapes every markup character. Use it inside a link's label, and `escapeInline` elsewhere. */
+export function escapeMarkup(text: string): string {
   return text.replace(ESCAPED_PATTERN, '\\$&');
+}
+
+/** Returns inline source that displays `text` literally. Web addresses stay links. */
+export function escapeInline(text: string): string {
+  const parts = text.split(BARE_URL_PATTERN);
+  return parts.map(part => (BARE_URL_PATTERN.test(part) ? part : escapeMarkup(part))).join('');
 }
 
 /** Returns the spans that are written with brackets: links, images and footnote markers among them. */

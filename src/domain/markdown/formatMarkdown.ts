@@ -1,7 +1,7 @@
 import { readEmbed, readSchedule, readString, readTableRows } from '../blocks/blockContent';
 import type { BlockFields, FootnoteBody } from '../blocks/blockDrafts';
 import { formatPageLink, getBoundId, renameMarkers } from '../inline/bindings';
-import { escapeInline } from '../inline/parseInline';
+import { escapeMarkup } from '../inline/parseInline';
 import { getBlockText } from '../pages/pageText';
 import {
   BOOKMARK_CALLOUT,
@@ -28,7 +28,7 @@ function formatCallout(name: string, body: string): string {
 }
 
 export function formatUrlLink(label: string, encodedUrl: string): string {
-  return `[${escapeInline(label).replaceAll('\n', ' ')}](${/[\s()]/.test(encodedUrl) ? `<${encodedUrl}>` : encodedUrl})`;
+  return `[${escapeMarkup(label).replaceAll('\n', ' ')}](${/[\s()]/.test(encodedUrl) ? `<${encodedUrl}>` : encodedUrl})`;
 }
 
 export function formatCode(text: string, language: string): string {
