@@ -1,4 +1,4 @@
-import { removeCitations } from '../domain/ai/citations';
+import { escapeCitations } from '../domain/ai/citations';
 import { wrapAsData } from './definePrompt';
 import { takeWithinBudget } from './tokenBudget';
 
@@ -7,9 +7,9 @@ interface Passage {
   text: string;
 }
 
-/** A passage loses its own bracketed numbers, which the model would mistake for passage numbers. */
+/** The model would mistake a passage's own bracketed numbers for passage numbers, so they are escaped. */
 function formatPassage({ pageTitle, text }: Passage, index: number = 0): string {
-  return `[${index + 1}] ${removeCitations(`${pageTitle}\n${text}`)}\n`;
+  return `[${index + 1}] ${escapeCitations(`${pageTitle}\n${text}`)}\n`;
 }
 
 /** Returns the best-ranked `passages` that fit in `tokenBudget`. */

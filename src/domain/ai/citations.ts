@@ -38,6 +38,13 @@ export function removeCitations(text: string): string {
   return resolveCitations(text, []).text;
 }
 
+/** Gives bracketed numbers, such as the interval `[10, 20]`, full-width brackets, so that they are not markers. */
+export function escapeCitations(text: string): string {
+  return text.replace(CODE_OR_MARKER_PATTERN, (match, space?: string, numberList?: string) =>
+    numberList === undefined ? match : `${space}［${numberList}］`,
+  );
+}
+
 /** Replaces each image with its description. An image address in an answer could carry notes to a third party. */
 export function removeImages(markdown: string): string {
   return markdown.replace(IMAGE_PATTERN, '$1');
