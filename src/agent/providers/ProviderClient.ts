@@ -35,7 +35,9 @@ export class ProviderClient implements AiClient {
     this.capabilities = getProviderCapabilities(providerId, settings);
     this.contextTokens = settings.contextTokens;
     this.maxOutputTokens = settings.maxOutputTokens;
-    this.embeddingModelId = settings.embeddingModelId && `${providerId}/${settings.embeddingModelId}`;
+    // The opt-in to provider embeddings names this id, so another endpoint with the same model needs a new one.
+    this.embeddingModelId =
+      settings.embeddingModelId && `${settings.endpointUrl ?? providerId}/${settings.embeddingModelId}`;
     this.maxAudioBytes = this.format.transcription?.maxAudioBytes ?? 0;
   }
 

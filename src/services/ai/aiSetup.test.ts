@@ -4,6 +4,7 @@ import { connectStubProvider } from '../../../test/support/aiProviders';
 import { openTestWorkspace, type TestWorkspace } from '../../../test/support/openTestWorkspace';
 import { AiError } from '../../agent/AiError';
 import { getAccountDirectory } from '../media/accountDirectories';
+import { findApprovedModel, getProviderEmbedder } from '../search/ProviderEmbedder';
 import { getAiSettingsStore } from './aiSettingsStore';
 import { findAiClient } from './getAiClient';
 import { importModelFile, removeModelFile } from './onDeviceSetup';
@@ -47,6 +48,16 @@ describe('providers', () => {
 
     await expect(testProvider(workspace, { providerId: 'custom', settings })).rejects.toThrow('Key refused');
     expect(stub.requests[0]?.headers).not.toHaveProperty('authorization');
+  });
+
+  it('needs a new opt-in to embed the notebook at another endpoint', async () => {
+    const workspace = await openTestWorkspace();
+    const { setup, stub } = await connectStubProvider(workspace, 'custom');
+    await getProviderEmbedder(workspace).setEnabled(true);
+
+    await saveProvider(workspace, { providerId: 'custom', settings: { ...setup.settings, endpointUrl: stub.url } });
+
+    expect(await findApprovedModel(workspace)).toBeNull();
   });
 
   it('erases the key of a removed provider', async () => {
