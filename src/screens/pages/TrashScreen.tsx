@@ -102,7 +102,7 @@ export function TrashScreen(): ReactElement {
         <ConfirmSheet
           isDestructive
           title={`Delete ${formatCount(purgedPageIds.length, 'page')} forever?`}
-          message="Sub-pages, history and attachments are erased from every device too. This can’t be undone."
+          message="Sub-pages, history, attachments and flashcards made from them are erased from every device too. This can’t be undone."
           confirmLabel="Delete forever"
           onConfirm={() => runOperation(workspace => purgePages(workspace, purgedPageIds))}
           onClose={() => setPurgedPageIds(null)}
