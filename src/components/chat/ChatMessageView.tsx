@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
-import { usePlatform } from '../../context/ServicesContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { removeCitations } from '../../domain/ai/citations';
 import { decodeAnswer } from '../../domain/chat/chatMessages';
 import type { ChatMessage } from '../../domain/records/recordTypes';
-import { showToast } from '../../hooks/core/toasts';
+import { showOpenToast } from '../../hooks/core/toasts';
+import { useCopyText } from '../../hooks/core/useCopyText';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { openPage } from '../../navigation/navigator';
 import { saveAnswerAsPage } from '../../services/chat/chatCommands';
@@ -36,20 +36,19 @@ export const SavedAnswer = memo(function SavedAnswer({
   onAnswerAgain,
 }: SavedAnswerProps): ReactElement {
   const styles = useStyles();
-  const { clipboard } = usePlatform();
+  const copyText = useCopyText();
   const runOperation = useRunOperation();
   const answer = decodeAnswer(message);
   const buttonProps = { size: 20, color: 'textSecondary' } as const;
 
   function copyAnswer(): void {
-    clipboard.setText(removeCitations(answer.text));
-    showToast('Answer copied', { kind: 'success' });
+    copyText(removeCitations(answer.text), 'Answer copied');
   }
 
   function saveAsPage(): void {
     runOperation(async workspace => {
       const pageId = await saveAnswerAsPage(workspace, question, answer);
-      showToast('Saved as a page', { kind: 'success', action: { label: 'Open', onPress: () => openPage(pageId) } });
+      showOpenToast('Saved as a page', () => openPage(pageId));
     });
   }
 

@@ -6,7 +6,7 @@ import { prefillValues } from '../../domain/databases/views/prefillValues';
 import { buildViewQuery } from '../../domain/databases/views/viewResult';
 import { findGroupProperty } from '../../domain/databases/views/viewSettings';
 import type { DatabaseView } from '../../domain/records/recordTypes';
-import { showToast } from '../../hooks/core/toasts';
+import { showOpenToast } from '../../hooks/core/toasts';
 import { openPage } from '../../navigation/navigator';
 import type { DatabaseContent, DatabaseModel } from '../../services/databases/DatabaseModel';
 import { createRow } from '../../services/databases/rows';
@@ -56,7 +56,7 @@ export function ViewContent({
   async function addRow(title: string): Promise<void> {
     const rowId = await createRow(workspace, schema, { ...newRowValues, [TITLE_PROPERTY.id]: title });
     setAddedRowId(rowId);
-    showToast('Row added', { kind: 'success', action: { label: 'Open', onPress: () => openPage(rowId) } });
+    showOpenToast('Row added', () => openPage(rowId));
   }
 
   function renderView(): ReactElement {

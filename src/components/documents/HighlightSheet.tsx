@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { usePlatform } from '../../context/ServicesContext';
 import type { Highlight } from '../../domain/records/recordTypes';
-import { showToast, showUndoToast } from '../../hooks/core/toasts';
+import { showUndoToast } from '../../hooks/core/toasts';
+import { useCopyText } from '../../hooks/core/useCopyText';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { deleteHighlight, restoreHighlight, setHighlightColor } from '../../services/documents/highlights';
 import { AppText, Button, ButtonRow, Card, Sheet, useSheet } from '../common';
@@ -9,13 +9,8 @@ import { HighlightSwatches } from './HighlightSwatches';
 
 export function HighlightSheet({ highlight, onClose }: { highlight: Highlight; onClose(): void }): ReactElement {
   const sheet = useSheet(onClose);
-  const { clipboard } = usePlatform();
+  const copyText = useCopyText();
   const runOperation = useRunOperation();
-
-  function copyText(): void {
-    clipboard.setText(highlight.text);
-    showToast('Copied', { kind: 'success' });
-  }
 
   function removeHighlight(): void {
     runOperation(async workspace => {
@@ -26,7 +21,7 @@ export function HighlightSheet({ highlight, onClose }: { highlight: Highlight; o
 
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" label="Copy" onPress={() => sheet.close(copyText)} />
+      <Button variant="secondary" label="Copy" onPress={() => sheet.close(() => copyText(highlight.text))} />
       <Button variant="destructive" label="Remove" onPress={() => sheet.close(removeHighlight)} />
     </ButtonRow>
   );

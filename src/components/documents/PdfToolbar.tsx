@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { UserFacingError } from '../../domain/errors';
-import { showToast } from '../../hooks/core/toasts';
+import { useCopyText } from '../../hooks/core/useCopyText';
 import { useObservable } from '../../hooks/core/useObservable';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { addHighlights } from '../../services/documents/highlights';
@@ -20,6 +20,7 @@ export function PdfToolbar({ reader, pdf }: { reader: PdfReader; pdf: PdfReferen
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const runOperation = useRunOperation();
+  const copyText = useCopyText();
   const { pageNumber, pageCount, selection } = useObservable(reader.state, state => state);
   const [isPagePromptOpen, setIsPagePromptOpen] = useState(false);
 
@@ -32,8 +33,7 @@ export function PdfToolbar({ reader, pdf }: { reader: PdfReader; pdf: PdfReferen
 
   function copySelection(): void {
     reader.clearSelection();
-    runOperation(async ({ platform }) => platform.clipboard.setText(selection.map(part => part.text).join('\n\n')));
-    showToast('Copied', { kind: 'success' });
+    copyText(selection.map(part => part.text).join('\n\n'));
   }
 
   async function goToPage(text: string): Promise<void> {

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
-import { usePlatform } from '../../context/ServicesContext';
 import { readString, type BlockBody } from '../../domain/blocks/blockContent';
 import { codeLanguageLabels } from '../../domain/blocks/highlightCode';
 import { getBlockText } from '../../domain/pages/pageText';
-import { showToast } from '../../hooks/core/toasts';
+import { useCopyText } from '../../hooks/core/useCopyText';
 import { AppText, Icon, IconButton, Touchable } from '../common';
 
 export function CodeHeader({ block, onPressLanguage }: { block: BlockBody; onPressLanguage?(): void }): ReactElement {
-  const { clipboard } = usePlatform();
+  const copyText = useCopyText();
   const language = readString(block.content, 'language');
   const languageName = codeLanguageLabels.get(language) ?? language;
   const label = (
@@ -18,10 +17,7 @@ export function CodeHeader({ block, onPressLanguage }: { block: BlockBody; onPre
     </AppText>
   );
 
-  function copyCode(): void {
-    clipboard.setText(getBlockText(block));
-    showToast('Code copied', { kind: 'success' });
-  }
+  const copyCode = (): void => copyText(getBlockText(block), 'Code copied');
 
   return (
     <View style={styles.header}>

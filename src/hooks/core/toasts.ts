@@ -27,6 +27,10 @@ export function showUndoToast(message: string, onUndo: () => void): void {
   showToast(message, { kind: 'success', action: { label: 'Undo', onPress: onUndo } });
 }
 
+export function showOpenToast(message: string, onOpen: () => void): void {
+  showToast(message, { kind: 'success', action: { label: 'Open', onPress: onOpen } });
+}
+
 export function showErrorToast(error: unknown): void {
   showToast(getUserMessage(error), { kind: 'error' });
 }

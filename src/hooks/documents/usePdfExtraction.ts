@@ -6,7 +6,7 @@ import { extractPdfText } from '../../services/documents/extractPdfText';
 import type { PdfReference } from '../../services/documents/importPdf';
 import type { PdfReader } from '../../services/documents/PdfReader';
 import { listExtractedPageNumbers } from '../../storage/media/pdfRepository';
-import { showToast } from '../core/toasts';
+import { showOpenToast, showToast } from '../core/toasts';
 import { useObservable } from '../core/useObservable';
 import { useReplicaQuery } from '../core/useReplicaQuery';
 import { useScannerEngine, type ScannerEngineTasks } from './useScannerEngine';
@@ -19,10 +19,7 @@ export interface PdfExtraction extends Omit<ScannerEngineTasks, 'runTask'> {
 }
 
 function announceTextPage(textPageId: string): void {
-  showToast('Text saved as a page', {
-    kind: 'success',
-    action: { label: 'Open', onPress: () => openPage(textPageId) },
-  });
+  showOpenToast('Text saved as a page', () => openPage(textPageId));
 }
 
 export function usePdfExtraction(reader: PdfReader, pdf: PdfReference): PdfExtraction {
@@ -47,7 +44,7 @@ export function usePdfExtraction(reader: PdfReader, pdf: PdfReference): PdfExtra
   }
 
   function recognizeText(): void {
-    runTask('Recognizing text', async (workspace, context) => {
+    runTask('Recognising text', async (workspace, context) => {
       async function readParagraphs(pageNumber: number): Promise<string[]> {
         const paragraphs = await readTextLayer(pageNumber);
         if (paragraphs.length > 0) return paragraphs;

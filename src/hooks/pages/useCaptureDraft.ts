@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { z } from 'zod';
 import { captureToInbox } from '../../services/pages/captureToInbox';
 import type { Preference } from '../../storage/preferences';
-import { showToast } from '../core/toasts';
+import { showOpenToast } from '../core/toasts';
 import { usePreference } from '../core/usePreference';
 import { useRunOperation } from '../core/useRunOperation';
 import { useOpenInbox } from './useInbox';
@@ -44,7 +44,7 @@ export function useCaptureDraft(): CaptureDraft {
       }
       // Characters typed during the save stay in the field.
       if (latestTextRef.current.startsWith(text)) setText(latestTextRef.current.slice(text.length));
-      showToast('Saved to your Inbox', { kind: 'success', action: { label: 'Open', onPress: openInbox } });
+      showOpenToast('Saved to your Inbox', openInbox);
     });
   }
 

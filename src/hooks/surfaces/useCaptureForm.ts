@@ -4,7 +4,7 @@ import { findSharedUrl } from '../../domain/surfaces/inboundEvents';
 import { goBack } from '../../navigation/navigator';
 import { getInboundProcessor } from '../../services/surfaces/InboundProcessor';
 import type { Preference } from '../../storage/preferences';
-import { showToast } from '../core/toasts';
+import { showOpenToast } from '../core/toasts';
 import { usePreference } from '../core/usePreference';
 import { useRunOperation } from '../core/useRunOperation';
 import { useOpenInbox } from '../pages/useInbox';
@@ -51,7 +51,7 @@ export function useCaptureForm(suggestedText: string = ''): CaptureForm {
         const message = isArticleDeferred
           ? 'Link saved. The article follows when you’re online.'
           : 'Saved to your Inbox';
-        showToast(message, { kind: 'success', action: { label: 'Open', onPress: openInbox } });
+        showOpenToast(message, openInbox);
       });
     },
   };

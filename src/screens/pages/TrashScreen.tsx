@@ -15,7 +15,7 @@ import { getTrashDaysLeft } from '../../domain/pages/getTrashDaysLeft';
 import { getPageTitle } from '../../domain/pages/pageText';
 import type { Page } from '../../domain/records/recordTypes';
 import { formatCount } from '../../domain/text/formatCount';
-import { showToast } from '../../hooks/core/toasts';
+import { showOpenToast } from '../../hooks/core/toasts';
 import { useCurrentTime } from '../../hooks/core/useCurrentTime';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { useTrashedPages } from '../../hooks/pages/usePageQueries';
@@ -32,7 +32,7 @@ export function TrashScreen(): ReactElement {
   function restoreTrashedPage(page: Page): void {
     runOperation(async workspace => {
       await restorePage(workspace, page.id);
-      showToast('Page restored', { kind: 'success', action: { label: 'Open', onPress: () => openPage(page.id) } });
+      showOpenToast('Page restored', () => openPage(page.id));
     });
   }
 

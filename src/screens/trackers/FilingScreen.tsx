@@ -8,7 +8,7 @@ import { SampleDataBadge } from '../../components/trackers/SampleDataBadge';
 import { spacing } from '../../constants/theme';
 import { getBaseForm, getReportName } from '../../domain/trackers/filings';
 import { formatMarketDate } from '../../domain/trackers/formatMarketDates';
-import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { useOpenUrl } from '../../hooks/editor/useOpenUrl';
 import { useMarketData } from '../../hooks/trackers/useMarketData';
 import { openScreen } from '../../navigation/navigator';
 import type { RouteProps } from '../../navigation/routeTypes';
@@ -18,20 +18,14 @@ export function FilingScreen({ route }: RouteProps<'Filing'>): ReactElement {
   const { security, filing } = route.params;
   const { accessionNumber, form, filingDate, reportDate, url } = filing;
   const documentData = useMarketData(buildFilingDocumentRequest(security, accessionNumber));
-  const runOperation = useRunOperation();
+  const openUrl = useOpenUrl();
   const hasPeriod = reportDate !== '' && getBaseForm(filing) !== '8-K';
 
   return (
     <Screen
       title={`${security.symbol} ${getReportName(filing)}`}
       subtitle={`Filed ${formatMarketDate(filingDate)}`}
-      actions={
-        <IconButton
-          icon="open-in-new"
-          label="Open the original"
-          onPress={() => runOperation(({ platform }) => platform.openUrl(url))}
-        />
-      }
+      actions={<IconButton icon="open-in-new" label="Open the original" onPress={() => openUrl(url)} />}
     >
       <BadgeRow>
         <Badge tone="blue" label={form} />

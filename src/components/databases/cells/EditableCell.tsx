@@ -8,6 +8,7 @@ import { getLinkAddress } from '../../../domain/databases/values/typedValues';
 import { getPageTitle } from '../../../domain/pages/pageText';
 import { showToast } from '../../../hooks/core/toasts';
 import { useRunOperation } from '../../../hooks/core/useRunOperation';
+import { useOpenUrl } from '../../../hooks/editor/useOpenUrl';
 import { setCellValue } from '../../../services/databases/rows';
 import { AppText, Checkbox, IconButton, Touchable } from '../../common';
 import { CellContent } from './CellContent';
@@ -52,6 +53,7 @@ export function EditableCell({
   setEditedCell,
 }: EditableCellProps): ReactElement {
   const runOperation = useRunOperation();
+  const openUrl = useOpenUrl();
   const value = getCellValue(row, property.id);
   const label = `${property.name} of ${getPageTitle(row)}`;
   const address = { rowId: row.id, propertyId: property.id };
@@ -111,7 +113,7 @@ export function EditableCell({
           label={`Open ${label}`}
           size={18}
           color="textSecondary"
-          onPress={() => runOperation(({ platform }) => platform.openUrl(linkAddress))}
+          onPress={() => openUrl(linkAddress)}
         />
       )}
     </>

@@ -4,7 +4,7 @@ import { spacing } from '../../../constants/theme';
 import { formatMarketDate } from '../../../domain/trackers/formatMarketDates';
 import { formatPrice } from '../../../domain/trackers/formatNumbers';
 import type { AnalystRating, SecurityReference } from '../../../domain/trackers/marketTypes';
-import { useRunOperation } from '../../../hooks/core/useRunOperation';
+import { useOpenUrl } from '../../../hooks/editor/useOpenUrl';
 import { useMarketData } from '../../../hooks/trackers/useMarketData';
 import { useQuote } from '../../../hooks/trackers/useTrackerQueries';
 import { Badge, EmptyState, ListGroup, ListRow } from '../../common';
@@ -16,7 +16,7 @@ import { ratingAppearances } from './ratingAppearances';
 export function AnalystsTab({ security }: { security: SecurityReference }): ReactElement {
   const ratingsData = useMarketData(buildRatingsRequest(security));
   const quote = useQuote(security).data;
-  const runOperation = useRunOperation();
+  const openUrl = useOpenUrl();
 
   function renderRating({ firm, date, rating, target, currency, url }: AnalystRating): ReactElement {
     return (
@@ -25,7 +25,7 @@ export function AnalystsTab({ security }: { security: SecurityReference }): Reac
         title={firm}
         subtitle={`${target === null ? 'No target' : `Target ${formatPrice(target, currency)}`} · ${formatMarketDate(date)}`}
         trailing={<Badge {...ratingAppearances[rating]} />}
-        onPress={url ? () => runOperation(({ platform }) => platform.openUrl(url)) : undefined}
+        onPress={url ? () => openUrl(url) : undefined}
       />
     );
   }

@@ -3,8 +3,9 @@ import { INBOX_PAGE_ID } from '../../../domain/pages/inbox';
 import { getPageTitle } from '../../../domain/pages/pageText';
 import { formatMarketTime } from '../../../domain/trackers/formatMarketDates';
 import type { NewsItem, SecurityReference } from '../../../domain/trackers/marketTypes';
-import { showToast } from '../../../hooks/core/toasts';
+import { showOpenToast } from '../../../hooks/core/toasts';
 import { useRunOperation } from '../../../hooks/core/useRunOperation';
+import { useOpenUrl } from '../../../hooks/editor/useOpenUrl';
 import { openPage } from '../../../navigation/navigator';
 import { saveNewsItem } from '../../../services/trackers/saveNewsItem';
 import { ensureNotesPage } from '../../../services/trackers/securityPages';
@@ -39,7 +40,7 @@ function NewsItemSheet({ item, actions, onClose }: NewsItemSheetProps): ReactEle
 
 async function saveWithToast(workspace: Workspace, item: NewsItem, pageId: string, pageTitle: string): Promise<void> {
   await saveNewsItem(workspace, item, pageId);
-  showToast(`Saved to ${pageTitle}`, { kind: 'success', action: { label: 'Open', onPress: () => openPage(pageId) } });
+  showOpenToast(`Saved to ${pageTitle}`, () => openPage(pageId));
 }
 
 /** Returns a function that shows an item with its actions, and the sheets to render. `security` adds "Save to notes". */
@@ -48,13 +49,14 @@ export function useNewsItemSheet(security?: SecurityReference): {
   sheets: ReactElement;
 } {
   const runOperation = useRunOperation();
+  const openUrl = useOpenUrl();
   const [openedItem, setOpenedItem] = useState<NewsItem | null>(null);
   const [itemToSave, setItemToSave] = useState<NewsItem | null>(null);
 
   function listActions(item: NewsItem): MenuItem[] {
     const actions: MenuItem[] = [];
     if (item.url) {
-      const onPress = (): void => runOperation(({ platform }) => platform.openUrl(item.url));
+      const onPress = (): void => openUrl(item.url);
       actions.push({ title: 'Open the original', icon: 'open-in-new', tone: 'blue', onPress });
     }
     if (security) {
