@@ -80,7 +80,7 @@ func describeError(err error, valueName string) error {
 		return apperror.NewInvalidRequest(valueName, "the value is missing or malformed").WithCause(err)
 	}
 	field := cmp.Or(strings.Join(schemaError.JSONPointer(), "."), valueName)
-	return apperror.NewInvalidRequest(field, cmp.Or(schemaError.Reason, "the value doesn't match its schema"))
+	return apperror.NewInvalidRequest(field, cmp.Or(schemaError.Reason, "the value doesn’t match its schema"))
 }
 
 func validateUUID(value string) error {

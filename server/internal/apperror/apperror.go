@@ -33,7 +33,7 @@ type Error struct {
 }
 
 // ErrSessionInvalid reports a missing, expired or revoked session, or one whose account is deleted.
-var ErrSessionInvalid = New(Unauthenticated, "session_invalid", "You've been signed out. Sign in again.")
+var ErrSessionInvalid = New(Unauthenticated, "session_invalid", "You’ve been signed out. Sign in again.")
 
 // New returns an Error without a field or a cause.
 func New(kind Kind, code, message string) *Error {
@@ -42,7 +42,7 @@ func New(kind Kind, code, message string) *Error {
 
 // NewInvalidRequest returns the Error for a field that breaks the API contract.
 func NewInvalidRequest(field, reason string) *Error {
-	return New(Invalid, "invalid_request", "“"+field+"” isn't valid: "+reason+".").WithField(field)
+	return New(Invalid, "invalid_request", "“"+field+"” isn’t valid: "+reason+".").WithField(field)
 }
 
 // WithField returns a copy that names the invalid request field.

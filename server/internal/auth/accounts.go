@@ -16,8 +16,8 @@ var (
 	errEmailTaken = apperror.New(apperror.Conflict, "email_taken",
 		"This email already has an account. Sign in instead.").WithField("email")
 	errInvalidCredentials = apperror.New(apperror.Unauthenticated, "invalid_credentials",
-		"That email and password don't match.").WithField("password")
-	errPasswordIncorrect = apperror.New(apperror.Forbidden, "password_incorrect", "That password isn't right.")
+		"That email and password don’t match.").WithField("password")
+	errPasswordIncorrect = apperror.New(apperror.Forbidden, "password_incorrect", "That password isn’t right.")
 )
 
 const accountColumns = "id, email, created_at, password_hash, is_email_verified"

@@ -31,8 +31,8 @@ const (
 
 var (
 	errMailNotConfigured = apperror.New(apperror.Conflict, "mail_not_configured",
-		"This server isn't set up to send email. Sign in with your password.")
-	errMailFailed  = apperror.New(apperror.UpstreamFailed, "mail_failed", "The email couldn't be sent. Try again in a moment.")
+		"This server isn’t set up to send email. Sign in with your password.")
+	errMailFailed  = apperror.New(apperror.UpstreamFailed, "mail_failed", "The email couldn’t be sent. Try again in a moment.")
 	errInvalidCode = apperror.New(apperror.Unauthenticated, "invalid_code",
 		"That code is wrong or has expired. Check it, or ask for a new one.").WithField("code")
 	errNewPasswordRequired = apperror.New(apperror.Conflict, "new_password_required",

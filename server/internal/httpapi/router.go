@@ -21,7 +21,7 @@ import (
 	"sheaf/server/internal/web"
 )
 
-var errRouteNotFound = apperror.New(apperror.NotFound, "route_not_found", "This server doesn't offer that feature.")
+var errRouteNotFound = apperror.New(apperror.NotFound, "route_not_found", "This server doesn’t offer that feature.")
 
 // Handlers holds the services behind the routes.
 type Handlers struct {

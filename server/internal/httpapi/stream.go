@@ -23,7 +23,7 @@ const (
 	streamOperationTimeout = 10 * time.Second
 )
 
-var errOriginNotAllowed = apperror.New(apperror.Forbidden, "origin_not_allowed", "This site can't connect to the server.")
+var errOriginNotAllowed = apperror.New(apperror.Forbidden, "origin_not_allowed", "This site can’t connect to the server.")
 
 // StreamChanges implements GET /changes/stream.
 func (h *Handlers) StreamChanges(c *gin.Context) {

@@ -18,7 +18,7 @@ import (
 )
 
 var errNotFound = apperror.New(apperror.NotFound, "media_not_found",
-	"This file isn't on the server. It may still be uploading from another device.")
+	"This file isn’t on the server. It may still be uploading from another device.")
 
 // Store reads and writes the media of all accounts.
 type Store struct {

@@ -18,7 +18,7 @@ import (
 const trashRetention = 30 * 24 * time.Hour
 
 var (
-	errPageNotFound   = apperror.New(apperror.NotFound, "page_not_found", "This page isn't on the server.")
+	errPageNotFound   = apperror.New(apperror.NotFound, "page_not_found", "This page isn’t on the server.")
 	errPageNotTrashed = apperror.New(apperror.Conflict, "page_not_trashed", "This page is no longer in the trash.")
 )
 

@@ -27,7 +27,7 @@ var (
 	errURLNotAllowed = apperror.New(apperror.Invalid, "url_not_allowed", "Only pages on the public web can be read.").WithField("url")
 	errTooLarge      = apperror.New(apperror.Unprocessable, "article_too_large", "This page is too large to read.").WithField("url")
 	errUnreadable    = apperror.New(apperror.Unprocessable, "article_unreadable", "This page has no readable text.").WithField("url")
-	errUnavailable   = apperror.New(apperror.UpstreamFailed, "article_unavailable", "This page couldn't be loaded.").WithField("url")
+	errUnavailable   = apperror.New(apperror.UpstreamFailed, "article_unavailable", "This page couldn’t be loaded.").WithField("url")
 )
 
 // GetArticle returns the readable text of the page at a user-supplied address.

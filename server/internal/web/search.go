@@ -18,8 +18,8 @@ import (
 const maxResultCount = 20
 
 var (
-	errSearchNotConfigured = apperror.New(apperror.Conflict, "web_search_not_configured", "Web search isn't set up on this server.")
-	errSearchFailed        = apperror.New(apperror.UpstreamFailed, "web_search_failed", "Web search isn't answering. Try again in a moment.")
+	errSearchNotConfigured = apperror.New(apperror.Conflict, "web_search_not_configured", "Web search isn’t set up on this server.")
+	errSearchFailed        = apperror.New(apperror.UpstreamFailed, "web_search_failed", "Web search isn’t answering. Try again in a moment.")
 )
 
 // Service implements the /web routes.

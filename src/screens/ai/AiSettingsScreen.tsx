@@ -29,7 +29,7 @@ export function AiSettingsScreen(): ReactElement {
         <ListGroup>
           <ListRow
             icon="timer-sand"
-            title="Timeout"
+            title="Time limit"
             value={formatTimeout(settings.timeoutSeconds)}
             onPress={() => setIsChoosingTimeout(true)}
           />
@@ -40,7 +40,7 @@ export function AiSettingsScreen(): ReactElement {
       )}
       {isChoosingTimeout && (
         <MenuSheet
-          title="Timeout"
+          title="Time limit"
           footnote="How long to wait while a provider sends nothing. An answer that keeps arriving is never cut short."
           items={TIMEOUT_OPTIONS_SECONDS.map(timeoutSeconds => ({
             title: formatTimeout(timeoutSeconds),
