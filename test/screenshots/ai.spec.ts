@@ -3,7 +3,7 @@ import { createRecord, updateRecord } from '../../src/domain/records/recordChang
 import type { NewRecordFields } from '../../src/domain/records/recordDefaults';
 import { connectProvider, enableOnDeviceAi, expect, routeProvidersToStub, test } from '../e2e/aiFixtures';
 import type { Device } from '../e2e/Device';
-import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
+import { captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
 
 async function addNotes(device: Device) {
   await device.addPage({ title: '固态电池笔记 and a very long title that has to be cut somewhere' }, [
@@ -17,11 +17,6 @@ async function addNotes(device: Device) {
     'In solid-state cells, lithium grows along grain boundaries during fast charging.',
     'The garnet samples failed after 40 cycles. A stack pressure of 5 MPa doubled their life.',
   ]);
-}
-
-async function captureWhenShown(device: Device, text: string | RegExp, name: string) {
-  await expect(device.getText(text)).toBeVisible();
-  await captureScreen(device, name);
 }
 
 async function askQuestion(device: Device, question: string) {
@@ -62,7 +57,7 @@ test('AI settings', async ({ device, aiStub }) => {
   await device.pressButton('Save and use');
   await expect(device.getText('In use')).toBeVisible();
   await captureScreenAtAllWidths(device, 'ai-settings');
-  await device.pressButton('Timeout');
+  await device.pressButton('Time limit');
   await captureWhenShown(device, '15 seconds', 'ai-timeout');
   await device.pressButton('Close');
 

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import type { Device } from '../e2e/Device';
 
 const viewports = {
@@ -20,6 +21,11 @@ export async function captureScreen(device: Device, name: string) {
   await device.page.emulateMedia({ colorScheme: 'dark' });
   await saveScreenshot(device, `${name}.dark`);
   await device.page.emulateMedia({ colorScheme: 'light' });
+}
+
+export async function captureWhenShown(device: Device, text: string | RegExp, name: string) {
+  await expect(device.getText(text)).toBeVisible();
+  await captureScreen(device, name);
 }
 
 /** Also saves the screen at 320 points and at tablet and desktop widths. */

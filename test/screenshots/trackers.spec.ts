@@ -13,14 +13,9 @@ import {
   openWatchlist,
   selectTab,
 } from '../e2e/trackerSteps';
-import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
+import { captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
 
 const SLOW_JOB_TIMEOUT_MS = 45_000;
-
-async function captureWhenShown(device: Device, text: string | RegExp, name: string) {
-  await expect(device.getText(text)).toBeVisible();
-  await captureScreen(device, `trackers/${name}`);
-}
 
 async function captureTab(device: Device, tabName: string, text: string | RegExp, name: string) {
   await selectTab(device, tabName);
@@ -31,13 +26,13 @@ async function captureTab(device: Device, tabName: string, text: string | RegExp
 
 test('watchlist', async ({ device }) => {
   await device.openDestination('Trackers');
-  await captureWhenShown(device, 'Your watchlist is empty', 'watchlist-empty');
+  await captureWhenShown(device, 'Your watchlist is empty', 'trackers/watchlist-empty');
   await device.pressButton('Add symbol');
-  await captureWhenShown(device, 'Find something to follow', 'search-empty');
+  await captureWhenShown(device, 'Find something to follow', 'trackers/search-empty');
   await device.getField('Symbol or name').fill('btc');
-  await captureWhenShown(device, 'Bitcoin · Crypto', 'search-results');
+  await captureWhenShown(device, 'Bitcoin · Crypto', 'trackers/search-results');
   await device.getField('Symbol or name').fill('zzzz');
-  await captureWhenShown(device, 'Symbol not found', 'search-not-found');
+  await captureWhenShown(device, 'Symbol not found', 'trackers/search-not-found');
   await device.pressButton('Close');
 
   await openWatchlist(device, [
@@ -54,7 +49,7 @@ test('watchlist', async ({ device }) => {
   await device.page.mouse.up();
   await liftRow(device, 'BTC', 0);
   await device.page.mouse.up();
-  await captureWhenShown(device, 'Move to top', 'watchlist-menu');
+  await captureWhenShown(device, 'Move to top', 'trackers/watchlist-menu');
 });
 
 test('security', async ({ device }) => {
@@ -66,10 +61,10 @@ test('security', async ({ device }) => {
   await captureScreen(device, 'trackers/security-scrubbing');
   await device.page.mouse.up();
   await device.pressButton('Sentiment,');
-  await captureWhenShown(device, 'Sentiment trend', 'sentiment');
+  await captureWhenShown(device, 'Sentiment trend', 'trackers/sentiment');
   await device.pressButton('Close');
   await device.pressButton(/Sample Wire ·/);
-  await captureWhenShown(device, 'Save to Inbox', 'story');
+  await captureWhenShown(device, 'Save to Inbox', 'trackers/story');
   await device.pressButton('Close');
   await captureTab(device, 'Financials', 'Year ended', 'financials-annual');
   await device.getField('Quarterly').click();
@@ -82,31 +77,31 @@ test('security', async ({ device }) => {
 test('filing and call', async ({ device }) => {
   await openWatchlist(device, [apple]);
   await device.pressButton('AAPL annual report');
-  await captureWhenShown(device, 'Risk Factors', 'filing-no-ai');
+  await captureWhenShown(device, 'Risk Factors', 'trackers/filing-no-ai');
   await device.pressButton('Management’s Discussion');
-  await captureWhenShown(device, 'Outlook', 'filing-section');
+  await captureWhenShown(device, 'Outlook', 'trackers/filing-section');
   await device.pressButton('Back');
   await device.pressButton('Financial Statements');
-  await captureWhenShown(device, 'Gross profit', 'filing-table');
+  await captureWhenShown(device, 'Gross profit', 'trackers/filing-table');
 
   await enableOnDeviceAi(device);
   await device.openDestination('Trackers');
   await device.pressButton('AAPL annual report');
   await device.setSwitch('Slow AI', true);
   await device.pressButton('Analyze filing');
-  await captureWhenShown(device, /^Writing “/, 'filing-running');
+  await captureWhenShown(device, /^Writing “/, 'trackers/filing-running');
   await device.setSwitch('Slow AI', false);
   await device.getButton('Open page').click({ timeout: SLOW_JOB_TIMEOUT_MS });
-  await captureWhenShown(device, /^Written by AI from sample data/, 'filing-analysis');
+  await captureWhenShown(device, /^Written by AI from sample data/, 'trackers/filing-analysis');
 
   await device.openDestination('Trackers');
   await device.pressButton('AAPL earnings call');
   await selectTab(device, 'Q&A');
-  await captureWhenShown(device, /^Priya Nair$/, 'call');
+  await captureWhenShown(device, /^Priya Nair$/, 'trackers/call');
   await device.pressButton('Analyze call');
-  await captureWhenShown(device, 'Open page', 'call-analyzed');
+  await captureWhenShown(device, 'Open page', 'trackers/call-analyzed');
   await device.pressButton('Open page');
-  await captureWhenShown(device, /^Written by AI/, 'call-analysis');
+  await captureWhenShown(device, /^Written by AI/, 'trackers/call-analysis');
 });
 
 test('pasted transcript', async ({ device }) => {
@@ -114,25 +109,25 @@ test('pasted transcript', async ({ device }) => {
   await selectTab(device, 'Earnings');
   await device.pressButton('Paste a transcript');
   await device.pressButton('Save transcript');
-  await captureWhenShown(device, 'Name the call.', 'paste-error');
+  await captureWhenShown(device, 'Name the call.', 'trackers/paste-error');
   await device.getField('Call name').fill('Investor day in Shanghai, with a name long enough to wrap');
   await device.getField('Transcript').fill('李明：本季度收入增长了百分之八。\nسارة: شكرا لكم على الحضور.');
   await device.pressButton('Back');
-  await captureWhenShown(device, 'Discard your changes?', 'paste-discard');
+  await captureWhenShown(device, 'Discard your changes?', 'trackers/paste-discard');
   await device.pressButton('Keep editing');
   await device.pressButton('Save transcript');
-  await captureWhenShown(device, /^李明$/, 'call-pasted');
+  await captureWhenShown(device, /^李明$/, 'trackers/call-pasted');
   await selectTab(device, 'Q&A');
-  await captureWhenShown(device, 'Nothing here', 'call-without-questions');
+  await captureWhenShown(device, 'Nothing here', 'trackers/call-without-questions');
 });
 
 test('topics', async ({ device }) => {
   await device.openDestination('Trackers');
   await selectTab(device, 'Topics');
-  await captureWhenShown(device, 'No topics yet', 'topics-empty');
+  await captureWhenShown(device, 'No topics yet', 'trackers/topics-empty');
   await device.pressButton('New topic');
   await device.pressButton('Save topic');
-  await captureWhenShown(device, 'Enter at least one keyword.', 'topic-form');
+  await captureWhenShown(device, 'Enter at least one keyword.', 'trackers/topic-form');
   await device.getField('Keywords').fill('heat pumps, grid batteries');
   await device.getField('Name (optional)').fill('Energy');
   await device.getField('Sample Daily').click();
@@ -145,34 +140,34 @@ test('topics', async ({ device }) => {
   await device.commitChanges(
     ['固态电池', 'الطاقة الشمسية'].map(keyword => createRecord('topic', { keywords: [keyword], sources: ['digest'] })),
   );
-  await captureWhenShown(device, '固态电池', 'topics');
+  await captureWhenShown(device, '固态电池', 'trackers/topics');
   await device.pressButton('固态电池');
-  await captureWhenShown(device, 'No news yet', 'topic-empty');
+  await captureWhenShown(device, 'No news yet', 'trackers/topic-empty');
 });
 
 test('loading, failure and offline states', async ({ device }) => {
   const unknownSecurity = { ...apple, symbol: 'GONE', name: 'A delisted company with a very long name' };
   await openWatchlist(device, [unknownSecurity]);
   await device.pressButton('GONE');
-  await captureWhenShown(device, 'Symbol not found', 'security-not-found');
+  await captureWhenShown(device, 'Symbol not found', 'trackers/security-not-found');
 
   await openSecurity(device, bitcoin);
-  await captureWhenShown(device, 'Sentiment, 30 days', 'security-crypto');
+  await captureWhenShown(device, 'Sentiment, 30 days', 'trackers/security-crypto');
   await device.page.route('**/market/**', route => route.abort());
   await device.launch();
   await expect(device.getField('Capture a thought')).toBeVisible();
   await device.setSwitch('Airplane mode', true);
   await device.openDestination('Trackers');
-  await captureWhenShown(device, /^as of/, 'watchlist-offline');
+  await captureWhenShown(device, /^as of/, 'trackers/watchlist-offline');
   await getWatchlistRow(device, 'BTC').click();
-  await captureWhenShown(device, 'Couldn’t be updated', 'security-offline');
+  await captureWhenShown(device, 'Couldn’t be updated', 'trackers/security-offline');
   await device.openScreen('Security', microsoft);
-  await captureWhenShown(device, 'This needs a connection', 'security-offline-uncached');
+  await captureWhenShown(device, 'This needs a connection', 'trackers/security-offline-uncached');
 
   await device.page.route('**/market/**', () => {});
   await device.setSwitch('Airplane mode', false);
   await device.openScreen('Security', apple);
-  await captureWhenShown(device, 'Apple Inc. · Stock', 'security-loading');
+  await captureWhenShown(device, 'Apple Inc. · Stock', 'trackers/security-loading');
 });
 
 test('server without sources', async ({ device }) => {
@@ -180,5 +175,5 @@ test('server without sources', async ({ device }) => {
     route.fulfill({ json: { isConfigured: false, isSample: false, feeds: [] } }),
   );
   await device.openDestination('Trackers');
-  await captureWhenShown(device, 'Market data isn’t set up on this server', 'not-configured');
+  await captureWhenShown(device, 'Market data isn’t set up on this server', 'trackers/not-configured');
 });

@@ -32,6 +32,7 @@ export * from './SearchField';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './Sheet';
+export * from './ShowMoreButton';
 export * from './Skeleton';
 export * from './TabStrip';
 export * from './TextField';

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ListGroup } from '../common';
-import { ShowMoreRow } from '../search/ShowMoreRow';
+import { ListGroup, ShowMoreButton } from '../common';
 
 const INITIAL_ROW_COUNT = 3;
 
@@ -11,7 +10,7 @@ export function GapGroup({ label, children: rows }: { label: string; children: R
   return (
     <ListGroup label={label}>
       {isExpanded ? rows : rows.slice(0, INITIAL_ROW_COUNT)}
-      {!isExpanded && rows.length > INITIAL_ROW_COUNT && <ShowMoreRow onPress={() => setIsExpanded(true)} />}
+      {!isExpanded && rows.length > INITIAL_ROW_COUNT && <ShowMoreButton onPress={() => setIsExpanded(true)} />}
     </ListGroup>
   );
 }

@@ -3,9 +3,8 @@ import { getPageTitle } from '../../domain/pages/pageText';
 import { formatCount } from '../../domain/text/formatCount';
 import { useBacklinks } from '../../hooks/search/useIndexQueries';
 import { openPage } from '../../navigation/navigator';
-import { ListGroup, ListRow } from '../common';
+import { ListGroup, ListRow, ShowMoreButton } from '../common';
 import { PageIconTile } from '../pages/PageIconTile';
-import { ShowMoreRow } from './ShowMoreRow';
 
 const INITIAL_LINK_COUNT = 8;
 const LINK_COUNT_STEP = 40;
@@ -26,7 +25,7 @@ export const BacklinksSection = memo(function BacklinksSection({ pageId }: { pag
           onPress={() => openPage(page.id, blockId)}
         />
       ))}
-      {backlinks.pageCount > limit && <ShowMoreRow onPress={() => setLimit(limit + LINK_COUNT_STEP)} />}
+      {backlinks.pageCount > limit && <ShowMoreButton onPress={() => setLimit(limit + LINK_COUNT_STEP)} />}
     </ListGroup>
   );
 });

@@ -2,9 +2,8 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../constants/theme';
-import { ListGroup } from '../common';
+import { ListGroup, ShowMoreButton } from '../common';
 import type { SwitcherItem, SwitcherSection } from './buildSwitcherSections';
-import { ShowMoreRow } from './ShowMoreRow';
 import { SwitcherRow } from './SwitcherRow';
 
 const SELECTED_ROW_OFFSET = sizes.row * 3;
@@ -71,7 +70,7 @@ export function SwitcherList({
                 />
               </View>
             ))}
-            {isPaged && onShowMore && <ShowMoreRow onPress={onShowMore} />}
+            {isPaged && onShowMore && <ShowMoreButton onPress={onShowMore} />}
           </ListGroup>
         ))}
       </View>

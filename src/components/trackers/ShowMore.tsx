@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '../common';
+import { ShowMoreButton } from '../common';
 
 interface ShowMoreProps<Item> {
   items: readonly Item[];
@@ -9,18 +9,13 @@ interface ShowMoreProps<Item> {
 }
 
 /** Reveals a long list in pages, for a list that shares its scroll view with other content. */
-export function ShowMore<Item>({
-  items,
-  pageSize = 20,
-  label = 'Show more',
-  children,
-}: ShowMoreProps<Item>): ReactElement {
+export function ShowMore<Item>({ items, pageSize = 20, label, children }: ShowMoreProps<Item>): ReactElement {
   const [visibleCount, setVisibleCount] = useState(pageSize);
   return (
     <>
       {children(items.slice(0, visibleCount))}
       {items.length > visibleCount && (
-        <Button label={label} variant="plain" isCompact onPress={() => setVisibleCount(visibleCount + pageSize)} />
+        <ShowMoreButton label={label} onPress={() => setVisibleCount(visibleCount + pageSize)} />
       )}
     </>
   );

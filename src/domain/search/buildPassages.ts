@@ -1,12 +1,12 @@
 import { uniq } from 'es-toolkit';
 import { getBlockPlainText, listBlockLinks, listBlockTags } from '../blocks/blockText';
+import { findSplitIndex } from '../text/findSplitIndex';
 import type { PassageAnchor, PassageDraft, TextSource } from './passageTypes';
 import { listTagAncestry } from './tagPaths';
 
 /** Sources are grouped up to this total length of stored content. */
 const MAX_GROUP_LENGTH = 1000;
 const MAX_PASSAGE_LENGTH = 1500;
-const SPLIT_SEPARATORS = ['\n', '. ', '。', ' '];
 
 export interface SourceGroup {
   /** Equal keys mean equal passages, so only groups with a new key are parsed. */
@@ -57,10 +57,7 @@ function findPassageEnd(text: string, startIndex: number): number {
   const remainingLength = text.length - startIndex;
   if (remainingLength <= MAX_PASSAGE_LENGTH) return text.length;
   const partLength = Math.ceil(remainingLength / Math.ceil(remainingLength / MAX_PASSAGE_LENGTH));
-  const part = text.slice(startIndex, startIndex + partLength);
-  const separator = SPLIT_SEPARATORS.find(candidate => part.lastIndexOf(candidate) > partLength / 2);
-  if (separator) return startIndex + part.lastIndexOf(separator) + separator.length;
-  return startIndex + part.replace(/[\ud800-\udbff]$/, '').length;
+  return startIndex + findSplitIndex(text.slice(startIndex), partLength);
 }
 
 /** Returns one passage for `group`, several when its text is long, or none when it is blank. */

@@ -3,7 +3,7 @@ import { bindPageLink, readBindings, type LinkedPage } from '../../domain/inline
 import { ORDER_STEP } from '../../domain/records/orderKeys';
 import { createRecord, updateRecord, type RecordChange } from '../../domain/records/recordChanges';
 import type { Block } from '../../domain/records/recordTypes';
-import { findPagesByTitles } from '../../storage/editor/linkedPageRepository';
+import { findPageByTitle } from '../../storage/editor/linkedPageRepository';
 import { listBlocksWithMissingTarget } from '../../storage/graph/gapRepository';
 import { getLastBlockOrder } from '../../storage/pages/blockRepository';
 import { createPage } from '../pages/createPage';
@@ -21,7 +21,7 @@ function bindTarget(block: Block, title: string, pageId: string): RecordChange {
 /** Creates the page `title` unless it exists, and binds the links that were missing it. Returns the page's id. */
 export async function createMissingPage(workspace: Workspace, title: string): Promise<string> {
   const { database, store } = workspace;
-  const existingPage = (await findPagesByTitles(database, [title])).get(title);
+  const existingPage = await findPageByTitle(database, title);
   const pageId = existingPage?.id ?? (await createPage(workspace, { title }));
   const blocks = await listBlocksWithMissingTarget(database, title);
   await store.commitAction(

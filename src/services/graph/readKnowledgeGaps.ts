@@ -1,4 +1,4 @@
-import { keyBy, upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit';
 import type { SqlDatabase } from '../../platform/storage';
 import { findPagesByTitles } from '../../storage/editor/linkedPageRepository';
 import {
@@ -9,7 +9,7 @@ import {
   type MentionedTitle,
   type PagePair,
 } from '../../storage/graph/gapRepository';
-import { listPageLabels, type PageLabel } from '../../storage/search/pageSearchRepository';
+import { findPageLabelsById, type PageLabel } from '../../storage/search/pageSearchRepository';
 import type { Workspace } from '../workspace/Workspace';
 
 const MAX_GAPS_PER_KIND = 20;
@@ -49,11 +49,10 @@ async function listConceptsWithoutPage(
 }
 
 async function buildLinkSuggestions(database: SqlDatabase, pairs: readonly PagePair[]): Promise<LinkSuggestion[]> {
-  const pages = await listPageLabels(
+  const pagesById = await findPageLabelsById(
     database,
     pairs.flatMap(pair => [pair.pageId, pair.similarPageId ?? '']),
   );
-  const pagesById = keyBy(pages, page => page.id);
   return pairs.flatMap(({ pageId, similarPageId }) => {
     const page = pagesById[pageId];
     return page ? { page, similarPage: pagesById[similarPageId ?? ''] ?? null } : [];

@@ -1,4 +1,4 @@
-import { difference, keyBy } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import {
   coversTerms,
   fuseRankings,
@@ -9,7 +9,7 @@ import {
 import { listQuestionTerms } from '../../domain/search/matchExpressions';
 import type { Passage } from '../../domain/search/passageTypes';
 import type { PageScope } from '../../storage/search/pageScope';
-import { listPageLabels, type PageLabel } from '../../storage/search/pageSearchRepository';
+import { findPageLabelsById, type PageLabel } from '../../storage/search/pageSearchRepository';
 import { findPassages, scorePassagesByKeywords } from '../../storage/search/passageRepository';
 import { findPassageVectors } from '../../storage/search/vectorRepository';
 import type { Workspace } from '../workspace/Workspace';
@@ -71,11 +71,10 @@ export async function rankPassages(
     : new Map();
 
   const passages = await findPassages(database, [...keywordIds, ...similarities.keys()]);
-  const pages = await listPageLabels(
+  const pagesById = await findPageLabelsById(
     database,
     passages.map(passage => passage.pageId),
   );
-  const pagesById = keyBy(pages, page => page.id);
   const termLists = [terms, ...expansions.map(listQuestionTerms)];
   const signals = { terms, keywordScores, expansionScores, similarities };
 

@@ -1,4 +1,3 @@
-import { keyBy } from 'es-toolkit';
 import { getBlockPlainText } from '../../domain/blocks/blockText';
 import { formatLinkTarget, renameMarkers } from '../../domain/inline/bindings';
 import { parseBracketSpans } from '../../domain/inline/parseInline';
@@ -8,7 +7,7 @@ import { foldText } from '../../domain/search/searchTerms';
 import { buildSnippet } from '../../domain/search/snippets';
 import { findRecord } from '../../storage/replica/recordQueries';
 import { listLinkingBlocks } from '../../storage/search/linkRepository';
-import { listPageLabels, type PageLabel } from '../../storage/search/pageSearchRepository';
+import { findPageLabelsById, type PageLabel } from '../../storage/search/pageSearchRepository';
 import type { Workspace } from '../workspace/Workspace';
 import { getIndexer } from './Indexer';
 
@@ -35,11 +34,10 @@ export async function readBacklinks(workspace: Workspace, pageId: string, limit:
   const targetPage = pageCount > 0 ? await findRecord(database, 'page', pageId) : null;
   if (!targetPage) return { pageCount: 0, links: [] };
 
-  const pages = await listPageLabels(
+  const pagesById = await findPageLabelsById(
     database,
     links.map(({ block }) => block.pageId),
   );
-  const pagesById = keyBy(pages, page => page.id);
   const currentTarget = formatLinkTarget(targetPage.title);
   return {
     pageCount,

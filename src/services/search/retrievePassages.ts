@@ -1,10 +1,10 @@
-import { keyBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { getPageTitle } from '../../domain/pages/pageText';
 import { listQuestionTerms } from '../../domain/search/matchExpressions';
 import { findBestSegment } from '../../domain/search/snippets';
 import type { SqlDatabase } from '../../platform/storage';
 import { isScopeRestricted, type PageScope } from '../../storage/search/pageScope';
-import { listPageLabels } from '../../storage/search/pageSearchRepository';
+import { findPageLabelsById } from '../../storage/search/pageSearchRepository';
 import { listBodyPassages, listOpeningPassages } from '../../storage/search/passageRepository';
 import type { Workspace } from '../workspace/Workspace';
 import { rankPassages, type RankedPassage } from './rankPassages';
@@ -44,11 +44,10 @@ async function expandTitleMatch(database: SqlDatabase, match: RankedPassage): Pr
 
 async function listScopeOpenings(database: SqlDatabase, scope: PageScope, limit: number): Promise<RankedPassage[]> {
   const passages = await listOpeningPassages(database, scope, limit);
-  const pages = await listPageLabels(
+  const pagesById = await findPageLabelsById(
     database,
     passages.map(passage => passage.pageId),
   );
-  const pagesById = keyBy(pages, page => page.id);
   return passages.flatMap(passage => {
     const page = pagesById[passage.pageId];
     return page ? { passage, page, isRelated: false, isRelevant: false } : [];

@@ -1,3 +1,4 @@
+import { keyBy } from 'es-toolkit';
 import { MAX_PAGE_DEPTH } from '../../constants/limits';
 import { getPageTitle } from '../../domain/pages/pageText';
 import type { Page } from '../../domain/records/recordTypes';
@@ -31,6 +32,13 @@ export async function listPageLabels(database: SqlDatabase, pageIds: readonly st
     const path = titles.map(ancestorTitle => getPageTitle({ title: ancestorTitle })).join(' / ');
     return { id, title, icon, isDatabase: isDatabase === 1, path };
   });
+}
+
+export async function findPageLabelsById(
+  database: SqlDatabase,
+  pageIds: readonly string[],
+): Promise<Partial<Record<string, PageLabel>>> {
+  return keyBy(await listPageLabels(database, pageIds), page => page.id);
 }
 
 /** Returns the pages whose title or aliases match every word. A title that equals or starts with `text` ranks first. */

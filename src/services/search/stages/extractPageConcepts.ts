@@ -10,7 +10,7 @@ export async function extractPageConcepts(
 ): Promise<void> {
   if (!page) return;
   const [passage, nextPassage] = await listUnextractedPassages(database, page.pageId, 2);
-  const extractedAt = new Date(store.getTime()).toISOString();
+  const extractedAt = store.getTimestamp();
   await database.executeBatch([
     ...(passage ? buildConceptStatements(passage.id, extractConcepts(passage.text), extractedAt) : []),
     ...(nextPassage ? [] : [buildAdvanceStatement(page, 'extraction')]),
