@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { RunningTask } from '../../hooks/documents/useDocumentTask';
-import { ProgressCard } from '../common/ProgressCard';
+import { ProgressCard } from '../common';
 
 export function TaskProgressCard({ task }: { task: RunningTask }): ReactElement {
   const { label, pageNumber, pageCount, cancel } = task;

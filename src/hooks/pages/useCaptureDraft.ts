@@ -1,10 +1,8 @@
-import { useRef, useState } from 'react';
-import { z } from 'zod';
+import { useRef } from 'react';
 import { captureToInbox } from '../../services/pages/captureToInbox';
-import type { Preference } from '../../storage/preferences';
 import { showOpenToast } from '../core/toasts';
-import { usePreference } from '../core/usePreference';
 import { useRunOperation } from '../core/useRunOperation';
+import { useTextDraft } from '../core/useTextDraft';
 import { useOpenInbox } from './useInbox';
 
 interface CaptureDraft {
@@ -13,29 +11,17 @@ interface CaptureDraft {
   saveToInbox(): void;
 }
 
-const draftPreference: Preference<string> = { key: 'captureDraft', schema: z.string(), defaultValue: '' };
-
 /** The text in the capture bar. It is stored as it is typed, and cleared only after it is in the Inbox. */
 export function useCaptureDraft(): CaptureDraft {
-  const storedDraft = usePreference(draftPreference);
-  // A controlled input needs a synchronous update, and the preference's query updates asynchronously.
-  const [typedText, setTypedText] = useState<string | null>(null);
-  const latestTextRef = useRef('');
+  const { text, getText, setText } = useTextDraft('captureDraft');
   const isSavingRef = useRef(false);
   const runOperation = useRunOperation();
   const openInbox = useOpenInbox();
-  const text = typedText ?? storedDraft.value;
-
-  function setText(newText: string): void {
-    latestTextRef.current = newText;
-    setTypedText(newText);
-    storedDraft.setValue(newText);
-  }
 
   function saveToInbox(): void {
     if (text.trim() === '' || isSavingRef.current) return;
     isSavingRef.current = true;
-    latestTextRef.current = text;
+
     runOperation(async workspace => {
       try {
         await captureToInbox(workspace, text.trim());
@@ -43,7 +29,7 @@ export function useCaptureDraft(): CaptureDraft {
         isSavingRef.current = false;
       }
       // Characters typed during the save stay in the field.
-      if (latestTextRef.current.startsWith(text)) setText(latestTextRef.current.slice(text.length));
+      if (getText().startsWith(text)) setText(getText().slice(text.length));
       showOpenToast('Saved to your Inbox', openInbox);
     });
   }

@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { z } from 'zod';
 import { findSharedUrl } from '../../domain/surfaces/inboundEvents';
 import { goBack } from '../../navigation/navigator';
 import { getInboundProcessor } from '../../services/surfaces/InboundProcessor';
-import type { Preference } from '../../storage/preferences';
 import { showOpenToast } from '../core/toasts';
-import { usePreference } from '../core/usePreference';
 import { useRunOperation } from '../core/useRunOperation';
+import { useTextDraft } from '../core/useTextDraft';
 import { useOpenInbox } from '../pages/useInbox';
 
 interface CaptureForm {
@@ -17,24 +15,22 @@ interface CaptureForm {
   saveCapture(options: { savesArticle: boolean }): void;
 }
 
-const draftPreference: Preference<string> = { key: 'captureScreenDraft', schema: z.string(), defaultValue: '' };
-
 /** Typed text is kept as a draft. `suggestedText` comes from a link, and is stored only once the user edits or saves. */
 export function useCaptureForm(suggestedText: string = ''): CaptureForm {
-  const storedDraft = usePreference(draftPreference);
-  const [typedText, setTypedText] = useState<string | null>(null);
+  const draft = useTextDraft('captureScreenDraft');
+  const [hasTyped, setHasTyped] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const runOperation = useRunOperation();
   const openInbox = useOpenInbox();
-  const text = typedText ?? [storedDraft.value, suggestedText].filter(Boolean).join('\n\n');
+  const text = hasTyped ? draft.text : [draft.text, suggestedText].filter(Boolean).join('\n\n');
 
   return {
     text,
     isSaving,
     hasLink: findSharedUrl(text) !== null,
     setText(newText) {
-      setTypedText(newText);
-      storedDraft.setValue(newText);
+      setHasTyped(true);
+      draft.setText(newText);
     },
     saveCapture({ savesArticle }) {
       setIsSaving(true);
@@ -45,7 +41,7 @@ export function useCaptureForm(suggestedText: string = ''): CaptureForm {
           setIsSaving(false);
           throw error;
         }
-        storedDraft.setValue('');
+        draft.setText('');
         goBack();
         const isArticleDeferred = savesArticle && !workspace.platform.network.getState().isConnected;
         const message = isArticleDeferred

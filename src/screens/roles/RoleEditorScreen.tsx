@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { FormError } from '../../components/account/FormError';
-import { Button, FormTextField, IconButton, Screen } from '../../components/common';
-import { DiscardGuard } from '../../components/common/DiscardGuard';
+import { Button, DiscardGuard, FormTextField, IconButton, Screen } from '../../components/common';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { showUndoToast } from '../../hooks/core/toasts';
 import { useRunOperation } from '../../hooks/core/useRunOperation';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FormError } from '../../components/account/FormError';
-import { Button, FormTextField, Screen } from '../../components/common';
-import { DiscardGuard } from '../../components/common/DiscardGuard';
+import { Button, DiscardGuard, FormTextField, Screen } from '../../components/common';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { pastedTranscriptSchema } from '../../domain/trackers/transcripts';
 import { useServerForm } from '../../hooks/core/useServerForm';

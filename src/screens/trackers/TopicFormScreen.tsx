@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { FormError } from '../../components/account/FormError';
-import { Button, FormTextField, Screen } from '../../components/common';
-import { DiscardGuard } from '../../components/common/DiscardGuard';
+import { Button, DiscardGuard, FormTextField, Screen } from '../../components/common';
 import { SourcePicker } from '../../components/trackers/topics/SourcePicker';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { topicFormSchema } from '../../domain/trackers/topics';
