@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
-import { formatCount } from '../../domain/text/formatCount';
+import { describeUnsentWork } from '../../domain/account/describeUnsentWork';
+import { useRecordingSession } from '../../hooks/audio/useRecordingSession';
 import { showErrorToast } from '../../hooks/core/toasts';
+import { useScanDraft } from '../../hooks/documents/useScanDraft';
 import { useQueueCounts } from '../../hooks/sync/useSyncStatus';
 import { ConfirmSheet } from '../common';
 
 export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   const { session } = useServices();
   const { queuedCount } = useQueueCounts();
-  const hasUnsentChanges = queuedCount > 0;
+  const hasUnsavedRecording = useRecordingSession().draft !== null;
+  const hasUnsavedScan = useScanDraft().pages.length > 0;
+  const warning = describeUnsentWork({ queuedCount, hasUnsavedRecording, hasUnsavedScan });
+  const hasUnsentChanges = warning !== '';
 
   return (
     <ConfirmSheet
@@ -16,7 +21,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
       title={hasUnsentChanges ? 'Sign out and lose changes?' : 'Sign out?'}
       message={
         hasUnsentChanges
-          ? `${formatCount(queuedCount, 'change has', 'changes have')} not reached the server yet. Signing out erases everything on this device, including what is unsent.`
+          ? `${warning} Signing out erases everything on this device, including what is unsent.`
           : 'Your notes stay in your account. They are removed from this device, along with your AI keys.'
       }
       confirmLabel={hasUnsentChanges ? 'Sign out anyway' : 'Sign out'}
