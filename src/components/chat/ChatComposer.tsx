@@ -1,12 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
-import { z } from 'zod';
 import { fonts, shadows, sizes, spacing, typography } from '../../constants/theme';
 import { createThemedStyles, useColors, useColorSchemeName } from '../../context/ThemeContext';
 import { showErrorToast } from '../../hooks/core/toasts';
-import { usePreference } from '../../hooks/core/usePreference';
-import type { Preference } from '../../storage/preferences';
+import { useTextDraft } from '../../hooks/core/useTextDraft';
 import { IconButton } from '../common';
 
 interface ChatComposerProps {
@@ -16,20 +14,18 @@ interface ChatComposerProps {
   onStop?(): void;
 }
 
-const draftPreference: Preference<string> = { key: 'chatDraft', schema: z.string(), defaultValue: '' };
-
 /** The draft is stored as it is typed, and cleared only after the question is saved. */
 export function ChatComposer({ initialText, onSend, onStop }: ChatComposerProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const scheme = useColorSchemeName();
-  const storedDraft = usePreference(draftPreference);
-  const [typedText, setTypedText] = useState(initialText || null);
-  const text = typedText ?? storedDraft.value;
+  const draft = useTextDraft('chatDraft');
+  const [hasTyped, setHasTyped] = useState(false);
+  const text = initialText && !hasTyped ? initialText : draft.text;
 
   function changeText(newText: string): void {
-    setTypedText(newText);
-    storedDraft.setValue(newText);
+    setHasTyped(true);
+    draft.setText(newText);
   }
   const submission = useMutation({ mutationFn: onSend, onSuccess: () => changeText(''), onError: showErrorToast });
 

@@ -1,5 +1,6 @@
-import { ensureInbox, INBOX_PAGE_ID } from '../../domain/pages/inbox';
+import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
 import { openDetail } from '../../navigation/navigator';
+import { createInbox } from '../../services/pages/createInbox';
 import { countFilledBlocks } from '../../storage/pages/blockRepository';
 import { useReplicaQuery } from '../core/useReplicaQuery';
 import { useRunOperation } from '../core/useRunOperation';
@@ -16,8 +17,8 @@ export function useInboxCount(): number {
 export function useOpenInbox(): () => void {
   const runOperation = useRunOperation();
   return () =>
-    runOperation(async ({ store }) => {
-      await store.commitAction('inbox.create', [ensureInbox()]);
+    runOperation(async workspace => {
+      await createInbox(workspace);
       openDetail('Page', { pageId: INBOX_PAGE_ID });
     });
 }

@@ -1,5 +1,6 @@
 import { destinationNames, destinations } from '../../constants/destinations';
-import { ensureInbox, INBOX_PAGE_ID } from '../../domain/pages/inbox';
+import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
+import { createInbox } from '../../services/pages/createInbox';
 import { createPage } from '../../services/pages/createPage';
 import { activeRoute, openDestination, openPage, openScreen, replaceScreen } from '../navigator';
 import type { AppRoutes } from '../routeTypes';
@@ -14,7 +15,7 @@ function openSearch(params: AppRoutes['Search']): void {
   showScreen('Search', params);
 }
 
-export const newPageCommand: Command = {
+const newPageCommand: Command = {
   id: 'page.create',
   title: 'New page',
   icon: 'plus',
@@ -80,7 +81,7 @@ export const staticCommands: Command[] = [
     icon: 'inbox-outline',
     group: 'Go to',
     async run({ workspace }) {
-      await workspace.store.commitAction('inbox.create', [ensureInbox()]);
+      await createInbox(workspace);
       openPage(INBOX_PAGE_ID);
     },
   },

@@ -38,7 +38,7 @@ export const operatorsByType: Record<PropertyType, readonly [FilterOperator, ...
   multiSelect: ['hasAny', 'hasAll'],
 };
 
-export const MAX_WITHIN_DAY_COUNT = 36_500;
+const MAX_WITHIN_DAY_COUNT = 36_500;
 
 export function buildDefaultFilter({ id, type }: PropertyDefinition): ViewFilter {
   return { propertyId: id, op: operatorsByType[type][0], value: type === 'checkbox' ? true : null };
