@@ -1,3 +1,12 @@
+import { scheduleRefreshes } from '../surfaces/scheduleRefreshes';
 import type { Workspace } from '../workspace/Workspace';
+import { getRunMonitor } from './RunMonitor';
 
-export function startWriting(_workspace: Workspace): void {}
+export function startWriting(workspace: Workspace): void {
+  scheduleRefreshes(workspace, {
+    operation: 'Monitor writing and research runs',
+    refresh: getRunMonitor(workspace).refresh,
+    isAffectedBy: ({ entity }) => entity === 'job',
+  });
+  workspace.onClose(() => workspace.platform.overnightTask.cancel());
+}

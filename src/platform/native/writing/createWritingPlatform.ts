@@ -1,5 +1,6 @@
 import type { WritingPlatform } from '../../writingPlatform';
+import { systemOvernightTask } from './systemOvernightTask';
 
 export function createWritingPlatform(): WritingPlatform {
-  return {};
+  return { overnightTask: systemOvernightTask };
 }

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { AppText, Button, EmptyState, QueryBoundary, Screen } from '../../components/common';
+import { SuggestionCard } from '../../components/writing/SuggestionCard';
+import { formatCount } from '../../domain/text/formatCount';
+import { useRunUndoable } from '../../hooks/databases/useRunUndoable';
+import { useSuggestions } from '../../hooks/writing/useProjects';
+import { goBack } from '../../navigation/navigator';
+import type { RouteProps } from '../../navigation/routeTypes';
+import { acceptSuggestion, rejectSuggestions, type LocatedSuggestion } from '../../services/writing/suggestionCommands';
+
+/** Each decision brings the next suggestion into the list. */
+const MAX_VISIBLE_SUGGESTIONS = 20;
+
+export function SuggestionsScreen({ route }: RouteProps<'WritingSuggestions'>): ReactElement {
+  const { projectId } = route.params;
+  const suggestionsQuery = useSuggestions(projectId);
+  const runUndoable = useRunUndoable();
+  const suggestionCount = suggestionsQuery.data?.length ?? 0;
+
+  function handleAccept(suggestion: LocatedSuggestion): void {
+    runUndoable('Change made', workspace => acceptSuggestion(workspace, projectId, suggestion));
+  }
+
+  function handleReject(suggestions: LocatedSuggestion[]): void {
+    const ids = suggestions.map(({ id }) => id);
+    runUndoable(`${formatCount(ids.length, 'suggestion')} rejected`, workspace =>
+      rejectSuggestions(workspace, projectId, ids),
+    );
+  }
+
+  return (
+    <Screen
+      title="Editing pass"
+      subtitle={suggestionCount > 0 ? `${formatCount(suggestionCount, 'suggestion')} left` : undefined}
+    >
+      <QueryBoundary
+        query={suggestionsQuery}
+        emptyState={
+          <EmptyState
+            title="All reviewed"
+            message="The changes that you accepted are in your chapters."
+            action={{ label: 'Back to project', onPress: goBack }}
+          />
+        }
+      >
+        {suggestions => (
+          <>
+            {suggestions.slice(0, MAX_VISIBLE_SUGGESTIONS).map(suggestion => (
+              <SuggestionCard
+                key={suggestion.id}
+                suggestion={suggestion}
+                onAccept={() => handleAccept(suggestion)}
+                onReject={() => handleReject([suggestion])}
+              />
+            ))}
+            {suggestionCount > MAX_VISIBLE_SUGGESTIONS && (
+              <AppText isCentered variant="caption" color="textSecondary">
+                {suggestionCount - MAX_VISIBLE_SUGGESTIONS} more will show as you decide.
+              </AppText>
+            )}
+            <Button variant="plain" label="Reject all" onPress={() => handleReject(suggestions)} />
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
