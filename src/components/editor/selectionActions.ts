@@ -1,6 +1,7 @@
 import type { IconName } from '../../constants/icons';
 import type { Editor } from '../../context/EditorContext';
 import type { FootnoteBody } from '../../domain/blocks/blockDrafts';
+import { openGroundSheet } from '../research/openGroundSheet';
 
 export interface TextSelection {
   /** The selected text without markup. */
@@ -16,4 +17,10 @@ export interface SelectionAction {
 }
 
 /** The labelled buttons that lead the toolbar while text is selected. */
-export const selectionActions: SelectionAction[] = [];
+export const selectionActions: SelectionAction[] = [
+  {
+    title: 'Ground this',
+    icon: 'web',
+    run: ({ text, addFootnotes }, editor) => openGroundSheet(editor, text, addFootnotes),
+  },
+];

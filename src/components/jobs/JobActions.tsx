@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { canRetryJob, isJobActive } from '../../domain/jobs/jobStatus';
 import type { Job } from '../../domain/records/recordTypes';
+import { readWritingInput } from '../../domain/writing/writingTasks';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
-import { openPage } from '../../navigation/navigator';
+import { openPage, openScreen } from '../../navigation/navigator';
 import { cancelJob, retryJob, takeOverJob } from '../../services/jobs/jobCommands';
 import { useAiFixAction } from '../ai/useAiFixAction';
 import { Button, ButtonRow, type ButtonProps } from '../common';
@@ -26,6 +27,8 @@ function useJobActions(job: Job): ButtonProps[] {
     const retryAction = buildAction(job.status === 'failed' ? 'Retry' : 'Resume', retryJob);
     return fixAction ? [retryAction, { ...fixAction, variant: 'primary' }] : [retryAction];
   }
+  const projectId = readWritingInput(job)?.projectId;
+  if (projectId) return [{ label: 'Open project', onPress: () => openScreen('WritingProject', { projectId }) }];
   return resultPageId ? [{ label: 'Open page', onPress: () => openPage(resultPageId) }] : [];
 }
 

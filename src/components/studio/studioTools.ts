@@ -24,6 +24,7 @@ export const studioToolGroups: { label: string; tools: StudioTool[] }[] = [
   {
     label: 'Explore',
     tools: [
+      { label: 'Research', icon: 'web', tone: 'blue', route: 'Research', needsAi: true },
       { label: 'Graph', icon: 'graph-outline', tone: 'blue', route: 'Graph' },
       { label: 'Synthesis', icon: 'set-merge', tone: 'teal', route: 'Synthesis', needsAi: true },
       { label: 'Flashcards', icon: 'cards-outline', tone: 'teal', route: 'Flashcards' },

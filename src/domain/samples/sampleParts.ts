@@ -1,6 +1,7 @@
 import { researchSample } from './researchSample';
 import type { SamplePart } from './samplePages';
 import { tasksSample } from './tasksSample';
+import { writingSample } from './writingSample';
 
 /** Everything that "Add sample workspace" adds. */
-export const sampleParts: readonly SamplePart[] = [tasksSample, researchSample];
+export const sampleParts: readonly SamplePart[] = [writingSample, tasksSample, researchSample];

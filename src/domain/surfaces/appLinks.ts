@@ -4,6 +4,7 @@ import { validate as isUuid } from 'uuid';
 export type AppLink =
   | { type: 'home' | 'record' | 'focus' | 'jobs' }
   | { type: 'page'; pageId: string; blockId?: string }
+  | { type: 'writing'; projectId: string }
   | { type: 'capture'; text?: string }
   | { type: 'search'; query?: string };
 
@@ -17,6 +18,8 @@ export function buildAppUrl(link: AppLink): string {
   switch (link.type) {
     case 'page':
       return `sheaf://page/${link.pageId}${buildQuery('block', link.blockId)}`;
+    case 'writing':
+      return `sheaf://writing/${link.projectId}`;
     case 'capture':
       return `sheaf://capture${buildQuery('text', link.text)}`;
     case 'search':
@@ -47,6 +50,10 @@ export function parseAppUrl(url: string): AppLink | null {
     case 'page': {
       const pageId = parseId(pathSegment);
       return pageId ? { type, pageId, blockId: parseId(parameters.get('block')) } : null;
+    }
+    case 'writing': {
+      const projectId = parseId(pathSegment);
+      return projectId ? { type, projectId } : null;
     }
     case 'capture':
       return { type, text: parameters.get('text') ?? undefined };

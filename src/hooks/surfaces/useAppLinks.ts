@@ -18,6 +18,8 @@ async function openAppUrl(workspace: Workspace, url: string): Promise<void> {
       const block = link.blockId ? await findRecord(workspace.database, 'block', link.blockId) : null;
       return openPage(block?.pageId ?? link.pageId, link.blockId);
     }
+    case 'writing':
+      return openScreen('WritingProject', { projectId: link.projectId });
     case 'capture':
       return openScreen('Capture', link.text ? { text: link.text } : undefined);
     case 'search':

@@ -8,6 +8,7 @@ import { audioCommands } from './audioCommands';
 import type { Command } from './commandTypes';
 import { studyCommands } from './studyCommands';
 import { surfacesCommands } from './surfacesCommands';
+import { writingCommands } from './writingCommands';
 import { transferCommands } from './transferCommands';
 
 function openSearch(params: AppRoutes['Search']): void {
@@ -73,6 +74,7 @@ export const staticCommands: Command[] = [
   ...destinationCommands,
   ...surfacesCommands,
   ...audioCommands,
+  ...writingCommands,
   ...studyCommands,
   ...transferCommands,
   {

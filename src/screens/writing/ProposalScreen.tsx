@@ -62,7 +62,7 @@ function ProposalReview({ project, proposal }: { project: Project; proposal: Pro
         </ButtonRow>
       }
     >
-      <SegmentedControl options={versionOptions} value={version} onChange={setVersion} />
+      <SegmentedControl options={versionOptions} value={version} onChange={value => setVersion(value)} />
       {isOutline ? (
         <OutlineList chapters={version === 'new' ? proposal.chapters : project.chapters} />
       ) : (

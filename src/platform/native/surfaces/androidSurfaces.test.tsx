@@ -116,3 +116,12 @@ it.each([
 
   expect(getLastNotification()?.android?.asForegroundService).toBe(expectedValue);
 });
+
+it('starts a foreground service in the background when battery optimisation is off', async () => {
+  AppState.currentState = 'background';
+  jest.mocked(notifee.isBatteryOptimizationEnabled).mockResolvedValueOnce(false);
+
+  await presentOngoingNotifications([job]);
+
+  expect(getLastNotification()?.android?.asForegroundService).toBe(true);
+});

@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { RecordingNotificationManager } from 'react-native-audio-api';
 import notifee from 'react-native-notify-kit';
 import type { LiveStatus } from '../../../domain/surfaces/liveStatus';
+import { canStartServiceInBackground } from '../writing/canStartServiceInBackground';
 import { buildNotification, NOTIFICATION_ICON } from './buildNotification';
 
 const runningServices = { recording: false, job: false };
@@ -52,10 +53,12 @@ async function presentRecording(status: LiveStatus | undefined): Promise<void> {
   runningServices.recording = status !== undefined;
 }
 
-/** A foreground service keeps the job running after the user leaves. Android refuses to start one from the background. */
+/** A foreground service keeps the job running after the user leaves, and after a background task's time limit. */
 async function presentJob(status: LiveStatus | undefined): Promise<void> {
   if (!status && runningServices.job) await notifee.stopForegroundService();
-  runningServices.job = status !== undefined && (runningServices.job || AppState.currentState === 'active');
+  runningServices.job =
+    status !== undefined &&
+    (runningServices.job || AppState.currentState === 'active' || (await canStartServiceInBackground()));
   await presentNotification('status-job', status, runningServices.job);
 }
 
