@@ -21,8 +21,6 @@ export interface ActiveRecorder {
 }
 
 export interface AudioRecorder {
-  /** True from a start until its stop, for the whole process. */
-  isActive(): boolean;
   /**
    * Writes compressed segments whose names sort in recording order. `outputDirectory` is under
    * `FileStore.persistentDirectory`. The segment that is open when the process dies is unreadable.

@@ -58,12 +58,8 @@ class BrowserRecorder implements ActiveRecorder {
     await this.context.close();
   }
 
-  isActive(): boolean {
-    return this.stream.active;
-  }
-
   handleCallChange(): void {
-    if (this.isActive() && this.status !== 'paused') this.resume();
+    if (this.stream.active && this.status !== 'paused') this.resume();
   }
 
   async rotateSegment(): Promise<void> {
@@ -116,7 +112,6 @@ export function createBrowserRecorder(): AudioRecorder {
 
   return {
     segmentMime: SEGMENT_MIME,
-    isActive: () => recorder?.isActive() ?? false,
     async start(outputDirectory, listener) {
       if (phoneCall.getState()) throw new Error('The microphone is held by the simulated phone call');
       const stream = await navigator.mediaDevices.getUserMedia({ audio: true });

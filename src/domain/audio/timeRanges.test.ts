@@ -12,7 +12,7 @@ it.each([1_000_000, 14_000_000, 25_000_000])('covers three hours with clips unde
 
 it.each([
   [42, '42 sec'],
-  [59.8, '1 min'],
+  [59.8, '59 sec'],
   [3599, '1 h'],
   [3900, '1 h 5 min'],
 ])('formats %d seconds as "%s"', (durationSec, expectedText) => {

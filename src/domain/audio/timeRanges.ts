@@ -26,7 +26,7 @@ export function parseTimestamp(text: string): number | null {
 
 /** Returns "42 sec", "24 min" or "1 h 5 min". */
 export function formatDuration(durationSec: number): string {
-  if (durationSec < 59.5) return `${Math.round(durationSec)} sec`;
+  if (durationSec < 60) return `${Math.floor(durationSec)} sec`;
   const minuteCount = Math.round(durationSec / 60);
   const hours = Math.floor(minuteCount / 60);
   const minutes = minuteCount % 60;

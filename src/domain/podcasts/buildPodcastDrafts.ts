@@ -38,14 +38,13 @@ export function buildPodcastDrafts(notes: PodcastNotes): BlockDraft[] {
   const keyPointDrafts = keyPoints.map(point => buildDraft('bullet', escapeInline(collapseWhitespace(point))));
   const chapterDrafts = chapters.map(({ title, startSec }) => buildDraft('bullet', formatTimedText(startSec, title)));
   const transcriptDrafts = paragraphs.flatMap(({ text, startSec }) =>
-    splitLongText(text).map(part => ({ ...buildDraft('text', formatTimedText(startSec, part)), indentLevel: 1 })),
+    splitLongText(text).map(part => buildDraft('text', formatTimedText(startSec, part))),
   );
   return [
     ...(episode ? [buildEpisodeLink(episode)] : []),
     ...buildSection('Summary', buildParagraphDrafts(summary.split('\n').filter(line => line.trim()))),
     ...buildSection('Key points', keyPointDrafts),
     ...buildSection(hasExactTimes ? 'Chapters' : 'Chapters (estimated times)', chapterDrafts),
-    buildDraft('toggle', 'Transcript'),
-    ...transcriptDrafts,
+    ...buildSection('Transcript', transcriptDrafts),
   ];
 }

@@ -6,6 +6,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import type { Episode } from '../../domain/podcasts/podcastTypes';
 import { formatCount } from '../../domain/text/formatCount';
 import { getHostName } from '../../domain/text/getHostName';
+import { useRecentShows } from '../../hooks/audio/useRecentShows';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { goBack, openScreen } from '../../navigation/navigator';
 import type { RouteProps } from '../../navigation/routeTypes';
@@ -22,6 +23,7 @@ export function PodcastEpisodesScreen({ route }: RouteProps<'PodcastEpisodes'>):
   const { feedUrl } = route.params;
   const workspace = useWorkspace();
   const runOperation = useRunOperation();
+  const { rememberShow } = useRecentShows();
   const [selectedEpisode, setSelectedEpisode] = useState<Episode | null>(null);
   const feedQuery = useQuery({
     queryKey: ['podcastFeed', feedUrl],
@@ -30,6 +32,7 @@ export function PodcastEpisodesScreen({ route }: RouteProps<'PodcastEpisodes'>):
   const feed = feedQuery.data;
 
   function summarizeEpisode(episode: Episode): void {
+    rememberShow({ title: episode.showTitle, feedUrl });
     runOperation(async () => openScreen('Job', { jobId: await startEpisodeSummary(workspace, episode) }));
   }
 

@@ -5,6 +5,7 @@ import { TranscriptionJobCard } from '../../components/audio/TranscriptionJobCar
 import { Banner, CardList, EmptyState, GroupLabel, QueryBoundary, Screen } from '../../components/common';
 import { JobRow } from '../../components/jobs/JobRow';
 import { PodcastSourceForm } from '../../components/podcasts/PodcastSourceForm';
+import { RecentShowsGroup } from '../../components/podcasts/RecentShowsGroup';
 import { spacing } from '../../constants/theme';
 import { usePlatform } from '../../context/ServicesContext';
 import type { Job } from '../../domain/records/recordTypes';
@@ -31,6 +32,7 @@ export function PodcastScreen(): ReactElement {
       {!isConnected && <Banner icon="cloud-off-outline" message="You’re offline. Feeds and links need a connection." />}
       <PodcastSourceForm />
       {unfinishedJob && <TranscriptionJobCard job={unfinishedJob} />}
+      <RecentShowsGroup />
       {earlierJobs.length > 0 && <GroupLabel>Past summaries</GroupLabel>}
     </View>
   );

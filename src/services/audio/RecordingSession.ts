@@ -86,8 +86,7 @@ export class RecordingSession {
   recoverRecording(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const draft = await readDraft(this.workspace);
-      // A background task can open the workspace while the app is still recording.
-      if (!draft || this.workspace.platform.audioRecorder.isActive()) return;
+      if (!draft) return;
       this.state.setState({ draft });
       await this.saveDraft('appClosed');
     });
@@ -111,9 +110,10 @@ export class RecordingSession {
     this.waveformSavedAtSec = 0;
     try {
       this.recorder = await platform.audioRecorder.start(getSegmentDirectory(this.workspace, draft), listener);
-    } catch (cause) {
+    } catch (error) {
+      platform.logError('Start the recorder', error);
       await deleteDraft(this.workspace, draft);
-      throw Object.assign(new UserFacingError(MICROPHONE_BUSY_MESSAGE), { cause });
+      throw new UserFacingError(MICROPHONE_BUSY_MESSAGE);
     }
   }
 

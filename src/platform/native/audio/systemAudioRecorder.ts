@@ -14,6 +14,7 @@ import type { ActiveRecorder, AudioRecorder, RecorderListener, RecorderStatus } 
 const SEGMENT_DURATION_SEC = 30;
 /** Ten buffers a second, used only for the level meter. */
 const METER_OPTIONS = { sampleRate: 16_000, bufferLength: 1600, channelCount: 1 };
+const AUDIO_FOCUS = 'gainTransientExclusive';
 const STALL_CHECK_INTERVAL_MS = 2000;
 
 /** The library returns its failures instead of throwing them. */
@@ -63,6 +64,8 @@ class SystemRecorder implements ActiveRecorder {
   }
 
   resume(): boolean {
+    // After a permanent loss of audio focus, Android reports no further interruption until it is requested again.
+    AudioManager.observeAudioInterruptions(AUDIO_FOCUS);
     this.recorder.resume();
     this.setStatus(this.recorder.isPaused() ? 'interrupted' : 'recording');
     return this.status === 'recording';
@@ -86,7 +89,7 @@ class SystemRecorder implements ActiveRecorder {
   }
 
   private observeSystem(): void {
-    AudioManager.observeAudioInterruptions('gainTransientExclusive');
+    AudioManager.observeAudioInterruptions(AUDIO_FOCUS);
     this.subscriptions = [
       AudioManager.addSystemEventListener('interruption', ({ type }) => this.handleInterruption(type)),
       // The buttons of Android's notification have already acted on the native recorder.
@@ -125,7 +128,6 @@ class SystemRecorder implements ActiveRecorder {
 
 export const systemAudioRecorder: AudioRecorder = {
   segmentMime: 'audio/mp4',
-  isActive: () => LibraryRecorder.isRecordingOngoing(),
   async start(outputDirectory, listener) {
     const recorder = new SystemRecorder(listener);
     try {
