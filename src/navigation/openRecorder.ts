@@ -1,4 +1,3 @@
-import type { RecordingKind } from '../domain/audio/recordingDraft';
 import { getRecordingSession } from '../services/audio/RecordingSession';
 import type { Workspace } from '../services/workspace/Workspace';
 import { openScreen } from './navigator';

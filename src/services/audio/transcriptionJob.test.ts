@@ -2,16 +2,18 @@ import { enableFakeAi } from '../../../test/support/ai';
 import { recordAndTranscribe, waitForTranscription } from '../../../test/support/audio';
 import { openTestWorkspace, type TestWorkspace } from '../../../test/support/openTestWorkspace';
 import { editBlockText, readBlockTexts } from '../../../test/support/records';
+import { searchTitles } from '../../../test/support/searchIndex';
 import { AiError } from '../../agent/AiError';
 import { actionItemsPrompt, meetingSummaryPrompt } from '../../agent/prompts/audioPrompts';
 import { getTodoBlockId, readActionItems } from '../../domain/audio/actionItems';
 import { readTranscriptLines } from '../../domain/audio/transcriptLines';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
+import { getAiSettingsStore } from '../ai/aiSettingsStore';
 import { retryJob } from '../jobs/jobCommands';
 import { findLocalMediaFile } from '../media/getMediaFile';
 import { addActionItemsAsTodos, editTranscriptLine } from './meetings';
 import { startTranscription } from './startTranscription';
-import { NO_TRANSCRIBER_MESSAGE, SPEECH_DENIED_MESSAGE } from './transcribeClips';
+import { getTranscriber, NO_TRANSCRIBER_MESSAGE, SPEECH_DENIED_MESSAGE } from './transcribeClips';
 
 let workspace: TestWorkspace;
 
@@ -46,6 +48,26 @@ describe('transcription', () => {
       { text: 'The cells failed.', startSec: 0 },
       { text: 'Priya will repeat the run.', startSec: 30 },
     ]);
+  });
+
+  it.each([
+    ['the source is on-device and a provider could transcribe', 'onDevice', 'transcriber'],
+    ['the selected provider cannot transcribe', 'custom', null],
+  ] as const)('uses the system recogniser when %s', async (_case, sourceId, transcriptionModelId) => {
+    const limits = { contextTokens: 8000, maxOutputTokens: 1000 };
+    const custom = { ...limits, endpointUrl: '', modelId: null, embeddingModelId: null, transcriptionModelId };
+    await getAiSettingsStore(workspace).updateSettings(() => ({ sourceId, providers: { custom } }));
+
+    const { transcribeAudio } = await getTranscriber(workspace);
+
+    expect(transcribeAudio).toBe(workspace.platform.speechRecognizer.transcribeAudio);
+  });
+
+  it('makes a meeting’s page searchable by its transcript', async () => {
+    queueTranscripts('The zirconia pellets cracked.');
+    await recordAndTranscribe(workspace, 'meeting');
+
+    expect(await searchTitles(workspace, 'zirconia')).toEqual([expect.stringMatching(/^Meeting/)]);
   });
 
   it('repeats only the failed segment on a retry', async () => {
