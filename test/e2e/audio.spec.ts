@@ -88,6 +88,7 @@ test('a long audio file reaches the provider in clips', async ({ device, aiStub 
   await device.pressButton('Choose an audio file');
   await (await fileChooser).setFiles({ name: 'Lecture.wav', mimeType: 'audio/wav', buffer: generateToneWav(130) });
 
+  await expect(device.getText('Transcribing part 2 of 2')).toBeVisible();
   await expect(device.getButton('Open page')).toBeVisible();
   expect(listUploads(aiStub).map(upload => upload.includes('WAVEfmt'))).toEqual([true, true]);
 });

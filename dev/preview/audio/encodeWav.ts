@@ -4,7 +4,7 @@ const MAX_SAMPLE_VALUE = 0x7fff;
 
 /** Encodes mono `samples` from -1 to 1 as a 16-bit PCM WAV file. */
 export function encodeWav(samples: Float32Array, sampleRate: number): Uint8Array {
-  const pcm = Int16Array.from(samples, sample => Math.max(-1, Math.min(1, sample)) * MAX_SAMPLE_VALUE);
+  const pcm = new Int16Array(samples.map(sample => Math.max(-1, Math.min(1, sample)) * MAX_SAMPLE_VALUE));
   const encodeText = (text: string): Uint8Array => new TextEncoder().encode(text);
   const fields = [
     encodeText('RIFF'),

@@ -1,5 +1,5 @@
+import { chunk, meanBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { resampleWaveform } from '../../domain/media/playback';
 
 export const RECENT_LEVEL_COUNT = 40;
 const WAVEFORM_BAR_COUNT = 120;
@@ -19,8 +19,9 @@ export class LevelHistory {
     this.state.setState(this.state.getInitialState());
   }
 
-  /** Returns the outline of the whole recording as whole percentages. */
+  /** Returns percentages over the whole recording. They are means, because the peaks of speech are nearly constant. */
   getWaveform(): number[] {
-    return resampleWaveform(this.levels, WAVEFORM_BAR_COUNT).map(level => Math.round(level * 100));
+    const levelsPerBar = Math.max(1, Math.ceil(this.levels.length / WAVEFORM_BAR_COUNT));
+    return chunk(this.levels, levelsPerBar).map(levels => Math.round(100 * meanBy(levels, level => level ** 2)));
   }
 }
