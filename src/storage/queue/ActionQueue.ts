@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { chunk } from 'es-toolkit';
+import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Action, QueuedAction } from '../../domain/sync/actionTypes';
 import { describeAction, type ActionDescription } from '../../domain/sync/describeAction';
@@ -129,15 +130,17 @@ export class ActionQueue {
     return lastAction ? mergeBlockEdits(lastAction, action) : null;
   }
 
+  /** `actions` are in counter order. Each replaces the entry with its counter, or follows all entries. */
   private async write(actions: readonly QueuedAction[]): Promise<void> {
     const values: Record<string, string> = {};
-    const entries = new Map(this.entries.getState().map(entry => [entry.counter, entry]));
+    const entries = this.entries.getState().slice();
     for (const action of actions) {
       const json = JSON.stringify(action);
+      const entry = buildEntry(action, json);
       values[action.counter] = json;
-      entries.set(action.counter, buildEntry(action, json));
+      entries[sortedIndexBy(entries, entry, 'counter')] = entry;
     }
     await this.storage.setMany(values);
-    this.entries.setState([...entries.values()], true);
+    this.entries.setState(entries, true);
   }
 }
