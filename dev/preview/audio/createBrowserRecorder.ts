@@ -1,4 +1,5 @@
 import { measureLevel } from '../../../src/domain/audio/measureLevel';
+import { SEGMENT_DURATION_SEC } from '../../../src/domain/audio/recordingDraft';
 import type {
   ActiveRecorder,
   AudioRecorder,
@@ -9,7 +10,6 @@ import { addDeviceAction, addDeviceSwitch } from '../deviceControls';
 import { getPreviewFileStore } from '../media/getPreviewFileStore';
 
 const SEGMENT_MIME = 'audio/webm';
-const SEGMENT_DURATION_SEC = 30;
 const BITS_PER_SECOND = 48_000;
 const PROGRESS_INTERVAL_MS = 100;
 

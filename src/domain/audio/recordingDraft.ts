@@ -2,6 +2,8 @@ import dayjs from 'dayjs';
 import { z } from 'zod';
 
 export const MAX_RECORDING_DURATION_SEC = 2 * 60 * 60;
+/** An M4A file gets its index when it is closed, so a killed app loses up to this much audio. */
+export const SEGMENT_DURATION_SEC = 30;
 
 export const recordingDraftSchema = z.object({
   /** Becomes the id of the `recording` record. */

@@ -36,6 +36,18 @@ it('saves the segments in order with their start times', async () => {
   });
 });
 
+it('keeps a closed segment whose duration cannot be read', async () => {
+  const { session, recordingId } = await startTestRecording(workspace, 'meeting', [31, 4]);
+  jest.spyOn(workspace.platform.audioFiles, 'getDurationSec').mockResolvedValueOnce(null);
+
+  await session.finishRecording();
+
+  expect((await readRecording(workspace, recordingId)).segments).toMatchObject([
+    { durationSec: 30 },
+    { durationSec: 4 },
+  ]);
+});
+
 it('does not open the microphone when its permission is denied', async () => {
   workspace.platform.permissions.deniedNames.add('microphone');
 

@@ -1,5 +1,10 @@
 import { sortBy, sumBy } from 'es-toolkit';
-import { getDraftTitle, recordingKinds, type RecordingDraft } from '../../domain/audio/recordingDraft';
+import {
+  getDraftTitle,
+  recordingKinds,
+  SEGMENT_DURATION_SEC,
+  type RecordingDraft,
+} from '../../domain/audio/recordingDraft';
 import { buildBlockChanges, type BlockDraft } from '../../domain/blocks/blockDrafts';
 import type { AudioSegment } from '../../domain/media/playback';
 import { createRecord, type RecordChange } from '../../domain/records/recordChanges';
@@ -13,7 +18,7 @@ import { getSegmentDirectory } from './draftStorage';
 import { buildAudioDrafts } from './recordingBlocks';
 import { startTranscription } from './startTranscription';
 
-/** Copies the readable segments into media storage. The originals stay until the records are committed. */
+/** Copies the segments into media storage. The originals stay until the records are committed. */
 async function importSegments(
   workspace: Workspace,
   draft: RecordingDraft,
@@ -24,9 +29,12 @@ async function importSegments(
   const mediaChanges: RecordChange[] = [];
   let startSec = 0;
 
-  for (const { path, name } of sortBy(await files.listFiles(getSegmentDirectory(workspace, draft)), ['name'])) {
-    const durationSec = await audioFiles.getDurationSec(path);
-    if (!durationSec) continue;
+  const segmentFiles = sortBy(await files.listFiles(getSegmentDirectory(workspace, draft)), ['name']);
+  for (const [index, { path, name, byteCount }] of segmentFiles.entries()) {
+    // Only the last segment can be left open. An earlier one is kept even when its duration cannot be read.
+    const assumedDurationSec = index === segmentFiles.length - 1 ? 0 : SEGMENT_DURATION_SEC;
+    const durationSec = (await audioFiles.getDurationSec(path)) ?? assumedDurationSec;
+    if (durationSec === 0 || byteCount === 0) continue;
     const options = { pageId, id: deriveId('recordingSegment', draft.id, name), keepsSource: true };
     const { change } = await importMedia(workspace, { path, name, mime: audioRecorder.segmentMime }, options);
     mediaChanges.push(change);

@@ -8,10 +8,9 @@ import {
   RecordingNotificationManager,
 } from 'react-native-audio-api';
 import { measureLevel } from '../../../domain/audio/measureLevel';
+import { SEGMENT_DURATION_SEC } from '../../../domain/audio/recordingDraft';
 import type { ActiveRecorder, AudioRecorder, RecorderListener, RecorderStatus } from '../../audioPlatform';
 
-/** An M4A file gets its index when it is closed, so a killed app loses up to this much audio. */
-const SEGMENT_DURATION_SEC = 30;
 /** Ten buffers a second, used only for the level meter. */
 const METER_OPTIONS = { sampleRate: 16_000, bufferLength: 1600, channelCount: 1 };
 const AUDIO_FOCUS = 'gainTransientExclusive';
