@@ -1,17 +1,22 @@
 import { mapValues } from 'es-toolkit';
 import { strToU8, zipSync } from 'fflate';
+import { listBlockLinks } from '../../src/domain/blocks/blockText';
 import { getCellValue } from '../../src/domain/databases/buildRow';
 import { listSelectedOptions } from '../../src/domain/databases/options';
 import { hasOptions, TITLE_PROPERTY } from '../../src/domain/databases/properties';
+import { compareByOrder } from '../../src/domain/records/orderKeys';
 import { entityNames } from '../../src/domain/records/recordDefaults';
-import type { EntityName } from '../../src/domain/records/recordTypes';
+import type { Block, EntityName, Page } from '../../src/domain/records/recordTypes';
+import { joinPath } from '../../src/domain/transfer/archivePaths';
 import type { ImportFormat } from '../../src/domain/transfer/importTypes';
+import { formatBlocksAsMarkdown } from '../../src/services/editor/markdownPages';
 import { planImport } from '../../src/services/transfer/import/planImport';
 import { runImport } from '../../src/services/transfer/import/runImport';
 import type { Workspace } from '../../src/services/workspace/Workspace';
 import { listRows } from '../../src/storage/databases/rowRepository';
 import { listProperties } from '../../src/storage/databases/schemaRepository';
-import { listRecordsInRange } from '../../src/storage/transfer/transferRepository';
+import { listPageBlocks } from '../../src/storage/pages/blockRepository';
+import { listLivePages, listRecordsInRange } from '../../src/storage/transfer/transferRepository';
 import { openTestWorkspace } from './openTestWorkspace';
 
 export type FileContent = string | Uint8Array;
@@ -56,4 +61,24 @@ export async function readTable({ database }: Workspace, databaseId: string, tit
       }),
     ),
   };
+}
+
+/** Returns the live pages in tree order, keyed by their titles below the top page, such as `Folder/Note`. */
+export async function readPagesByPath(workspace: Workspace) {
+  const pages = (await listLivePages(workspace.database)).sort(compareByOrder);
+  const pagesByPath: Record<string, Page & { blocks: Block[]; markdown: string; linkedIds: (string | null)[] }> = {};
+  async function addPage(page: Page, path: string) {
+    const blocks = await listPageBlocks(workspace.database, page.id);
+    const linkedIds = blocks.flatMap(listBlockLinks).map(link => link.pageId);
+    pagesByPath[path] = { ...page, blocks, linkedIds, markdown: await formatBlocksAsMarkdown(workspace, blocks) };
+    for (const child of pages.filter(({ parentId }) => parentId === page.id))
+      await addPage(child, joinPath(path, child.title));
+  }
+  for (const page of pages.filter(({ parentId }) => parentId === null)) await addPage(page, '');
+  return pagesByPath;
+}
+
+export async function importZip(contentsByPath: Record<string, FileContent>) {
+  const result = await importFile('Vault.zip', buildZip(contentsByPath));
+  return { ...result, pages: await readPagesByPath(result.workspace) };
 }

@@ -6,8 +6,9 @@ import type { ParsedCard, ParsedDeck } from '../importTypes';
 import { parseDelimitedText, parseRows } from '../tables/parseDelimitedText';
 
 const HEADER_LINE = '#(separator|html|tags|columns|notetype|deck|if matches|(?:guid|notetype|deck|tags) column):(.*)';
-const FIRST_HEADER_PATTERN = new RegExp(`^(?:.*\\n){0,5}${HEADER_LINE}`, 'i');
-const HEADER_PATTERN = new RegExp(`^${HEADER_LINE}`, 'gim');
+const HEADER_PATTERN = new RegExp(HEADER_LINE, 'gi');
+/** Captures the few lines, such as a title, that may precede the headers. */
+const HEADER_SECTION_PATTERN = new RegExp(`^((?:.*\\n){0,5}?)(?:${HEADER_LINE}(?:\\n[\\t ,;]*(?=\\n))*\\n?)+`, 'i');
 const METADATA_COLUMNS = ['guid', 'notetype', 'deck', 'tags'];
 
 const HTML_PATTERN = /<br ?\/?>|<\/(?:div|p|b|i|u|span|li|strong|em)>|<img |&nbsp;/i;
@@ -21,16 +22,18 @@ const delimitersByName = new Map(
 );
 
 export function hasAnkiHeaders(text: string): boolean {
-  return FIRST_HEADER_PATTERN.test(text);
+  return HEADER_SECTION_PATTERN.test(text);
 }
 
 function readAnkiRows(text: string): { headers: Map<string, string>; rows: string[][] } {
   const headers = new Map<string, string>();
-  const body = text.replace(HEADER_PATTERN, (_line, name: string, value: string) => {
+  const [section = '', leadingLines = ''] = HEADER_SECTION_PATTERN.exec(text) ?? [];
+  for (const [, name = '', value = ''] of section.matchAll(HEADER_PATTERN)) {
     // A spreadsheet pads the line with delimiters when it saves the file.
     headers.set(name.toLowerCase(), value.replace(/(.)[\t,; ]+$/, '$1').trim());
-    return '';
-  });
+  }
+  // The headers become blank lines, so that an error names the right line.
+  const body = leadingLines + section.slice(leadingLines.length).replace(/./g, '') + text.slice(section.length);
   const separator = headers.get('separator')?.toLowerCase() || undefined;
   return { headers, rows: parseRows(body, separator && (delimitersByName.get(separator) ?? separator)) };
 }
