@@ -4,6 +4,8 @@ import { chooseFiles } from './documentFlows';
 import { expect, test } from './fixtures';
 import { buildTextFile, buildZipFile, chooseFormat, receiveSharedFile } from './transferSteps';
 
+const LONG_PRESS_MS = 1000;
+
 test('imports a vault while offline', async ({ device }) => {
   await device.setSwitch('Airplane mode', true);
   await device.openScreen('ImportExport');
@@ -29,7 +31,7 @@ test('asks about an ambiguous date in a CSV, and exports the view with the answe
   await device.getText('April 3, 2027').click();
   await device.pressButton('Start import');
   await device.pressButton(/^Open$/);
-  await device.page.getByRole('tab', { name: 'Table' }).click();
+  await device.page.getByRole('tab', { name: 'Table' }).click({ delay: LONG_PRESS_MS });
   const { buffer } = await receiveSharedFile(device, 'Export as CSV');
 
   expect(buffer.toString()).toContain('Order ink,2027-04-03');

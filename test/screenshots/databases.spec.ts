@@ -77,7 +77,7 @@ test('database view settings and properties', async ({ device, page }) => {
   await page.getByRole('radio', { name: 'None' }).click();
   await captureAfter(device, ['Visible properties'], 'Edit properties', 'view-visibility');
   await captureAfter(device, ['Done', 'Add sort', 'Status', 'Add sort', 'Title', 'Add sort'], 'up to 3', 'view-sheet');
-  await captureAfter(device, ['Rename, duplicate or delete'], 'Delete view', 'view-menu');
+  await captureAfter(device, ['Rename, export or delete'], 'Delete view', 'view-menu');
   await captureAfter(device, ['Close', 'Page actions', 'Edit properties'], 'in this order', 'properties');
   await captureAfter(device, ['Topics Multi-select'], 'Add option', 'property');
   await captureAfter(device, ['Hydro'], 'Delete option', 'option-menu');

@@ -1,9 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
 import type { ColumnDraft } from '../../domain/databases/columns/columnDrafts';
 import { getPageTitle } from '../../domain/pages/pageText';
 import type { ImportPlan, PlannedPage, ScannedDeck } from '../../domain/transfer/importTypes';
 import { countPlannedContent, getConfirmedColumns, getPlanError } from '../../domain/transfer/planSummary';
-import { AppText, Button, ListGroup, Screen, SectionHeader } from '../common';
+import { AppText, Button, GroupLabel, ListGroup, Screen } from '../common';
 import { ColumnsPreview } from '../databases/columns/ColumnsPreview';
 import { ContentCountList } from './ContentCountList';
 import { DeckReview } from './DeckReview';
@@ -48,14 +50,14 @@ export function ImportPreview({
         footnote={`It all goes into one new page, “${getPageTitle(rootPage)}”. Deleting that page undoes the import.`}
       />
       {rootPage.table && rootPage.table.columns.length > 0 && (
-        <>
-          <SectionHeader title="Properties" />
+        <View style={styles.properties}>
+          <GroupLabel>Properties</GroupLabel>
           <ColumnsPreview
             columns={getConfirmedColumns(plan, rootPage)}
             rowTitles={rootPage.table.rowTitles}
             onChange={columns => setColumns(rootPage, columns)}
           />
-        </>
+        </View>
       )}
       {!rootPage.table && tablePages.length > 0 && (
         <ListGroup label="Databases">
@@ -76,3 +78,7 @@ export function ImportPreview({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  properties: { gap: spacing.sm },
+});

@@ -71,6 +71,12 @@ describe('parseMarkdown', () => {
     expect(drafts.map(getBlockText).join('')).toBe(text);
   });
 
+  it('keeps a table as text when a row has more cells than the header', () => {
+    const markdown = '| a | b |\n|---|---|\n| [[Plan|label]] | last |';
+
+    expect(parseMarkdown(markdown).map(getBlockText)).toEqual([markdown]);
+  });
+
   it('continues a long table under the same header', () => {
     const drafts = parseMarkdown(`| h |\n| - |\n${`| ${'x'.repeat(15_000)} |\n`.repeat(3)}`);
 

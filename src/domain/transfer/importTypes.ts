@@ -31,8 +31,8 @@ export interface ScannedNote {
 }
 
 export interface ParsedTable {
-  /** The lines above the header. */
-  preamble: string[];
+  /** The lines around the table, such as a title or a total. */
+  annotations: string[];
   titleColumnName: string;
   rowTitles: string[];
   columns: ColumnDraft[];

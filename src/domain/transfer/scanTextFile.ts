@@ -5,6 +5,7 @@ import type { FileKind } from './fileKinds';
 import type { ImportFormat, NoteDialect, ScannedDeck, ScannedNote, ScannedTable, SourceFile } from './importTypes';
 import { findNotionId, getViewCsvPath, removeNotionId } from './notes/notion';
 import { parseNote } from './notes/parseNote';
+import { cleanSpreadsheet } from './tables/cleanSpreadsheet';
 import { getFilledWidth, parseDelimitedText } from './tables/parseDelimitedText';
 import { parseTable } from './tables/parseTable';
 
@@ -24,7 +25,7 @@ const TAB_SEPARATED_PATTERN = /^\n*(?:"(?:[^"]|"")*"|[^\t\n]+)\t.*\S/;
 function isNote(kind: FileKind, text: string, { format, hasNotes }: ScanOptions): boolean {
   if (kind !== 'plainText') return kind === 'markdown';
   if (format === 'spreadsheet' || format === 'flashcards' || hasAnkiHeaders(text)) return false;
-  return hasNotes || !TAB_SEPARATED_PATTERN.test(text);
+  return hasNotes || (text.trim() !== '' && !TAB_SEPARATED_PATTERN.test(text));
 }
 
 /** Decides whether a text file is a note, a table or a deck, and parses what the preview needs. */
@@ -43,7 +44,9 @@ export function scanTextFile(file: SourceFile, kind: FileKind, text: string, opt
 
   const delimitedText = parseDelimitedText(text);
   const columnCount = delimitedText.rows.reduce((count, row) => Math.max(count, getFilledWidth(row)), 0);
-  const canBeDeck = options.format === 'markdown' && !options.hasNotes && !isNotion;
+  const isStandalone = !options.hasNotes && !isNotion;
+  const canBeDeck = isStandalone && options.format === 'markdown';
   if (canBeDeck && (kind === 'plainText' || columnCount === 2)) return scanDeck();
-  return { table: { ...parseTable(delimitedText, isNotion), path: getViewCsvPath(path), title } };
+  const table = parseTable(isStandalone ? cleanSpreadsheet(delimitedText) : delimitedText, isNotion);
+  return { table: { ...table, path: getViewCsvPath(path), title } };
 }

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { getUserMessage, UserFacingError } from '../../domain/errors';
+import { getUserMessage, logUnexpectedError } from '../../domain/errors';
 import type { ImportFormat, ImportPlan } from '../../domain/transfer/importTypes';
 import type { LocalFile } from '../../platform/files';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
@@ -134,7 +134,7 @@ export class TransferSession {
       setStep(await operation({ signal, onProgress: progress => setStep({ phase: 'running', progress }) }));
     } catch (error) {
       if (signal.aborted) return setStep({ phase: 'cancelled' });
-      if (!(error instanceof UserFacingError)) this.workspace.platform.logError('Transfer step failed', error);
+      logUnexpectedError(this.workspace.platform, 'Run transfer step', error);
       setStep({ phase: 'failed', message: getUserMessage(error) });
     }
   }

@@ -109,7 +109,7 @@ export function ViewSheet({
             onPress={() => setPanel({ name: 'visibility' })}
           />
           <ListRow
-            title="Rename, duplicate or delete"
+            title="Rename, export or delete"
             leading={<Icon name="dots-horizontal" />}
             onPress={() => sheet.close(onOpenViewMenu)}
           />

@@ -9,6 +9,8 @@ describe('parseDeck', () => {
       'metadata columns',
       '#separator:tab\n#guid column:1\n#notetype column:2\n#tags column:5\nx1\tBasic\tchat\tcat\tpets',
     ],
+    ['another delimiter than its header names', '#separator:tab\nchat;cat'],
+    ['a title', '#separator:tab\nMy cards\t\nchat\tcat'],
     ['no headers', 'chat\tcat'],
     ['column names', 'Question,Answer\nchat,cat'],
   ])('reads the sides from a file with %s', (_name, text) => {

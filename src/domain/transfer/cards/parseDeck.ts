@@ -13,6 +13,7 @@ const METADATA_COLUMNS = ['guid', 'notetype', 'deck', 'tags'];
 
 const HTML_PATTERN = /<br ?\/?>|<\/(?:div|p|b|i|u|span|li|strong|em)>|<img |&nbsp;/i;
 const MEDIA_PATTERN = /<img |\[sound:/i;
+const INPUT_PATTERN = /<input /i;
 const CLOZE_PATTERN = /\{\{c\d+::([^]*?)(?:::([^{}]*))?\}\}(?!\})/g;
 const COLUMN_NAME_PATTERN = /^(?:front|back|question|answer|term|definition|word|meaning|translation|prompt)s?$/i;
 const ROW_EXCERPT_LENGTH = 40;
@@ -35,12 +36,14 @@ function readAnkiRows(text: string): { headers: Map<string, string>; rows: strin
   // The headers become blank lines, so that an error names the right line.
   const body = leadingLines + section.slice(leadingLines.length).replace(/./g, '') + text.slice(section.length);
   const separator = headers.get('separator')?.toLowerCase() || undefined;
-  return { headers, rows: parseRows(body, separator && (delimitersByName.get(separator) ?? separator)) };
+  const delimiter = separator && (delimitersByName.get(separator) ?? separator);
+  // A spreadsheet saves with its own delimiter, whatever the header says.
+  return { headers, rows: parseRows(body, delimiter && body.includes(delimiter) ? delimiter : undefined) };
 }
 
 function readPlainRows(text: string): ReturnType<typeof readAnkiRows> {
-  const { preamble, rows } = parseDelimitedText(text);
-  return { headers: new Map(), rows: [...preamble.map(line => [line]), ...rows] };
+  const { annotations, rows } = parseDelimitedText(text);
+  return { headers: new Map(), rows: [...annotations.map(line => [line]), ...rows] };
 }
 
 /** The first filled field is the front and the others are the back. A cloze note hides all its gaps on one card. */
@@ -54,6 +57,11 @@ function buildSides(fields: readonly string[], lineBreak: string): Omit<ParsedCa
 function describeRejectedRows(rows: readonly string[][], problem: string): string[] {
   const excerpt = truncateToLine(rows[0]?.join(' ') ?? '', ROW_EXCERPT_LENGTH);
   return rows.length === 0 ? [] : [`Left out ${formatCount(rows.length, 'row')} ${problem}, such as “${excerpt}”.`];
+}
+
+function describeAffectedCards(cards: readonly ParsedCard[], pattern: RegExp, sentence: string): string[] {
+  const cardCount = cards.filter(({ front, back }) => pattern.test(front + back)).length;
+  return cardCount === 0 ? [] : [`${sentence} This affects ${formatCount(cardCount, 'card')}.`];
 }
 
 /** Parses an Anki text export, or delimited text with a card in each row. */
@@ -70,7 +78,8 @@ export function parseDeck(text: string, defaultDeckName: string): ParsedDeck {
     const fields = row.filter((_field, index) => !metadataIndexes.includes(index));
     const { front, back } = buildSides(fields, isHtml ? '<br>' : '\n');
     const deckName = row[getColumnIndex('deck')] || headers.get('deck') || defaultDeckName;
-    if (front === '' || (back === '' && fields.length === 1)) incompleteRows.push(row);
+    // Anki allows an empty back, but before the first card such a row is a title.
+    if (front === '' || (back === '' && (fields.length === 1 || cards.length === 0))) incompleteRows.push(row);
     else if (front.length + back.length + deckName.length > MAX_FIELD_LENGTH) oversizedRows.push(row);
     else cards.push({ front, back, deckName: deckName.replaceAll('::', ' / ') });
   }
@@ -80,13 +89,13 @@ export function parseDeck(text: string, defaultDeckName: string): ParsedDeck {
   const omissions = [
     ...describeRejectedRows(incompleteRows, 'without a front and a back'),
     ...describeRejectedRows(oversizedRows, `of more than ${formatCount(MAX_FIELD_LENGTH, 'character')}`),
+    ...describeAffectedCards(cards, MEDIA_PATTERN, 'A text export has only the names of pictures and sounds.'),
+    ...describeAffectedCards(
+      cards,
+      INPUT_PATTERN,
+      'Type-in boxes become blanks, without the answers that Anki’s scripts fill in.',
+    ),
   ];
-  const mediaCardCount = cards.filter(({ front, back }) => MEDIA_PATTERN.test(front + back)).length;
-  if (mediaCardCount > 0) {
-    omissions.push(
-      `A text export has no pictures or sounds. Their names stay on ${formatCount(mediaCardCount, 'card')}.`,
-    );
-  }
   if (rows.some(row => row[getColumnIndex('tags')])) omissions.push('Cards in Sheaf have a deck, but no tags.');
 
   const hasColumnNames = COLUMN_NAME_PATTERN.test(firstCard.front) && COLUMN_NAME_PATTERN.test(firstCard.back);

@@ -5,14 +5,17 @@ import { formatCount } from '../../text/formatCount';
 import { MAX_ROW_COUNT } from '../importLimits';
 
 export interface DelimitedText {
-  /** The rows above the first full one, such as a title, with their cells joined. */
-  preamble: string[];
+  /** The rows that are not part of the table, such as a title, with their cells joined. */
+  annotations: string[];
   rows: string[][];
 }
 
 /** In order of preference: a comma is the most likely to be part of a value. */
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_ROW_COUNT = 50;
+/** The header is the first row in which more than this share of the cells is filled. */
+const MIN_HEADER_SHARE = 2 / 3;
+const CODE_FENCE_PATTERN = /^```\w*(?=\n)|\n```\s*$/g;
 const EXCEL_DELIMITER_PATTERN = /^"?sep=(.)"?(?=\n)/i;
 
 /** Returns the most frequent of `widths`, the greater on a tie. */
@@ -24,6 +27,10 @@ function getModalWidth(widths: readonly number[]): number {
       width => counts[width] ?? 0,
     ) ?? 0
   );
+}
+
+export function joinCells(row: readonly string[]): string {
+  return row.filter(Boolean).join(' ');
 }
 
 /** Returns the number of cells up to the last filled one. */
@@ -74,14 +81,16 @@ export function parseRows(text: string, delimiter: string = chooseDelimiter(text
 
 export function parseDelimitedText(text: string): DelimitedText {
   const [directive = '', delimiter] = EXCEL_DELIMITER_PATTERN.exec(text) ?? [];
-  const rows = parseRows(text.slice(directive.length), delimiter);
+  const rows = parseRows(text.slice(directive.length).replace(CODE_FENCE_PATTERN, ''), delimiter);
   if (rows.length === 0) throw new UserFacingError('This file is empty.');
 
-  const widths = rows.slice(0, SAMPLE_ROW_COUNT).map(getFilledWidth);
-  const modalWidth = getModalWidth(widths);
-  const startIndex = widths.findIndex(width => width * 3 > modalWidth * 2);
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  // The first cell always counts, because an index column has no name.
+  const cellCounts = sampleRows.map(row => row.slice(1).filter(Boolean).length + 1);
+  const fullCellCount = Math.min(Math.max(...cellCounts), getModalWidth(sampleRows.map(row => row.length)));
+  const startIndex = cellCounts.findIndex(count => count > fullCellCount * MIN_HEADER_SHARE);
   return {
-    preamble: rows.slice(0, startIndex).map(row => row.filter(Boolean).join(' ')),
+    annotations: rows.slice(0, startIndex).map(joinCells),
     rows: rows.slice(startIndex),
   };
 }

@@ -1,10 +1,11 @@
 import { parseValue } from '../../databases/values/parseValue';
 import { decodeText } from '../decodeText';
+import { cleanSpreadsheet } from './cleanSpreadsheet';
 import { parseDelimitedText } from './parseDelimitedText';
 import { parseTable } from './parseTable';
 
 function parseText(text: string) {
-  return parseTable(parseDelimitedText(decodeText(new Uint8Array(Buffer.from(text)))), false);
+  return parseTable(cleanSpreadsheet(parseDelimitedText(decodeText(new Uint8Array(Buffer.from(text))))), false);
 }
 
 function readValues(text: string) {
@@ -24,13 +25,20 @@ it.each([
   ['a padded title and blank rows', 'Costs,,\n,,\nName,Cost,Due\n\nInk,8.5,1/15/2027\n,,\nPen,2.25,2/3/2027'],
   ['Excel’s sep line', 'sep=;\nName;Cost;Due\nInk;8.5;2027-01-15\nPen;2.25;2027-02-03'],
   ['trailing delimiters', 'Name,Cost,Due,\nInk,8.5,2027-01-15,\nPen,2.25,2027-02-03,'],
+  ['a row of group names', 'Item,,When\nName,Cost,Due\nInk,8.5,2027-01-15\nPen,2.25,2027-02-03'],
+  ['units and a total', 'Name,Cost,Due\n,EUR,\nInk,8.5,2027-01-15\nPen,2.25,2027-02-03\nTotal,10.75,'],
+  ['a code fence', '```csv\nName,Cost,Due\nInk,8.5,2027-01-15\nPen,2.25,2027-02-03\n```\n'],
   ['a repeated header', 'Name,Cost,Due\nInk,8.5,2027-01-15\nName,Cost,Due\nPen,2.25,2027-02-03'],
 ])('reads a table with %s', (_name, text) => {
   expect(readValues(text)).toEqual({ rowTitles: ['Ink', 'Pen'], Cost: [8.5, 2.25], Due: ['2027-01-15', '2027-02-03'] });
 });
 
-it('keeps the lines above the header', () => {
-  expect(parseText('Costs of 2027\nName,Cost\nInk,8').preamble).toEqual(['Costs of 2027']);
+it('keeps the lines around the table', () => {
+  expect(parseText('Costs\nName,Cost\nInk,8\nTotal,8').annotations).toEqual(['Costs', 'Total 8']);
+});
+
+it('reads serial numbers as days only in a column named as a date', () => {
+  expect(readValues('Name,Date,Cost\nInk,45306,45306')).toMatchObject({ Date: ['2024-01-15'], Cost: [45306] });
 });
 
 it('takes titles from a text column when the first column has a type', () => {

@@ -42,20 +42,20 @@ function readColumns([header = [], ...otherRows]: readonly string[][], isNotion:
     .filter(({ name, texts }) => name !== '' || texts.some(Boolean));
 }
 
-/** Prefers a column named Title or Name, then a text column that is the first or has no empty cell. */
+/** Prefers a column named Title or Name, then a text column that is the first or has one line in every cell. */
 function findTitleColumn(columns: readonly ColumnDraft[]): ColumnDraft | undefined {
   return (
     columns.find(({ name }) => /^(?:title|name)$/i.test(name)) ??
-    columns.find(({ type, texts }, index) => type === 'text' && (index === 0 || texts.every(Boolean)))
+    columns.find(({ type, texts }, index) => type === 'text' && (index === 0 || texts.every(text => /^.+$/.test(text))))
   );
 }
 
 /** Without a title column, the first column names the rows and also stays a typed property. */
-export function parseTable({ preamble, rows }: DelimitedText, isNotion: boolean): ParsedTable {
+export function parseTable({ annotations, rows }: DelimitedText, isNotion: boolean): ParsedTable {
   const columns = proposeColumns(readColumns(rows, isNotion), 'file');
   const titleColumn = isNotion ? columns[0] : findTitleColumn(columns);
   return {
-    preamble,
+    annotations,
     titleColumnName: (titleColumn ?? TITLE_PROPERTY).name,
     rowTitles: (titleColumn ?? columns[0])?.texts.map(text => text.replaceAll('\n', ' ')) ?? [],
     columns: columns.filter(column => column !== titleColumn),

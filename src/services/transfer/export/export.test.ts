@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
+import { addImagePage } from '../../../../test/support/media';
 import { openTestWorkspace, type TestWorkspace } from '../../../../test/support/openTestWorkspace';
 import { addPage } from '../../../../test/support/records';
 import { importFile, importZip, readPagesByPath, readTable } from '../../../../test/support/transfer';
@@ -160,6 +161,37 @@ describe('exportMarkdown', () => {
     await trashPage(workspace, (await addPage(workspace, { title: 'Trashed', parentId: pageId })).pageId);
 
     expect(Object.keys(readEntries(await exportZip(workspace, { pageId, includesSubPages })))).toEqual(expectedPaths);
+  });
+});
+
+describe('an exported meeting', () => {
+  async function exportMeeting() {
+    const workspace = await openTestWorkspace();
+    const [first, second] = [await addImagePage(workspace, 'first part'), await addImagePage(workspace, 'second part')];
+    const { mediaId } = first;
+    const { pageId } = await addPage(workspace, { title: 'Standup' }, [{ type: 'audio', mediaId }]);
+    const segments = [first, second].map((part, index) => ({
+      mediaId: part.mediaId,
+      startSec: 30 * index,
+      durationSec: 30,
+    }));
+    const fields = {
+      mediaId,
+      segments,
+      durationSec: 60,
+      transcript: 'We ship on Friday.',
+      transcriptStartSeconds: [0],
+    };
+    await workspace.store.commitAction('test.seed', [createRecord('recording', fields)]);
+    return readEntries(await exportZip(workspace, { pageId, includesSubPages: false }));
+  }
+
+  it('has every segment of its recording', async () => {
+    expect(Object.values(await exportMeeting())).toEqual(['first part', 'second part', expect.any(String)]);
+  });
+
+  it('has its transcript', async () => {
+    expect((await exportMeeting())['Standup.md']).toContain('We ship on Friday.');
   });
 });
 

@@ -1,11 +1,12 @@
 import { readString } from '../../../domain/blocks/blockContent';
+import type { BlockFields } from '../../../domain/blocks/blockDrafts';
 import { TITLE_PROPERTY } from '../../../domain/databases/properties';
 import { formatCalendarDay } from '../../../domain/dates/formatDates';
 import { UserFacingError } from '../../../domain/errors';
 import { getFileExtension } from '../../../domain/media/fileNames';
 import { getMediaKind } from '../../../domain/media/mediaTypes';
 import { getPageTitle } from '../../../domain/pages/pageText';
-import type { Block, Page } from '../../../domain/records/recordTypes';
+import type { Page } from '../../../domain/records/recordTypes';
 import { countSegments, getBaseName } from '../../../domain/transfer/archivePaths';
 import { ATTACHMENT_DIRECTORY, createNameAllocator, EXPORT_MARKER_PATH } from '../../../domain/transfer/exportNames';
 import type { SkippedFile } from '../../../domain/transfer/importTypes';
@@ -15,7 +16,6 @@ import { planExportPaths, type ExportedPage } from '../../../domain/transfer/pla
 import { formatCsv, getExportedValue } from '../../../domain/transfer/tables/formatCsv';
 import { listRows } from '../../../storage/databases/rowRepository';
 import { listProperties } from '../../../storage/databases/schemaRepository';
-import { listPageBlocks } from '../../../storage/pages/blockRepository';
 import { listSubtreePages } from '../../../storage/pages/pageRepository';
 import { findRecords } from '../../../storage/replica/recordQueries';
 import { listLivePages } from '../../../storage/transfer/transferRepository';
@@ -24,6 +24,7 @@ import type { Workspace } from '../../workspace/Workspace';
 import { processInSlices, type TransferContext } from '../TransferContext';
 import { ZipWriter } from '../zip/ZipWriter';
 import { buildExportFile, findExportedMedia, type ExportReport } from './exportFiles';
+import { listExportedBlocks } from './listExportedBlocks';
 
 /** A null `pageId` stands for the whole notebook. */
 export interface ExportScope {
@@ -51,7 +52,7 @@ class MarkdownArchive {
   }
 
   async addPage({ page, stem }: ExportedPage, signal?: AbortSignal): Promise<void> {
-    const blocks = await listPageBlocks(this.workspace.database, page.id);
+    const blocks = await listExportedBlocks(this.workspace, page.id);
     for (const block of blocks) await this.addAttachment(block, signal);
     const body = await formatBlocksAsMarkdown(this.workspace, blocks, {
       getLinkTarget: pageId => {
@@ -96,7 +97,7 @@ class MarkdownArchive {
     }
   }
 
-  private async addAttachment({ mediaId, content }: Block, signal?: AbortSignal): Promise<void> {
+  private async addAttachment({ mediaId, content }: BlockFields, signal?: AbortSignal): Promise<void> {
     if (!mediaId || this.attachmentPathsById.has(mediaId)) return;
     const file = await findExportedMedia(this.workspace, mediaId, readString(content, 'fileName'), this.skippedFiles);
     if (!file) return void this.attachmentPathsById.set(mediaId, null);

@@ -1,7 +1,6 @@
 import { buildBlockChanges, type BlockDraft } from '../../../domain/blocks/blockDrafts';
 import { planDatabase, type DatabasePlan } from '../../../domain/databases/columns/planDatabase';
-import { escapeInline } from '../../../domain/inline/parseInline';
-import { buildTextDrafts } from '../../../domain/markdown/buildDrafts';
+import { buildParagraphDrafts } from '../../../domain/documents/buildParagraphDrafts';
 import { ORDER_STEP } from '../../../domain/records/orderKeys';
 import { createRecord, type RecordChange } from '../../../domain/records/recordChanges';
 import type { NewRecordFields } from '../../../domain/records/recordDefaults';
@@ -55,13 +54,12 @@ export class PageImporter {
       this.readContent(page, position?.parent),
     );
     const { tags = [], aliases = [], drafts = [] } = content ?? {};
-    const preambleDrafts = table?.preamble.flatMap(line => buildTextDrafts('text', escapeInline(line), {})) ?? [];
     const rowChanges = rowIndex === undefined ? [] : position?.parentDatabase?.buildRowChanges(rowIndex, id);
     await this.batcher.addChanges([
       await this.buildPageChange(page, { tags, aliases }, position),
       ...(database?.schemaChanges ?? []),
       ...(rowChanges ?? []),
-      ...buildBlockChanges(id, [...preambleDrafts, ...drafts]),
+      ...buildBlockChanges(id, [...buildParagraphDrafts(table?.annotations ?? []), ...drafts]),
     ]);
   }
 
@@ -76,7 +74,7 @@ export class PageImporter {
       title: page.title,
       isDatabase: page.table !== undefined,
       icon: isContainerPage(page) ? containerIcon : null,
-      createdAt: new Date(this.workspace.store.getTime()).toISOString(),
+      createdAt: this.workspace.store.getTimestamp(),
     };
     if (!position) return buildNewPage(this.workspace, fields, page.id);
     return createRecord('page', { ...fields, parentId: position.parent.id, order: position.order }, page.id);

@@ -1,6 +1,7 @@
 import { buildBlockChanges } from '../../../domain/blocks/blockDrafts';
 import { formatCalendarDay } from '../../../domain/dates/formatDates';
 import { UserFacingError } from '../../../domain/errors';
+import { getInitialSchedule } from '../../../domain/flashcards/scheduleReview';
 import { ORDER_STEP } from '../../../domain/records/orderKeys';
 import { createRecord } from '../../../domain/records/recordChanges';
 import { formatCount } from '../../../domain/text/formatCount';
@@ -52,7 +53,7 @@ async function importCards(
   await batcher.addChanges(buildBlockChanges(rootPage.id, [{ type: 'callout', content: { text, variant: 'note' } }]));
 
   const nowMs = platform.getTime();
-  const reviewState = { ease: 2.5, interval: 0, repetitions: 0, due: formatCalendarDay(nowMs) };
+  const reviewState = getInitialSchedule(formatCalendarDay(nowMs));
   await processInSlices(context, 'Adding cards', cards, ({ front, back, deckName, isHtml }, index) => {
     const sides = { front: convertCardSide(front, isHtml), back: convertCardSide(back, isHtml) };
     const fields = { ...sides, ...reviewState, deckName, sourcePageId: rootPage.id, order: nowMs + index };

@@ -1,6 +1,5 @@
-import { crc32 } from '@exodus/bytes/crc.js';
-import { attempt } from 'es-toolkit';
-import { Inflate } from 'fflate';
+import { attempt, noop } from 'es-toolkit';
+import { Inflate, ZipPassThrough } from 'fflate';
 import { throwIfAborted } from '../../../agent/abortSignals';
 import { UserFacingError } from '../../../domain/errors';
 import { normalizePath } from '../../../domain/transfer/archivePaths';
@@ -34,7 +33,6 @@ class ZipFile implements SourceFile {
   async readBytes(): Promise<Uint8Array> {
     const bytes = new Uint8Array(this.byteCount);
     await this.unpackChunks((chunk, offset) => bytes.set(chunk, offset));
-    if (crc32(bytes) !== this.entry.checksum) throw new DamagedEntryError();
     return bytes;
   }
 
@@ -57,6 +55,9 @@ class ZipFile implements SourceFile {
     const dataOffset = headerOffset + LOCAL_HEADER_LENGTH + header.getUint16(26, true) + header.getUint16(28, true);
     const chunks: Uint8Array[] = [];
     const inflater = new Inflate(chunk => chunks.push(chunk));
+    // A pass-through entry is fflate's only public CRC-32 that takes its input in chunks.
+    const checksumStream = new ZipPassThrough(this.path);
+    checksumStream.ondata = noop;
     let unpackedCount = 0;
     for (let readCount = 0; readCount < compressedByteCount; readCount += CHUNK_BYTES) {
       throwIfAborted(signal);
@@ -70,11 +71,14 @@ class ZipFile implements SourceFile {
       }
       for (const chunk of chunks.splice(0)) {
         if (unpackedCount + chunk.length > this.byteCount) throw new DamagedEntryError();
+        checksumStream.push(chunk);
         await onChunk(chunk, unpackedCount);
         unpackedCount += chunk.length;
       }
     }
-    if (unpackedCount !== this.byteCount) throw new DamagedEntryError();
+    checksumStream.push(new Uint8Array(), true);
+    if (unpackedCount !== this.byteCount || checksumStream.crc >>> 0 !== this.entry.checksum)
+      throw new DamagedEntryError();
   }
 }
 
