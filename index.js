@@ -10,8 +10,8 @@ import { receiveInboundEvent } from './src/services/surfaces/receiveInboundEvent
 
 const platform = createNativePlatform();
 
-function Root() {
-  useEffect(() => forwardSystemLinks(), []);
+function Root({ launchUrl }) {
+  useEffect(() => forwardSystemLinks(launchUrl), [launchUrl]);
   return <App platform={platform} />;
 }
 

@@ -114,6 +114,7 @@ describe('capabilities', () => {
   it.each([
     ['CFBundleURLSchemes', 'sheaf'],
     ['NSSupportsLiveActivities', 'true'],
+    ['UIApplicationSceneManifest', '$(PRODUCT_MODULE_NAME).SceneDelegate'],
     ['UIBackgroundModes', 'audio'],
     ['UIBackgroundModes', 'processing'],
     ['BGTaskSchedulerPermittedIdentifiers', 'com.transistorsoft.sheaf.overnight'],
