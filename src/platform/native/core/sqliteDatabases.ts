@@ -17,6 +17,8 @@ export const sqliteDatabases: SqlDatabaseFactory = {
     await connection.execute('PRAGMA journal_mode = WAL');
     // A power loss can drop the last transactions. The queue and the change feed restore them.
     await connection.execute('PRAGMA synchronous = NORMAL');
+    // Android 12 and earlier give SQLite no temporary directory, so a large batch or sort would fail with an I/O error.
+    await connection.execute('PRAGMA temp_store = MEMORY');
 
     return {
       async query<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
