@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { View } from 'react-native';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { View, type ScrollView } from 'react-native';
+import ActionSheet, { useScrollHandlers, type ActionSheetRef } from 'react-native-actions-sheet';
+import { LegacyScrollView } from 'react-native-gesture-handler';
 import { BACKDROP_OPACITY, radius, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { restoreKeyboard } from './restoreKeyboard';
 import { ToastHost } from './ToastHost';
 
 export interface SheetController {
@@ -49,6 +51,26 @@ interface SheetProps {
 
 const TALL_SHEET_HEIGHT = 600;
 
+/**
+ * The library's own ScrollView passes `simultaneousHandlers`, which only gesture-handler's legacy components accept.
+ * Without that relation, the sheet's pan gesture activates first and cancels the scroll.
+ */
+function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const scrollHandlers = useScrollHandlers<ScrollView>();
+  return (
+    <LegacyScrollView
+      {...scrollHandlers}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </LegacyScrollView>
+  );
+}
+
 /** A bottom sheet that opens when it mounts. */
 export function Sheet({ sheet, title, header, footer, isTall, children }: SheetProps): ReactElement {
   const styles = useStyles();
@@ -61,11 +83,15 @@ export function Sheet({ sheet, title, header, footer, isTall, children }: SheetP
       <ToastHost />
     </>
   );
-  useEffect(() => ref.current?.show(), [ref]);
+  useEffect(() => {
+    ref.current?.show();
+    return restoreKeyboard;
+  }, [ref]);
 
   return (
     <ActionSheet
       ref={ref}
+      onOpen={restoreKeyboard}
       onClose={sheet.handleClosed}
       gestureEnabled
       drawUnderStatusBar={false}
@@ -87,9 +113,7 @@ export function Sheet({ sheet, title, header, footer, isTall, children }: SheetP
         <IconButton icon="close" label="Close" variant="muted" onPress={sheet.close} />
       </View>
       {header ? <View style={styles.section}>{header}</View> : null}
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <SheetScrollView>{children}</SheetScrollView>
       {footer ? <View style={styles.section}>{footer}</View> : null}
     </ActionSheet>
   );

@@ -7,6 +7,7 @@ import { BACKDROP_OPACITY, MOTION_DURATION_MS, radius, sizes } from '../../const
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useObservable } from '../../hooks/core/useObservable';
 import { closeDrawer, drawerState } from '../../navigation/navigator';
+import { restoreKeyboard } from '../common/restoreKeyboard';
 
 const DRAWER_WIDTH = sizes.drawer;
 const CLOSING_VELOCITY = -500;
@@ -51,6 +52,7 @@ function DrawerPanel({ isOpen, setIsMounted, children }: DrawerPanelProps): Reac
       if (isFinished && !isOpen) scheduleOnRN(setIsMounted, false);
     });
   }, [isOpen, openFraction, setIsMounted]);
+  useEffect(() => restoreKeyboard, []);
 
   const swipeGesture = usePanGesture({
     enabled: isOpen,
