@@ -5,6 +5,7 @@ import { useEditorState } from './useEditorState';
 
 interface InputFocusProps {
   ref: RefObject<TextInput | null>;
+  autoFocus: boolean;
   onFocus(): void;
   onBlur(): void;
 }
@@ -14,6 +15,8 @@ export function useInputFocus(blockId: string, isActive: boolean): InputFocusPro
   const { session } = useEditor();
   const ref = useRef<TextInput>(null);
   const focusRequestCount = useEditorState(state => (isActive ? state.focusRequestCount : null));
+  // Android runs a `focus` command before it attaches a new input, and then shows no keyboard.
+  const autoFocus = useEditorState(({ isSheetOpen }) => isActive && !isSheetOpen);
 
   useEffect(() => {
     if (focusRequestCount !== null && !session.state.getState().isSheetOpen) ref.current?.focus();
@@ -21,6 +24,7 @@ export function useInputFocus(blockId: string, isActive: boolean): InputFocusPro
 
   return {
     ref,
+    autoFocus,
     onFocus: () => session.state.setState({ focusedRowKey: session.getRowKey(blockId) }),
     onBlur: () => void session.document.autosave.flush(),
   };

@@ -48,6 +48,14 @@ it('puts the caret after the tapped word in the source', async () => {
   expect(screen.getByLabelText('Block text')).toHaveProp('selection', { start: 11, end: 11 });
 });
 
+it('mounts the input of a tapped block with autoFocus', async () => {
+  await renderEditor(['one']);
+
+  await pressWord('one');
+
+  expect(screen.getByLabelText('Block text')).toHaveProp('autoFocus', true);
+});
+
 it('renders only the edited block for a keystroke', async () => {
   const { blockIds } = await renderEditor(['one', 'two', 'three']);
   await pressWord('two');

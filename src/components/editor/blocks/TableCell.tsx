@@ -35,7 +35,7 @@ export function TableCell({
   const { isReadOnly } = useEditor();
   const { faces } = useBlockTypography('table');
   const inlineHandlers = useInlineHandlers(block);
-  const { ref, onFocus, onBlur } = useInputFocus(block.id, isActive);
+  const { ref, autoFocus, onFocus, onBlur } = useInputFocus(block.id, isActive);
   // The input stays until the next cell has taken the focus, which keeps the keyboard up.
   const [hasFocus, setHasFocus] = useState(false);
   if (hasFocus && !isTableActive) setHasFocus(false);
@@ -56,6 +56,7 @@ export function TableCell({
   return (
     <EditorInput
       ref={ref}
+      autoFocus={autoFocus}
       aria-label={label}
       textRole="table"
       value={source}
