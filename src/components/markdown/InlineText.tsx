@@ -8,6 +8,7 @@ import { getBoundId } from '../../domain/inline/bindings';
 import { parseInline, type InlineSpan } from '../../domain/inline/parseInline';
 import { useBlockTypography, type TextRole } from './blockTypography';
 import { FootnoteMarker } from './FootnoteMarker';
+import { getItalicStyle } from './getItalicStyle';
 import { BoundPageLink, UnboundPageLink, UrlLink } from './InlineLinks';
 import { InlineMath } from './MathView';
 import { PressableWords } from './PressableWords';
@@ -35,9 +36,9 @@ interface InlineTextProps extends InlineHandlers {
 const CITATION_PATTERN = /\[(\d+)\]/;
 const CODE_SCALE = 0.88;
 
-function getFontFamily({ styles }: InlineSpan, faces: FontFaces): string | undefined {
-  if (styles.includes('bold')) return styles.includes('italic') ? faces.boldItalic : faces.bold;
-  return styles.includes('italic') ? faces.italic : undefined;
+function getFontStyle({ styles }: InlineSpan, faces: FontFaces): TextStyle | undefined {
+  if (styles.includes('italic')) return getItalicStyle(styles.includes('bold') ? faces.boldItalic : faces.italic);
+  return styles.includes('bold') ? { fontFamily: faces.bold } : undefined;
 }
 
 /** Renders inline Markdown. An image shows as a link, so nothing is loaded from the network. */
@@ -100,7 +101,7 @@ export function InlineText(props: InlineTextProps): ReactElement {
           <Text
             key={index}
             style={[
-              { fontFamily: getFontFamily(span, typography.faces) },
+              getFontStyle(span, typography.faces),
               span.styles.includes('strikethrough') && styles.strikethrough,
               span.styles.includes('highlight') && styles.highlight,
             ]}
