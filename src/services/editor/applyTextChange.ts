@@ -17,7 +17,8 @@ import { bindLinksByTitle, restoreCopiedBindings } from './linkBinding';
 
 /** Enter on a second empty line at the end of code or math leaves the block. */
 const VERBATIM_EXIT = '\n\n\n';
-const DIVIDER_SHORTCUT = '---';
+/** iOS's Smart Punctuation turns the first two hyphens into an em dash. */
+const DIVIDER_SHORTCUTS = ['---', '—-'];
 
 function pasteBlocks(session: EditorSession, blockId: string, range: TextRange, drafts: BlockDraft[]): void {
   const edit = pasteDrafts(session.document.listBlocks(), { blockId, start: range.start, end: range.end }, drafts);
@@ -84,7 +85,7 @@ export function applyTextChange(session: EditorSession, change: TextChange): boo
     pressEnter(session, block, change);
   } else if (insertedText.includes('\n') && block.type !== 'quote') {
     pasteBlocks(session, block.id, change, parseMarkdown(insertedText, getCopiedResolvers(session.workspace)));
-  } else if (block.type === 'text' && text === DIVIDER_SHORTCUT && insertedText !== '') {
+  } else if (block.type === 'text' && DIVIDER_SHORTCUTS.includes(text) && insertedText !== '') {
     continueBelow(session, { ...block, type: 'divider', content: {} });
   } else if (shortcut && fitsInBlock({ ...block.content, text })) {
     // Two steps, so that undo brings back the typed marker as text.

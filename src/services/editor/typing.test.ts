@@ -119,6 +119,14 @@ describe('Backspace', () => {
 });
 
 describe('shortcuts', () => {
+  it.each(['---', '—-'])('converts "%s" to a divider', async marker => {
+    const editor = await openTestEditor();
+
+    editor.typeText(marker);
+
+    expect(editor.getBlock(0).type).toBe('divider');
+  });
+
   it.each([
     ['# ', 'h1'],
     ['## ', 'h2'],
