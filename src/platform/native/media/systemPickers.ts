@@ -18,6 +18,7 @@ import { sanitizeFileName } from '../../../domain/media/fileNames';
 import { assertFileSize } from '../../../domain/media/fileSizes';
 import type { CaptureOptions, DocumentType, FilePickers, PickedFile } from '../../files';
 import { convertUriToPath } from './fileUris';
+import { waitForSheetDismissal } from './waitForSheetDismissal';
 
 const UNKNOWN_MIME = 'application/octet-stream';
 
@@ -63,12 +64,19 @@ async function copyDocument({ uri, name, type, size }: DocumentPickerResponse): 
 }
 
 export const systemPickers: FilePickers = {
-  pickFromLibrary: async ({ allowsMultiple, ...options }) =>
-    readAssets(await launchImageLibrary({ ...buildCaptureOptions(options), selectionLimit: allowsMultiple ? 0 : 1 })),
+  async pickFromLibrary({ allowsMultiple, ...options }) {
+    await waitForSheetDismissal();
+    const selectionLimit = allowsMultiple ? 0 : 1;
+    return readAssets(await launchImageLibrary({ ...buildCaptureOptions(options), selectionLimit }));
+  },
 
-  captureWithCamera: async options => readAssets(await launchCamera(buildCaptureOptions(options))),
+  async captureWithCamera(options) {
+    await waitForSheetDismissal();
+    return readAssets(await launchCamera(buildCaptureOptions(options)));
+  },
 
   async pickDocuments({ types, allowsMultiple = false, maxBytes }) {
+    await waitForSheetDismissal();
     try {
       const documents = await pick({ type: types.map(getSystemType), allowMultiSelection: allowsMultiple });
       for (const { size } of documents) assertFileSize(size ?? 0, maxBytes);

@@ -1,13 +1,17 @@
-import Share from 'react-native-share';
+import Share, { type ShareOptions } from 'react-native-share';
 import { sanitizeFileName } from '../../../domain/media/fileNames';
 import { getSharedCopyDirectory, type ShareSheet } from '../../files';
 import { convertPathToUri } from './fileUris';
 import { systemFileStore } from './systemFileStore';
+import { waitForSheetDismissal } from './waitForSheetDismissal';
+
+async function openShareSheet(options: ShareOptions): Promise<void> {
+  await waitForSheetDismissal();
+  await Share.open({ ...options, failOnCancel: false });
+}
 
 export const systemShareSheet: ShareSheet = {
-  async shareText({ title, text }) {
-    await Share.open({ title, subject: title, message: text, failOnCancel: false });
-  },
+  shareText: ({ title, text }) => openShareSheet({ title, subject: title, message: text }),
 
   // Android shares only from the cache directory, and the receiving app reads after the sheet has closed.
   // The copy therefore stays until the next share.
@@ -16,6 +20,6 @@ export const systemShareSheet: ShareSheet = {
     const copyPath = `${directory}/${sanitizeFileName(name)}`;
     await systemFileStore.deletePath(directory);
     await systemFileStore.copyFile(path, copyPath);
-    await Share.open({ url: convertPathToUri(copyPath), type: mime, failOnCancel: false });
+    await openShareSheet({ url: convertPathToUri(copyPath), type: mime });
   },
 };
