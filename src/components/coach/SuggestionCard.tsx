@@ -51,6 +51,7 @@ export function SuggestionCard({ suggestion, onAccept, onDismiss }: SuggestionCa
         <AppText style={styles.passage}>
           {before}
           <Text style={styles.original}>{original}</Text>
+          {replacement !== '' && ' '}
           <Text style={styles.replacement}>{replacement}</Text>
           {after}
         </AppText>

@@ -15,7 +15,7 @@ export function AddCardsGroup(): ReactElement {
       {trashedCardCount > 0 && (
         <Banner
           icon="trash-can-outline"
-          message={`${formatCount(trashedCardCount, 'card belongs', 'cards belong')} to pages in the trash, and will be erased with them.`}
+          message={`Pages in the trash hold ${formatCount(trashedCardCount, 'card')}. Restore a page to keep its cards.`}
           action={{ label: 'Open trash', onPress: () => openScreen('Trash') }}
         />
       )}
@@ -26,6 +26,13 @@ export function AddCardsGroup(): ReactElement {
           title="Make cards from a page"
           subtitle="AI drafts them, and you choose"
           onPress={() => setIsPickingPage(true)}
+        />
+        <ListRow
+          icon="tray-arrow-down"
+          tone="blue"
+          title="Import cards"
+          subtitle="From Anki or a CSV file"
+          onPress={() => openScreen('ImportExport', { format: 'flashcards' })}
         />
       </ListGroup>
       {isPickingPage && (

@@ -23,7 +23,11 @@ export function ReviewSummary({
   onContinue,
 }: ReviewSummaryProps): ReactElement {
   const today = useToday();
-  const decks = (useDecks().data ?? []).filter(deck => deckName === null || deck.name === deckName);
+  const decksQuery = useDecks();
+  // Cached counts predate this session's grades.
+  if (decksQuery.isFetching && !decksQuery.isFetchedAfterMount) return <StudyScreen title="Review" actions={actions} />;
+
+  const decks = (decksQuery.data ?? []).filter(deck => deckName === null || deck.name === deckName);
   const dueCount = sumBy(decks, deck => deck.dueCount);
   const message =
     dueCount > 0 ? `${formatCount(dueCount, 'more card is', 'more cards are')} due.` : describeNextReview(decks, today);

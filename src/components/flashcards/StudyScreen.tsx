@@ -9,7 +9,7 @@ interface StudyScreenProps extends Pick<ScreenProps, 'actions' | 'footer'> {
   /** The one-based number of the card that is showing. The scroll position resets when it changes. */
   progress?: { number: number; count: number };
   scrollRef?: Ref<ScrollView>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The frame of a review or a quiz. */

@@ -1,4 +1,4 @@
-import { shuffle, uniqBy } from 'es-toolkit';
+import { shuffle, sortBy, uniqBy } from 'es-toolkit';
 import type { CardText } from './cardFields';
 
 export interface QuizQuestion {
@@ -9,6 +9,8 @@ export interface QuizQuestion {
 
 const MAX_QUESTION_COUNT = 10;
 const MAX_DISTRACTOR_COUNT = 3;
+/** Distractors come from this many answers of the nearest length, so that length does not reveal the correct one. */
+const CANDIDATE_COUNT = 6;
 
 export function getComparisonKey(text: string): string {
   return text.replace(/\s+/g, ' ').trim().toLowerCase();
@@ -20,8 +22,11 @@ function pickDistractors(card: CardText, cards: readonly CardText[]): string[] {
   const correctKeys = cards
     .filter(({ front }) => getComparisonKey(front) === frontKey)
     .map(({ back }) => getComparisonKey(back));
-  const wrongAnswers = cards.map(({ back }) => back).filter(back => !correctKeys.includes(getComparisonKey(back)));
-  return shuffle(uniqBy(wrongAnswers, getComparisonKey)).slice(0, MAX_DISTRACTOR_COUNT);
+  const wrongCards = shuffle(cards).filter(({ back }) => !correctKeys.includes(getComparisonKey(back)));
+  const distinctCards = uniqBy(wrongCards, ({ back }) => getComparisonKey(back));
+  const nearestCards = sortBy(distinctCards, [({ back }) => Math.abs(back.length - card.back.length)]);
+  const candidates = nearestCards.slice(0, CANDIDATE_COUNT).map(({ back }) => back);
+  return shuffle(candidates).slice(0, MAX_DISTRACTOR_COUNT);
 }
 
 /** Returns multiple-choice questions in random order. It is empty unless `cards` have two different answers. */

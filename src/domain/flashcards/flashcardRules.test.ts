@@ -82,6 +82,14 @@ describe('buildQuiz', () => {
     expect(question?.choices.sort()).toEqual(['chico', 'grande']);
   });
 
+  it('leaves out a distractor whose length would give it away', () => {
+    const essay = { front: 'Essay', back: 'A long answer. '.repeat(20) };
+
+    const questions = buildQuiz([essay, ...cards]).filter(({ card }) => card !== essay);
+
+    expect(questions.flatMap(({ choices }) => choices)).not.toContain(essay.back);
+  });
+
   it('is empty when every card has the same answer', () => {
     expect(buildQuiz(cards.map(card => ({ ...card, back: 'Yes' })))).toEqual([]);
   });

@@ -14,6 +14,9 @@ const MAX_REQUEST_TOKENS = 1500;
 /** A translation into another script can take several times the tokens of its source. */
 const MAX_EXPANSION_FACTOR = 3;
 
+/** A small model may repeat the tags that its input was wrapped in. */
+const ECHOED_TAG_PATTERN = /^<text>\s*|\s*<\/text>$/g;
+
 const detectionSchema = z.object({ language: z.enum([...languages, 'Other']) });
 
 /** Returns the size of the longest source whose translation fits in one answer. */
@@ -44,7 +47,7 @@ export async function translateText(
       { text: wrapAsData('text', text.trim()), sourceLanguage: sourceLanguage ?? 'its own language', targetLanguage },
       { signal, onText: onText && (partialAnswer => onText(translation + partialAnswer)) },
     );
-    return text.replace(text.trim(), () => answer);
+    return text.replace(text.trim(), () => answer.replace(ECHOED_TAG_PATTERN, ''));
   }
 
   await processInParts(client, sourceText, async ({ text }) => (translation += await translatePart(text)), {

@@ -151,6 +151,14 @@ describe('typed text', () => {
     });
   });
 
+  it('loses the data tags that a model repeats', async () => {
+    ai.respondTo(textTranslationPrompt, '<text>\nhi\n</text>');
+
+    expect(await translateTypedText(workspace, { ...request, sourceLanguage: 'Spanish' })).toMatchObject({
+      text: 'hi',
+    });
+  });
+
   it('is refused without an AI call when it is over the limit', async () => {
     await expect(translateTypedText(workspace, { ...request, sourceText: 'a'.repeat(20_001) })).rejects.toThrow(
       '20,000',

@@ -1,14 +1,18 @@
 import type { Migration } from './runMigrations';
 
+/** The last two columns make the index cover `live_flashcards`, so that counting reads no card's text. */
+function buildCardIndex(name: string, leadingColumns: string): string {
+  return `CREATE INDEX ${name} ON flashcards (${leadingColumns}, "order", source_page_id, deleted_at)
+    WHERE deleted_at IS NULL`;
+}
+
 export const studyMigrations: Migration[] = [
   {
     name: 'study-1',
     statements: [
-      // Each index ends in source_page_id, so that live_flashcards is filtered without reading a card's text.
-      'CREATE INDEX flashcards_by_due ON flashcards (due, "order", source_page_id) WHERE deleted_at IS NULL',
-      `CREATE INDEX flashcards_by_deck_due ON flashcards (deck_name, due, "order", source_page_id)
-        WHERE deleted_at IS NULL`,
-      'CREATE INDEX flashcards_by_deck ON flashcards (deck_name, "order", source_page_id) WHERE deleted_at IS NULL',
+      buildCardIndex('flashcards_by_due', 'due'),
+      buildCardIndex('flashcards_by_deck', 'deck_name'),
+      buildCardIndex('flashcards_by_deck_due', 'deck_name, due'),
       `CREATE VIEW live_flashcards AS SELECT rowid AS row_id, * FROM flashcards
         WHERE deleted_at IS NULL AND (source_page_id IS NULL OR source_page_id NOT IN trashed_page_ids)`,
     ],
