@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { PageSummary } from '../../domain/pages/flattenPageTree';
 import type { Page } from '../../domain/records/recordTypes';
@@ -35,11 +36,13 @@ export function usePagePath(pageId: string): UseQueryResult<Page[]> {
   });
 }
 
+/** Every autosave affects this query, so it waits while the editor covers its screen. */
 export function useRecentPages(): UseQueryResult<RecentPage[]> {
   return useReplicaQuery({
     queryKey: ['recentPages'],
     read: ({ database }) => listRecentPages(database, RECENT_PAGE_COUNT),
     dependsOn: ['page', 'block'],
+    enabled: useIsFocused(),
   });
 }
 
@@ -73,5 +76,6 @@ export function useTodosForDay(day: string): UseQueryResult<DueTodo[]> {
     queryKey: ['todosForDay', day],
     read: workspace => listTodosForDay(workspace, day),
     dependsOn: ['page', 'block'],
+    enabled: useIsFocused(),
   });
 }

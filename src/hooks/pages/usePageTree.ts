@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { union, without } from 'es-toolkit';
 import { z } from 'zod';
@@ -19,7 +20,7 @@ export function usePageTree(): UseQueryResult<PageTreeRow[]> {
     queryKey: ['pageTree', expandedPageIds],
     read: workspace => readPageTree(workspace, expandedPageIds),
     dependsOn: ['page'],
-    enabled: isLoaded,
+    enabled: useIsFocused() && isLoaded,
     keepsPreviousData: true,
   });
 }
