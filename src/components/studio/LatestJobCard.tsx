@@ -7,7 +7,7 @@ import { describeJob } from '../jobs/describeJob';
 
 /** Shows the newest job while it is active or has failed. */
 export function LatestJobCard(): ReactElement | null {
-  const job = useJobs().data?.[0];
+  const job = useJobs({ limit: 1 }).data?.[0];
   const fixAction = useAiFixAction(job?.errorCode ?? null);
   if (!job || job.status === 'done' || job.status === 'cancelled') return null;
 

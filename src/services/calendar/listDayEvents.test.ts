@@ -1,4 +1,7 @@
+import dayjs from 'dayjs';
 import { buildSchedule, openSyncedWorkspace } from '../../../test/support/calendar';
+import { openTestWorkspace } from '../../../test/support/openTestWorkspace';
+import { addPage } from '../../../test/support/records';
 import type { Workspace } from '../workspace/Workspace';
 import { listDayEvents } from './listDayEvents';
 
@@ -34,4 +37,12 @@ it('lists only blocks without the calendar permission', async () => {
   workspace.platform.permissions.deniedNames.add('calendar');
 
   expect(await listTitles(workspace, '2027-01-12')).toEqual(['Supplier call']);
+});
+
+it('lists a block whose times were written with the previous date of another time zone', async () => {
+  const workspace = await openTestWorkspace();
+  const content = buildSchedule({ text: 'Call', start: '2027-01-11T23:00:00-12:00', end: '2027-01-11T23:30:00-12:00' });
+  await addPage(workspace, {}, [{ type: 'schedule', content }]);
+
+  expect(await listTitles(workspace, dayjs(content.start).format('YYYY-MM-DD'))).toEqual(['Call']);
 });

@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import type { Schedule } from '../../domain/blocks/blockContent';
 import { readEventMarker } from '../../domain/calendar/eventMarkers';
 import { isScheduledOnDay, normalizeSchedule } from '../../domain/calendar/schedules';
+import { addDays } from '../../domain/databases/values/addDays';
 import { listCalendarLinks, listScheduleBlocks } from '../../storage/surfaces/calendarRepository';
 import type { Workspace } from '../workspace/Workspace';
 import { getSyncedCalendar } from './CalendarSync';
@@ -40,7 +41,8 @@ async function listDeviceEvents(workspace: Workspace, day: string, listedBlockId
 
 /** Returns the schedule blocks of `day` and, while sync is on, the device's other events. All-day events come first. */
 export async function listDayEvents(workspace: Workspace, day: string): Promise<DayEvent[]> {
-  const blockEvents = (await listScheduleBlocks(workspace.database))
+  // An instant that was written in another time zone can bear a date up to two days before its local one.
+  const blockEvents = (await listScheduleBlocks(workspace.database, addDays(day, -2)))
     .filter(block => isScheduledOnDay(block.schedule, day))
     .map(({ id, schedule, pageId }): DayEvent => ({ id, schedule, pageId }));
   const blockIds = blockEvents.map(event => event.id);

@@ -1,7 +1,12 @@
 import { countBy, difference, groupBy, orderBy, sumBy, uniq } from 'es-toolkit';
 import type { Graph, GraphEdge } from '../../domain/graph/graphTypes';
 import type { SqlDatabase } from '../../platform/storage';
-import { listBestConnectedPages, listNeighborEdges, type GraphFilter } from '../../storage/graph/graphRepository';
+import {
+  countGraphPages,
+  listBestConnectedPageIds,
+  listNeighborEdges,
+  type GraphFilter,
+} from '../../storage/graph/graphRepository';
 import { listPageLabels } from '../../storage/search/pageSearchRepository';
 import type { Workspace } from '../workspace/Workspace';
 
@@ -30,19 +35,16 @@ function listHiddenNeighborIds(edges: readonly GraphEdge[], shownIds: readonly s
 }
 
 /** A large notebook starts from its hubs and their neighbours, because the hubs alone may have no links between them. */
-async function selectInitialPages(
-  database: SqlDatabase,
-  request: GraphRequest,
-): Promise<{ pageIds: string[]; totalPageCount: number }> {
-  const { pageIds, totalPageCount } = await listBestConnectedPages(database, request, INITIAL_NODE_COUNT);
-  const hubIds = request.focusPageId ? [request.focusPageId] : pageIds.slice(0, HUB_COUNT);
+async function selectInitialPageIds(database: SqlDatabase, request: GraphRequest): Promise<string[]> {
+  const { focusPageId } = request;
+  const rankedIds = focusPageId ? [focusPageId] : await listBestConnectedPageIds(database, request, INITIAL_NODE_COUNT);
+  const hubIds = rankedIds.slice(0, HUB_COUNT);
   const neighborIds = listHiddenNeighborIds(await listNeighborEdges(database, hubIds, request), hubIds);
-  const initialIds = uniq([...hubIds, ...neighborIds, ...(request.focusPageId ? [] : pageIds)]);
-  return { pageIds: initialIds.slice(0, INITIAL_NODE_COUNT), totalPageCount };
+  return uniq([...hubIds, ...neighborIds, ...rankedIds]).slice(0, INITIAL_NODE_COUNT);
 }
 
 export async function readGraph({ database }: Workspace, request: GraphRequest): Promise<Graph> {
-  const { pageIds, totalPageCount } = await selectInitialPages(database, request);
+  const pageIds = await selectInitialPageIds(database, request);
   for (const expandedId of request.expandedPageIds) {
     if (!pageIds.includes(expandedId)) continue;
     const neighborIds = listHiddenNeighborIds(await listNeighborEdges(database, [expandedId], request), pageIds);
@@ -63,6 +65,6 @@ export async function readGraph({ database }: Workspace, request: GraphRequest):
       similarCount: edgeCounts[`semantic ${id}`] ?? 0,
     })),
     edges: edges.filter(({ fromPageId, toPageId }) => fromPageId < toPageId && shownIds.has(toPageId)),
-    totalPageCount,
+    totalPageCount: await countGraphPages(database, request),
   };
 }

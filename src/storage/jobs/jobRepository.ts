@@ -6,18 +6,19 @@ import { queryRecords } from '../replica/recordQueries';
 export interface JobFilter {
   type?: JobType;
   pageId?: string;
+  limit?: number;
 }
 
 export type CompletedStep = Pick<JobCheckpoint, 'id' | 'stepKey' | 'label'>;
 
 /** Returns the matching jobs of all devices, newest first. */
-export function listJobs(database: SqlDatabase, { type, pageId }: JobFilter = {}): Promise<Job[]> {
+export function listJobs(database: SqlDatabase, { type, pageId, limit = -1 }: JobFilter = {}): Promise<Job[]> {
   return queryRecords(
     database,
     'job',
     `SELECT * FROM jobs WHERE deleted_at IS NULL ${type ? 'AND type = ?' : ''} ${pageId ? 'AND page_id = ?' : ''}
-     ORDER BY created_at DESC, rowid DESC`,
-    [type, pageId].filter(value => value !== undefined),
+     ORDER BY created_at DESC, rowid DESC LIMIT ?`,
+    [type, pageId, limit].filter(value => value !== undefined),
   );
 }
 

@@ -8,4 +8,8 @@ export const editorMigrations: Migration[] = [
       'CREATE INDEX block_conflicts_by_page ON block_conflicts (page_id) WHERE deleted_at IS NULL',
     ],
   },
+  {
+    name: 'editor-2',
+    statements: ["CREATE INDEX pages_with_aliases ON pages (id) WHERE aliases <> '[]'"],
+  },
 ];

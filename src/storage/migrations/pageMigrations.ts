@@ -39,4 +39,14 @@ export const pageMigrations: Migration[] = [
       END`,
     ],
   },
+  {
+    name: 'pages-2',
+    statements: [
+      // The trailing columns let child counts and the filter on ticked todos skip the table.
+      'DROP INDEX pages_by_parent',
+      'CREATE INDEX pages_by_parent ON pages (parent_id, "order", deleted_at)',
+      'DROP INDEX blocks_by_due_date',
+      'CREATE INDEX blocks_by_due_date ON blocks (due_date, checked, updated_at) WHERE due_date IS NOT NULL',
+    ],
+  },
 ];

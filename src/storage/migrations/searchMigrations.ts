@@ -166,4 +166,16 @@ export const searchMigrations: Migration[] = [
       END`,
     ],
   },
+  {
+    name: 'search-2',
+    statements: [
+      // The trailing columns let knowledge gaps and the graph read only these indexes.
+      'DROP INDEX concepts_by_key',
+      "CREATE INDEX concepts_by_key ON concepts (key, page_id, label) WHERE kind <> 'keyword'",
+      'DROP INDEX wiki_links_by_source',
+      'CREATE INDEX wiki_links_by_source ON wiki_links (from_page_id, passage_id, to_page_id)',
+      'DROP INDEX wiki_links_by_target',
+      'CREATE INDEX wiki_links_by_target ON wiki_links (to_page_id, from_page_id)',
+    ],
+  },
 ];

@@ -16,4 +16,11 @@ export const surfacesMigrations: Migration[] = [
       'CREATE TABLE applied_inbound_events (id TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID',
     ],
   },
+  {
+    name: 'surfaces-2',
+    statements: [
+      `CREATE INDEX schedule_blocks_by_end ON blocks (max(content ->> 'start', content ->> 'end'))
+        WHERE type = 'schedule' AND deleted_at IS NULL`,
+    ],
+  },
 ];

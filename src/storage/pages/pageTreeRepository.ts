@@ -19,27 +19,21 @@ export async function queryPageSummaries(
   return rows.map(row => ({ ...row, isDatabase: row.isDatabase === 1, isPinned: row.isPinned === 1 }));
 }
 
-/** Selects each page that is its own ancestor. Only pages with children can be, which keeps the search small. */
-const CYCLE_MEMBER_IDS = `
-  WITH RECURSIVE ancestry (page_id, ancestor_id) AS (
-    SELECT id, parent_id FROM pages WHERE parent_id IS NOT NULL AND id IN (SELECT DISTINCT parent_id FROM pages)
+/** A page in a cycle is its own ancestor. Only a page with grandchildren can be, which keeps the search small. */
+const ROOT_PAGE_IDS = `
+  WITH RECURSIVE parent_ids (id) AS MATERIALIZED (SELECT DISTINCT parent_id FROM pages),
+  ancestry (page_id, ancestor_id) AS (
+    SELECT id, parent_id FROM pages WHERE id IN (SELECT parent_id FROM parent_ids CROSS JOIN pages USING (id))
     UNION SELECT page_id, pages.parent_id FROM ancestry JOIN pages ON pages.id = ancestor_id
   )
-  SELECT page_id FROM ancestry WHERE page_id = ancestor_id`;
+  SELECT id FROM pages WHERE parent_id IS NULL
+  UNION ALL SELECT id FROM pages
+    WHERE parent_id IN (SELECT id FROM parent_ids WHERE id = ? OR id NOT IN (SELECT id FROM pages))
+  UNION ALL SELECT page_id FROM ancestry WHERE page_id = ancestor_id`;
 
 /** Includes pages whose ancestors do not reach the root: the parent is missing, or concurrent moves formed a cycle. */
 export function listRootPages(database: SqlDatabase): Promise<PageSummary[]> {
-  return queryPageSummaries(
-    database,
-    `id IN (
-       SELECT id FROM pages WHERE parent_id IS NULL
-       UNION ALL SELECT id FROM pages WHERE parent_id IN (
-         SELECT parent_id FROM (SELECT DISTINCT parent_id FROM pages) WHERE parent_id = ? OR parent_id NOT IN (SELECT id FROM pages)
-       )
-       UNION ALL SELECT page_id FROM (${CYCLE_MEMBER_IDS})
-     ) ORDER BY "order", id`,
-    [INBOX_PAGE_ID],
-  );
+  return queryPageSummaries(database, `id IN (${ROOT_PAGE_IDS}) ORDER BY "order", id`, [INBOX_PAGE_ID]);
 }
 
 export function listChildPages(database: SqlDatabase, parentIds: readonly string[]): Promise<PageSummary[]> {
@@ -50,9 +44,11 @@ export function listChildPages(database: SqlDatabase, parentIds: readonly string
 
 /** Returns up to `limit` pages whose title contains `text`, ignoring ASCII case. */
 export function listPagesByTitle(database: SqlDatabase, text: string, limit: number): Promise<PageSummary[]> {
+  // The subquery applies `limit` before children are counted.
+  const ordering = 'ORDER BY parent_id IS NOT NULL, updated_at DESC';
   return queryPageSummaries(
     database,
-    'instr(lower(title), lower(?)) > 0 ORDER BY parent_id IS NOT NULL, updated_at DESC LIMIT ?',
-    [text, limit],
+    `id IN (SELECT id FROM live_pages WHERE id <> ? AND instr(lower(title), lower(?)) > 0 ${ordering} LIMIT ?) ${ordering}`,
+    [INBOX_PAGE_ID, text, limit],
   );
 }

@@ -4,12 +4,14 @@ import type { SqlDatabase } from '../../platform/storage';
 import { buildInsertStatements } from '../buildInsertStatements';
 import { queryRecords } from '../replica/recordQueries';
 
-/** Returns the schedule blocks outside the trash that have valid times. */
-export async function listScheduleBlocks(database: SqlDatabase): Promise<ScheduleBlock[]> {
+/** Returns the schedule blocks outside the trash that have valid times and, as written, end on or after `firstDay`. */
+export async function listScheduleBlocks(database: SqlDatabase, firstDay: string = ''): Promise<ScheduleBlock[]> {
   const blocks = await queryRecords(
     database,
     'block',
-    "SELECT * FROM blocks WHERE type = 'schedule' AND deleted_at IS NULL AND page_id NOT IN trashed_page_ids",
+    `SELECT * FROM blocks WHERE type = 'schedule' AND deleted_at IS NULL AND page_id NOT IN trashed_page_ids
+       AND max(content ->> 'start', content ->> 'end') >= ?`,
+    [firstDay],
   );
   return blocks.flatMap(block => {
     const schedule = readSchedule(block.content);
