@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
 import { createHash } from 'node:crypto';
+import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { PDFDocument, PDFHexString, StandardFonts } from 'pdf-lib';
 
@@ -9,7 +9,7 @@ export const PRINTED_PARAGRAPHS = [
   ['Sulfide electrolytes need dry rooms, which', 'are the largest added expense.'],
 ];
 
-export const PDF_PARAGRAPHS = [
+const PDF_PARAGRAPHS = [
   [
     'Lithium filaments follow grain boundaries when the current density is high.',
     'Raising the stack pressure closes the voids that form at the inter-',
