@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
-import { formatDueDay } from '../../domain/audio/actionItems';
+import { formatDueDay } from '../../domain/dates/formatDates';
 import { formatPlaybackTime } from '../../domain/media/playback';
 import type { ActionItemChoice } from '../../hooks/audio/useActionItems';
 import { AppText, Badge, Checkbox, Icon, Touchable } from '../common';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { recordingKinds } from '../../domain/audio/recordingDraft';
 import { formatDuration } from '../../domain/audio/timeRanges';
-import { collapseWhitespace } from '../../domain/audio/transcriptLines';
 import { formatRelativeTime } from '../../domain/dates/formatDates';
 import { isJobActive } from '../../domain/jobs/jobStatus';
 import { getPageTitle } from '../../domain/pages/pageText';
+import { collapseWhitespace } from '../../domain/text/collapseWhitespace';
 import { formatCount } from '../../domain/text/formatCount';
 import { openScreen } from '../../navigation/navigator';
 import type { RecordingSummary } from '../../storage/audio/recordingRepository';

@@ -4,7 +4,7 @@ import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
 import { getPageTitle } from '../../domain/pages/pageText';
 import type { Page, Recording } from '../../domain/records/recordTypes';
 import { useVoiceNoteText } from '../../hooks/audio/useVoiceNoteText';
-import { showToast, showUndoToast } from '../../hooks/core/toasts';
+import { showOpenToast, showUndoToast } from '../../hooks/core/toasts';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { openPage } from '../../navigation/navigator';
 import { createVoiceNotePage, trashVoiceNote } from '../../services/audio/voiceNotePages';
@@ -32,8 +32,7 @@ export function VoiceNoteReview({ recording }: { recording: Recording }): ReactE
     runOperation(async workspace => {
       await saveVoiceNote(workspace, recording.id, page.id);
       closeScreen();
-      const action = { label: 'Open', onPress: () => openPage(page.id) };
-      showToast(`Saved to ${getPageTitle(page)}`, { kind: 'success', action });
+      showOpenToast(`Saved to ${getPageTitle(page)}`, () => openPage(page.id));
     });
   }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatRelativeTime } from '../../domain/dates/formatDates';
 import type { Job } from '../../domain/records/recordTypes';
-import { openScreen } from '../../navigation/navigator';
+import { openPage, openScreen } from '../../navigation/navigator';
 import { Badge, ListRow } from '../common';
 import { describeJob } from './describeJob';
 
@@ -18,4 +18,10 @@ export function JobRow({ job, onPress }: { job: Job; onPress?(): void }): ReactE
       onPress={onPress ?? (() => openScreen('Job', { jobId: job.id }))}
     />
   );
+}
+
+/** A job in a tool's list. It opens the result page once there is one. */
+export function JobResultRow({ job }: { job: Job }): ReactElement {
+  const { resultPageId } = job;
+  return <JobRow job={job} onPress={resultPageId ? () => openPage(resultPageId) : undefined} />;
 }

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { z } from 'zod';
 import { deriveId } from '../records/recordIds';
 import type { Recording } from '../records/recordTypes';
@@ -34,14 +33,4 @@ export function formatTodoText({ task, owner }: ActionItem): string {
 /** The id is the same for every press and on every device, so an action item becomes at most one todo. */
 export function getTodoBlockId(recordingId: string, item: ActionItem): string {
   return deriveId('actionItemTodo', recordingId, formatTodoText(item).toLowerCase());
-}
-
-/** Returns "today", "tomorrow", a weekday within the next week, or a date. */
-export function formatDueDay(dueDate: string, today: string): string {
-  const dueDay = dayjs(dueDate);
-  const dayCount = dueDay.diff(today, 'day');
-  if (dayCount === 0) return 'today';
-  if (dayCount === 1) return 'tomorrow';
-  if (dayCount > 1 && dayCount < 7) return dueDay.format('dddd');
-  return dueDay.format(dueDay.isSame(today, 'year') ? 'MMM D' : 'MMM D, YYYY');
 }

@@ -1,6 +1,6 @@
 /** @jest-environment ./test/jest/timeZoneEnvironment.js */
 import { runInTimeZone, testTimeZones } from '../../../test/support/timeZones';
-import { formatDueDay } from './actionItems';
+import { formatDueDay } from '../dates/formatDates';
 import { resolveActionItems, resolveDeadline } from './resolveActionItems';
 
 const TUESDAY = '2027-01-12';

@@ -3,8 +3,9 @@ import dayjs from 'dayjs';
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { formatCalendarDay } from '../dates/formatDates';
+import { collapseWhitespace } from '../text/collapseWhitespace';
 import { formatTodoText, type ActionItem } from './actionItems';
-import { collapseWhitespace, type TranscriptLine } from './transcriptLines';
+import type { TranscriptLine } from './transcriptLines';
 
 export const spokenTasksSchema = z.object({
   tasks: z.array(

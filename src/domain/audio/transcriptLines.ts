@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Recording } from '../records/recordTypes';
+import { collapseWhitespace } from '../text/collapseWhitespace';
 
 export const transcriptLinesSchema = z.array(z.object({ text: z.string(), startSec: z.number() }));
 
@@ -11,10 +12,6 @@ type TranscriptFields = Pick<Recording, 'transcript' | 'transcriptStartSeconds'>
 
 const SENTENCE_BOUNDARY = /\n|(?<=[.!?…؟])(?<!\b(?:Mrs?|Ms|Dr|Prof|vs|e\.g|i\.e)\.)\s|(?<=[。！？])/;
 const startSecondsSchema = z.array(z.number()).catch([]);
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
 
 /** Splits `passages` into sentences. A sentence's time is interpolated from its offset in the text of its passage. */
 export function splitIntoSentences(passages: readonly TranscriptLine[], endSec: number): TranscriptLine[] {

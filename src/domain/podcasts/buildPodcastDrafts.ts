@@ -1,8 +1,10 @@
-import { collapseWhitespace, type TranscriptLine } from '../audio/transcriptLines';
+import type { TranscriptLine } from '../audio/transcriptLines';
 import type { BlockDraft } from '../blocks/blockDrafts';
 import { buildParagraphDrafts } from '../documents/buildParagraphDrafts';
 import { escapeInline } from '../inline/parseInline';
 import { formatPlaybackTime } from '../media/playback';
+import { collapseWhitespace } from '../text/collapseWhitespace';
+import { listFilledLines } from '../text/listFilledLines';
 import { splitLongText } from '../text/splitLongText';
 import type { Chapter } from './podcastOutline';
 import type { Episode } from './podcastTypes';
@@ -42,7 +44,7 @@ export function buildPodcastDrafts(notes: PodcastNotes): BlockDraft[] {
   );
   return [
     ...(episode ? [buildEpisodeLink(episode)] : []),
-    ...buildSection('Summary', buildParagraphDrafts(summary.split('\n').filter(line => line.trim()))),
+    ...buildSection('Summary', buildParagraphDrafts(listFilledLines(summary))),
     ...buildSection('Key points', keyPointDrafts),
     ...buildSection(hasExactTimes ? 'Chapters' : 'Chapters (estimated times)', chapterDrafts),
     ...buildSection('Transcript', transcriptDrafts),

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { compact, delay, sortBy, uniqBy } from 'es-toolkit';
 import { DomHandler, DomUtils, Parser } from 'htmlparser2';
 import { parseTimestamp } from '../audio/timeRanges';
-import { collapseWhitespace } from '../audio/transcriptLines';
+import { collapseWhitespace } from '../text/collapseWhitespace';
 import { transcriptMimes } from './parseTranscript';
 import type { Episode, PodcastFeed } from './podcastTypes';
 import { readWebUrl } from './podcastUrls';

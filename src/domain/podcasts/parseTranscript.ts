@@ -1,7 +1,8 @@
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { z } from 'zod';
 import { parseTimestamp } from '../audio/timeRanges';
-import { collapseWhitespace, splitIntoSentences, type TranscriptLine } from '../audio/transcriptLines';
+import { splitIntoSentences, type TranscriptLine } from '../audio/transcriptLines';
+import { collapseWhitespace } from '../text/collapseWhitespace';
 import { countWords } from '../text/countWords';
 
 interface Cue {

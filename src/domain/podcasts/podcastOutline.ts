@@ -1,5 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit';
-import { collapseWhitespace, type TranscriptLine } from '../audio/transcriptLines';
+import type { TranscriptLine } from '../audio/transcriptLines';
+import { collapseWhitespace } from '../text/collapseWhitespace';
 
 export interface Chapter {
   title: string;

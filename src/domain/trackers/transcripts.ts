@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatCount } from '../text/formatCount';
+import { listFilledLines } from '../text/listFilledLines';
 import type { SpeakerTurn } from './marketTypes';
 
 /** Equals the limit of POST /market/transcripts/split. */
@@ -7,10 +8,6 @@ const MAX_TRANSCRIPT_LENGTH = 400_000;
 /** Each line becomes a block. */
 const MAX_LINE_COUNT = 5000;
 const MAX_TITLE_LENGTH = 100;
-
-export function listTranscriptLines(text: string): string[] {
-  return text.split(/[\r\n]+/).filter(line => line.trim() !== '');
-}
 
 export const pastedTranscriptSchema = z.object({
   title: z
@@ -24,7 +21,7 @@ export const pastedTranscriptSchema = z.object({
     .min(1, 'Paste the transcript.')
     .max(MAX_TRANSCRIPT_LENGTH, `A transcript can have up to ${formatCount(MAX_TRANSCRIPT_LENGTH, 'character')}.`)
     .refine(
-      text => listTranscriptLines(text).length <= MAX_LINE_COUNT,
+      text => listFilledLines(text).length <= MAX_LINE_COUNT,
       `A transcript can have up to ${formatCount(MAX_LINE_COUNT, 'line')}.`,
     ),
 });

@@ -3,22 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { RequireAiSource } from '../../components/ai/SetUpAi';
 import { TranscriptionJobCard } from '../../components/audio/TranscriptionJobCard';
 import { Banner, CardList, EmptyState, GroupLabel, QueryBoundary, Screen } from '../../components/common';
-import { JobRow } from '../../components/jobs/JobRow';
+import { JobResultRow } from '../../components/jobs/JobRow';
 import { PodcastSourceForm } from '../../components/podcasts/PodcastSourceForm';
 import { RecentShowsGroup } from '../../components/podcasts/RecentShowsGroup';
 import { spacing } from '../../constants/theme';
 import { usePlatform } from '../../context/ServicesContext';
-import type { Job } from '../../domain/records/recordTypes';
 import { useObservable } from '../../hooks/core/useObservable';
 import { useJobs } from '../../hooks/jobs/useJobs';
-import { openPage } from '../../navigation/navigator';
 
 const TOOL_DESCRIPTION = 'Turn an episode into a page with its summary, key points and timed chapters.';
-
-function renderJob(job: Job): ReactElement {
-  const { resultPageId } = job;
-  return <JobRow job={job} onPress={resultPageId ? () => openPage(resultPageId) : undefined} />;
-}
 
 export function PodcastScreen(): ReactElement {
   const isConnected = useObservable(usePlatform().network, state => state.isConnected);
@@ -43,7 +36,7 @@ export function PodcastScreen(): ReactElement {
         <CardList
           items={earlierJobs}
           getKey={job => job.id}
-          renderRow={renderJob}
+          renderRow={job => <JobResultRow job={job} />}
           ListHeaderComponent={header}
           ListEmptyComponent={
             <QueryBoundary

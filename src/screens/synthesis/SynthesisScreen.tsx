@@ -3,22 +3,16 @@ import { FormError } from '../../components/account/FormError';
 import { SetUpAiBanner } from '../../components/ai/SetUpAi';
 import { Button, FormTextField, ListGroup, Screen } from '../../components/common';
 import { KnowledgeGapsSection } from '../../components/graph/KnowledgeGapsSection';
-import { JobRow } from '../../components/jobs/JobRow';
+import { JobResultRow } from '../../components/jobs/JobRow';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import type { Job } from '../../domain/records/recordTypes';
 import { useAiSource } from '../../hooks/ai/useAiSource';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { useServerForm } from '../../hooks/core/useServerForm';
 import { useJobs } from '../../hooks/jobs/useJobs';
-import { openPage, openScreen } from '../../navigation/navigator';
+import { openScreen } from '../../navigation/navigator';
 import { startSynthesisJob, synthesisFieldsSchema } from '../../services/synthesis/startSynthesisJob';
 
 const MAX_RECENT_JOBS = 4;
-
-function renderJob(job: Job): ReactElement {
-  const { id, resultPageId } = job;
-  return <JobRow key={id} job={job} onPress={resultPageId ? () => openPage(resultPageId) : undefined} />;
-}
 
 export function SynthesisScreen(): ReactElement {
   const workspace = useWorkspace();
@@ -57,7 +51,13 @@ export function SynthesisScreen(): ReactElement {
           />
         </>
       )}
-      {jobs.length > 0 && <ListGroup label="Recent">{jobs.slice(0, MAX_RECENT_JOBS).map(renderJob)}</ListGroup>}
+      {jobs.length > 0 && (
+        <ListGroup label="Recent">
+          {jobs.slice(0, MAX_RECENT_JOBS).map(job => (
+            <JobResultRow key={job.id} job={job} />
+          ))}
+        </ListGroup>
+      )}
       <KnowledgeGapsSection
         onSynthesize={isConfigured ? concept => runOperation(() => startSynthesis(concept)) : undefined}
       />

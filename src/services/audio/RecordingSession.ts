@@ -41,7 +41,7 @@ export class RecordingSession {
       if (currentDraft) return currentDraft.id;
       if ((await platform.permissions.request('microphone')) === 'denied') return null;
 
-      const recordedAt = new Date(store.getTime()).toISOString();
+      const recordedAt = store.getTimestamp();
       const draft = { id: createId(), kind, recordedAt, title: '', notes: '', waveform: [] };
       await writeDraft(this.workspace, draft);
       await this.startRecorder(draft);

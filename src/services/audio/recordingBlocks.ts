@@ -2,6 +2,7 @@ import type { BlockDraft, BlockFields } from '../../domain/blocks/blockDrafts';
 import { buildParagraphDrafts } from '../../domain/documents/buildParagraphDrafts';
 import { ORDER_STEP } from '../../domain/records/orderKeys';
 import { createRecord, type RecordChange } from '../../domain/records/recordChanges';
+import { listFilledLines } from '../../domain/text/listFilledLines';
 import { getLastBlockOrder } from '../../storage/pages/blockRepository';
 import { findRecords } from '../../storage/replica/recordQueries';
 import type { Workspace } from '../workspace/Workspace';
@@ -18,7 +19,7 @@ export function buildAudioDrafts(mediaId: string | null): BlockDraft[] {
 
 /** Returns one block for each line of `text` that is not blank. */
 export function buildLineDrafts(text: string): BlockDraft[] {
-  return buildParagraphDrafts(text.split('\n').filter(line => line.trim() !== ''));
+  return buildParagraphDrafts(listFilledLines(text));
 }
 
 export async function listExistingBlockIds({ database }: Workspace, blockIds: string[]): Promise<string[]> {

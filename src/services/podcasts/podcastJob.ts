@@ -6,10 +6,10 @@ import { podcastChaptersPrompt, podcastSummaryPrompt } from '../../agent/prompts
 import { formatNumberedLines, type TranscriptLine } from '../../domain/audio/transcriptLines';
 import { buildBlockChanges } from '../../domain/blocks/blockDrafts';
 import { UserFacingError } from '../../domain/errors';
+import { deriveResultPageId } from '../../domain/jobs/deriveResultPageId';
 import { buildPodcastDrafts } from '../../domain/podcasts/buildPodcastDrafts';
 import { resolveChapters, type Chapter } from '../../domain/podcasts/podcastOutline';
 import { podcastSourceSchema, podcastSummarySchema, proposedChaptersSchema } from '../../domain/podcasts/podcastTypes';
-import { deriveId } from '../../domain/records/recordIds';
 import { getLastBlockOrder } from '../../storage/pages/blockRepository';
 import { condenseToFit } from '../jobs/condenseToFit';
 import { defineJob, type JobContext } from '../jobs/JobDefinition';
@@ -63,7 +63,7 @@ export const podcastJob = defineJob(podcastSourceSchema, async (context, source)
   setProgress(1);
 
   return runStep('save', 'Saving the page', z.string(), async step => {
-    const pageId = job.pageId ?? deriveId('jobResult', job.id);
+    const pageId = job.pageId ?? deriveResultPageId(job.id);
     if (!job.pageId) step.addChanges([await buildNewPage(workspace, { title: job.title, icon: 'podcast' }, pageId)]);
     const episode = source.type === 'episode' ? source.episode : null;
     const drafts = buildPodcastDrafts({ episode, chapters, ...summary, ...transcript });

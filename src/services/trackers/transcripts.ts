@@ -1,12 +1,11 @@
 import { buildCallTranscriptRequest, splitTranscript } from '../../api/marketApi';
-import type { BlockDraft } from '../../domain/blocks/blockDrafts';
 import { getBlockPlainText } from '../../domain/blocks/blockText';
+import { buildParagraphDrafts } from '../../domain/documents/buildParagraphDrafts';
 import { UserFacingError } from '../../domain/errors';
-import { escapeInline } from '../../domain/inline/parseInline';
 import { createId } from '../../domain/records/recordIds';
-import { splitLongText } from '../../domain/text/splitLongText';
+import { listFilledLines } from '../../domain/text/listFilledLines';
 import type { CallReference, SecurityReference, Transcript } from '../../domain/trackers/marketTypes';
-import { listTranscriptLines, type PastedTranscript } from '../../domain/trackers/transcripts';
+import type { PastedTranscript } from '../../domain/trackers/transcripts';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { TRANSCRIPT_TAG } from '../../storage/trackers/trackerRepository';
 import type { Workspace } from '../workspace/Workspace';
@@ -20,9 +19,7 @@ export async function savePastedTranscript(
   { title, text }: PastedTranscript,
 ): Promise<CallReference> {
   const pageId = createId();
-  const blocks = listTranscriptLines(text)
-    .flatMap(splitLongText)
-    .map((line): BlockDraft => ({ type: 'text', content: { text: escapeInline(line) } }));
+  const blocks = buildParagraphDrafts(listFilledLines(text));
   const changes = await buildNotesSubpage(workspace, security, {
     pageId,
     blocks,
