@@ -3,9 +3,9 @@ import { ErrorState, Screen } from '../components/common';
 import { useServices } from '../context/ServicesContext';
 import { WorkspaceProvider } from '../context/WorkspaceContext';
 import { useObservable } from '../hooks/core/useObservable';
-import { AuthNavigator } from './AuthNavigator';
-import { MainNavigator } from './MainNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+import { WorkspaceNavigator } from './WorkspaceNavigator';
 
 /** Chooses the navigator for the session's state. */
 export function RootNavigator(): ReactElement {
@@ -27,14 +27,14 @@ export function RootNavigator(): ReactElement {
         </Screen>
       );
     case 'signedOut':
-      return <AuthNavigator expiredAccount={state.expiredAccount} />;
+      return <SignedOutNavigator expiredAccount={state.expiredAccount} />;
     case 'signedIn':
       return (
         <WorkspaceProvider key={state.workspace.storageKey} workspace={state.workspace}>
           {state.onboarding ? (
             <OnboardingNavigator isNewAccount={state.onboarding === 'newAccount'} />
           ) : (
-            <MainNavigator />
+            <WorkspaceNavigator />
           )}
         </WorkspaceProvider>
       );

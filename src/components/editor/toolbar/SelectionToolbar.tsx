@@ -5,7 +5,7 @@ import { useEditorState } from '../../../hooks/editor/useEditorState';
 import { selectBlocks } from '../../../services/editor/blockCommands';
 import { AppText } from '../../common';
 import { editorTools } from './editorTools';
-import { defineMenuTool, ToolButton } from './ToolButtons';
+import { defineMenuTool, ToolbarButton } from './ToolbarButton';
 
 /** The tools for selected blocks. Android's back button clears the selection before it leaves the page. */
 export function SelectionToolbar(): ReactElement {
@@ -23,14 +23,14 @@ export function SelectionToolbar(): ReactElement {
 
   return (
     <>
-      <ToolButton tool={{ title: 'Clear selection', icon: 'close', run: () => selectBlocks(session, []) }} />
+      <ToolbarButton tool={{ title: 'Clear selection', icon: 'close', run: () => selectBlocks(session, []) }} />
       <AppText role="status" variant="secondaryStrong" numberOfLines={1} isNumeric style={styles.count}>
         {selectedCount.toLocaleString('en-US')} selected
       </AppText>
-      <ToolButton tool={editorTools.copy} />
-      <ToolButton tool={editorTools.duplicate} />
-      <ToolButton tool={editorTools.delete} color="rose" />
-      <ToolButton tool={defineMenuTool('Block actions', [convert, indent, outdent, moveUp, moveDown, selectAll])} />
+      <ToolbarButton tool={editorTools.copy} />
+      <ToolbarButton tool={editorTools.duplicate} />
+      <ToolbarButton tool={editorTools.delete} color="rose" />
+      <ToolbarButton tool={defineMenuTool('Block actions', [convert, indent, outdent, moveUp, moveDown, selectAll])} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { addFootnotes } from '../../../services/editor/inlineCommands';
 import { Chip } from '../../common';
 import { selectionActions, type SelectionAction } from '../selectionActions';
 import { editorTools, formatTools, type EditorTool } from './editorTools';
-import { defineMenuTool, ToolButton } from './ToolButtons';
+import { defineMenuTool, ToolbarButton } from './ToolbarButton';
 
 const doneTool: EditorTool = {
   title: 'Hide keyboard',
@@ -41,17 +41,17 @@ function BlockTools({ onShowFormats }: { onShowFormats(): void }): ReactElement 
   const { duplicate, copy, moveUp, moveDown, select } = editorTools;
   return (
     <>
-      <ToolButton tool={editorTools.addBlock} color="primary" />
-      {isTextual(type) && <ToolButton tool={editorTools.convert} />}
-      {isInline && <ToolButton tool={{ title: 'Formatting', icon: 'format-bold', run: onShowFormats }} />}
-      {isInline && <ToolButton tool={type === 'todo' ? editorTools.dueDate : editorTools.todo} />}
-      {isInline && <ToolButton tool={editorTools.pageLink} />}
-      <ToolButton tool={editorTools.indent} />
-      {isIndented && <ToolButton tool={editorTools.outdent} />}
-      <ToolButton tool={editorTools.undo} disabled={!canUndo} />
-      {canRedo && <ToolButton tool={editorTools.redo} />}
-      <ToolButton tool={editorTools.delete} />
-      <ToolButton
+      <ToolbarButton tool={editorTools.addBlock} color="primary" />
+      {isTextual(type) && <ToolbarButton tool={editorTools.convert} />}
+      {isInline && <ToolbarButton tool={{ title: 'Formatting', icon: 'format-bold', run: onShowFormats }} />}
+      {isInline && <ToolbarButton tool={type === 'todo' ? editorTools.dueDate : editorTools.todo} />}
+      {isInline && <ToolbarButton tool={editorTools.pageLink} />}
+      <ToolbarButton tool={editorTools.indent} />
+      {isIndented && <ToolbarButton tool={editorTools.outdent} />}
+      <ToolbarButton tool={editorTools.undo} disabled={!canUndo} />
+      {canRedo && <ToolbarButton tool={editorTools.redo} />}
+      <ToolbarButton tool={editorTools.delete} />
+      <ToolbarButton
         tool={defineMenuTool('Block actions', [duplicate, copy, moveUp, moveDown, select, editorTools.delete])}
       />
     </>
@@ -88,13 +88,13 @@ export function TypingToolbar(): ReactElement {
                 />
               ))
             ) : (
-              <ToolButton
+              <ToolbarButton
                 tool={{ title: 'Close formatting', icon: 'chevron-left', run: () => setIsFormatRowOpen(false) }}
                 color="primary"
               />
             )}
             {[...formatTools, editorTools.pageLink].map(tool => (
-              <ToolButton key={tool.title} tool={tool} />
+              <ToolbarButton key={tool.title} tool={tool} />
             ))}
           </>
         ) : (
@@ -102,7 +102,7 @@ export function TypingToolbar(): ReactElement {
         )}
       </ScrollView>
       <View style={styles.separator} />
-      <ToolButton tool={doneTool} />
+      <ToolbarButton tool={doneTool} />
     </>
   );
 }

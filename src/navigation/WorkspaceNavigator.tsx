@@ -13,7 +13,7 @@ function renderSidebar({ state }: BottomTabBarProps): ReactElement {
 }
 
 /** The six destinations. The tab bar is the sidebar. */
-export function MainNavigator(): ReactElement {
+export function WorkspaceNavigator(): ReactElement {
   return (
     <NavigationRoot>
       <Tabs.Navigator tabBar={renderSidebar} screenOptions={{ headerShown: false, tabBarPosition: 'left' }}>

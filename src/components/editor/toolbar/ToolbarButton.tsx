@@ -4,13 +4,13 @@ import { useEditor } from '../../../context/EditorContext';
 import { IconButton, MenuSheet } from '../../common';
 import { editorTools, type EditorTool } from './editorTools';
 
-interface ToolButtonProps {
+interface ToolbarButtonProps {
   tool: EditorTool;
   color?: ColorName;
   disabled?: boolean;
 }
 
-export function ToolButton({ tool, color = 'textSecondary', disabled }: ToolButtonProps): ReactElement {
+export function ToolbarButton({ tool, color = 'textSecondary', disabled }: ToolbarButtonProps): ReactElement {
   const editor = useEditor();
   return (
     <IconButton

@@ -12,7 +12,7 @@ import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<AuthRoutes>();
 
-export function AuthNavigator({ expiredAccount }: { expiredAccount: Account | null }): ReactElement {
+export function SignedOutNavigator({ expiredAccount }: { expiredAccount: Account | null }): ReactElement {
   return (
     <NavigationRoot>
       <Stack.Navigator screenOptions={useStackOptions()} initialRouteName={expiredAccount ? 'SignIn' : 'Welcome'}>
