@@ -2,7 +2,7 @@ import type { Device } from './Device';
 import { getBlockInput, openSeededPage } from './editorDriver';
 import { expect } from './fixtures';
 
-export const STORAGE_QUESTION = 'How efficient is pumped hydro?';
+export const STORAGE_QUESTION = 'Is pumped hydro better than batteries for energy storage?';
 export const BATTERY_CLAIM = 'Lithium-ion batteries are the cheapest way to store energy.';
 
 /** Creates a balanced project from the brief form, and leaves its screen open. */

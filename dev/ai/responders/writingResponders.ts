@@ -26,7 +26,6 @@ const CHAPTER_TEMPLATES = [
 /** Drafts contain this phrase so that the editing pass has something to cut. */
 const WORDY_PHRASE = 'It is worth noting that this';
 const NEGATION_PATTERN = /\b(not|never|no)\b/i;
-const MIN_SHARED_KEYWORDS = 2;
 
 /** Returns the text of each numbered passage in the output of `formatPassages`. */
 function listPassages(text: string): { marker: string; body: string }[] {
@@ -34,9 +33,9 @@ function listPassages(text: string): { marker: string; body: string }[] {
   return [...matches].map(([, marker = '', body = '']) => ({ marker, body: body.trim() }));
 }
 
-function findRelatedSentences(text: string, query: string): string[] {
+function findRelatedSentences(text: string, query: string, minKeywordCount: number): string[] {
   const sentences = rankSentences(listSentences(text), query);
-  return sentences.filter(sentence => countSharedKeywords(sentence, query) >= MIN_SHARED_KEYWORDS);
+  return sentences.filter(sentence => countSharedKeywords(sentence, query) >= minKeywordCount);
 }
 
 function getSubject(questions: string): string {
@@ -79,7 +78,7 @@ export const writingResponders: Responder[] = [
   })),
 
   defineResponder(sourceReadingPrompt, ({ page, questions }) => ({
-    quotes: findRelatedSentences(page, questions).slice(0, 2),
+    quotes: findRelatedSentences(page, questions, 1).slice(0, 3),
   })),
 
   defineResponder(researchGapsPrompt, ({ questions }) => ({
@@ -88,13 +87,14 @@ export const writingResponders: Responder[] = [
 
   defineResponder(researchReportPrompt, ({ passages }) => {
     const [answer, ...findings] = listPassages(passages).map(({ marker, body }) => body + marker);
+    if (findings.length === 0) return answer ?? '';
     return [answer, '## Findings', findings.map(finding => `- ${finding}`).join('\n')].join('\n\n');
   }),
 
   defineResponder(claimQueryPrompt, ({ claim }) => listKeywords(claim).slice(0, 12).join(' ')),
 
   defineResponder(claimCheckPrompt, ({ page, claim }) => {
-    const [quote] = findRelatedSentences(page, claim);
+    const [quote] = findRelatedSentences(page, claim, 2);
     if (!quote) return { quote: '', stance: 'unrelated' };
     return { quote, stance: NEGATION_PATTERN.test(quote) === NEGATION_PATTERN.test(claim) ? 'supports' : 'disputes' };
   }),

@@ -1,18 +1,15 @@
 import { resolveCitations } from '../ai/citations';
-import { removeUnknownUrls } from '../ai/removeUnknownUrls';
+import { removeDefinitions, removeUnknownUrls } from '../ai/removeUnknownUrls';
 import { formatFootnoteMarker } from '../inline/bindings';
 import { formatFootnoteDefinition } from '../markdown/footnoteSyntax';
 import { buildSourceFootnote, type WebPassage } from './webSources';
-
-/** A line that defines a footnote or a link reference. */
-const DEFINITION_PATTERN = /^[ \t>*+-]*\[[^\]\n]+\]:.*$/gm;
 
 /**
  * Returns the Markdown of a report whose markers in `modelText` count from 1 into `passages`, or null when it cites
  * none. Every footnote comes from `passages`: the model's own footnotes and URLs are removed.
  */
 export function formatReport(modelText: string, passages: readonly WebPassage[]): string | null {
-  const prose = removeUnknownUrls(modelText.replace(DEFINITION_PATTERN, ''));
+  const prose = removeUnknownUrls(removeDefinitions(modelText));
   const { text, citedSources } = resolveCitations(prose, passages, formatFootnoteMarker);
   if (citedSources.length === 0) return null;
   const footnotes = citedSources.map((source, index) =>

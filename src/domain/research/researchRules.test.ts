@@ -37,6 +37,10 @@ describe('removeUnknownUrls', () => {
     expect(removeUnknownUrls(markdown)).toBe(expectedText);
   });
 
+  it.each(['Call `handlers[0](event)`.', '```js\nhandlers[0](event);\n```'])('keeps the code in %j', markdown => {
+    expect(removeUnknownUrls(markdown)).toBe(markdown);
+  });
+
   it('keeps a URL that the user wrote', () => {
     expect(removeUnknownUrls('[Mine](https://a.example/x)', 'Read https://a.example/x.')).toBe(
       '[Mine](https://a.example/x)',

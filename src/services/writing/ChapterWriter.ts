@@ -11,7 +11,7 @@ import {
 } from '../../agent/prompts/writingPrompts';
 import { getInputTokenBudget } from '../../agent/tokenBudget';
 import { removeCitations } from '../../domain/ai/citations';
-import { removeUnknownUrls } from '../../domain/ai/removeUnknownUrls';
+import { removeDefinitions, removeUnknownUrls } from '../../domain/ai/removeUnknownUrls';
 import { textEditSchema, type TextEdit } from '../../domain/writing/editSuggestions';
 import type { OutlineChapter } from '../../domain/writing/outline';
 import { writingModes, type Project } from '../../domain/writing/project';
@@ -90,7 +90,7 @@ export class ChapterWriter {
         wordCount: Math.round(project.targetWordCount / project.chapters.length),
       };
       const output = await generateText(client, chapterDraftPrompt, variables, { signal });
-      return removeCitations(this.cleanOutput(output, variables));
+      return removeCitations(removeDefinitions(this.cleanOutput(output, variables)));
     });
   }
 

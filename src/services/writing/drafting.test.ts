@@ -1,5 +1,4 @@
 import { TruncatedText, waitForAbort } from '../../../test/fakes/ai/FakeAiClient';
-import { waitForJob } from '../../../test/support/ai';
 import { addPage, editBlockText } from '../../../test/support/records';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { describeCall, openProject, readChapterTexts } from '../../../test/support/writing';

@@ -1,7 +1,6 @@
 import { waitForAbort } from '../../../test/fakes/ai/FakeAiClient';
 import { readJob, waitForJob } from '../../../test/support/ai';
 import { openTestWorkspace, type TestWorkspace } from '../../../test/support/openTestWorkspace';
-import { waitUntil } from '../../../test/support/waitUntil';
 import { closeAtStep, describeCall, openProject, readChapterTexts } from '../../../test/support/writing';
 import { AiError } from '../../agent/AiError';
 import { cancelJob } from '../jobs/jobCommands';
