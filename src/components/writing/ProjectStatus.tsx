@@ -55,7 +55,7 @@ function getNextStep({ project, proposal, suggestionCount }: ProjectDetail): Lis
       icon: 'check',
       tone: 'green',
       title: 'Finished',
-      subtitle: 'The chapters are pages, so you can keep editing.',
+      subtitle: 'Open any chapter to keep editing.',
     };
   }
   if (project.stage !== 'editing') return null;
@@ -64,7 +64,7 @@ function getNextStep({ project, proposal, suggestionCount }: ProjectDetail): Lis
     : {
         icon: 'spellcheck',
         title: 'Next: the editing pass',
-        subtitle: 'It suggests changes for you to accept or reject.',
+        subtitle: 'You accept or reject each change.',
       };
 }
 

@@ -53,7 +53,7 @@ function ProposalReview({ project, proposal }: { project: Project; proposal: Pro
       subtitle={
         isOutline
           ? 'It replaces your outline only if you accept it.'
-          : 'If you accept, the current text is kept as a sub-page.'
+          : 'The text it replaces is kept as a sub-page.'
       }
       footer={
         <ButtonRow>

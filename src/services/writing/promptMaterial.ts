@@ -75,7 +75,10 @@ export function formatSourcePassages(passages: readonly RetrievedPassage[], toke
 export function formatBackground(material: ChapterMaterial, tokenBudget: number): string {
   const { brief, outlineLines, earlierSummaries, passages } = material;
   const freeTokens = Math.min(tokenBudget, MAX_BACKGROUND_TOKENS) - estimateTokens(brief);
-  const fitLines = (lines: string[]): string[] => takeWithinBudget(lines, freeTokens * SECTION_SHARE, line => line);
+  const sectionTokens = freeTokens * SECTION_SHARE;
+  // One estimate of all lines is much cheaper than one for each, and they usually fit.
+  const fitLines = (lines: string[]): string[] =>
+    estimateTokens(lines.join('\n')) <= sectionTokens ? lines : takeWithinBudget(lines, sectionTokens, line => line);
 
   const outline = wrapAsData('outline', fitLines(outlineLines).join('\n'));
   const earlier = wrapAsData(
