@@ -10,6 +10,7 @@ import {
   groundClaim,
   startResearch,
   STORAGE_QUESTION,
+  waitForJobResult,
 } from './writingSteps';
 
 async function readColumn(device: Device, sql: string) {
@@ -49,7 +50,7 @@ test('a project goes from a brief to a shared manuscript', async ({ device }) =>
   await device.pressButton('Approve');
   await expect(device.getText(/^4 AI calls/)).toBeVisible();
   await device.pressButton('Run now');
-  await expect(device.getText('Next: the editing pass')).toBeVisible();
+  await waitForJobResult(device.getText('Next: the editing pass'));
   await device.pressButton('Run now');
   await device.pressButton('Review 2 suggestions');
   await device.pressButton('Accept');
@@ -82,6 +83,7 @@ test('Research writes a report whose footnotes hold the URLs of search results',
   await device.pressButton('Research');
 
   await startResearch(device, STORAGE_QUESTION);
+  await waitForJobResult(device.getButton('Open report'));
   await device.pressButton('Open report');
 
   await expect(device.getField('Page title')).toHaveValue(STORAGE_QUESTION);
@@ -97,7 +99,7 @@ test('Research searches through a provider that has its own search', async ({ de
 
   await startResearch(device, STORAGE_QUESTION);
 
-  await expect(device.getButton('Open report')).toBeVisible();
+  await waitForJobResult(device.getButton('Open report'));
   expect(await readColumn(device, 'SELECT source_url FROM footnotes')).toContain(`${aiStub.url}/articles/pumped-hydro`);
 });
 

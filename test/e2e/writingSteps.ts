@@ -1,6 +1,9 @@
+import type { Locator } from '@playwright/test';
 import type { Device } from './Device';
 import { getBlockInput, openSeededPage } from './editorDriver';
 import { expect } from './fixtures';
+
+const JOB_TIMEOUT_MS = 60_000;
 
 export const STORAGE_QUESTION = 'Is pumped hydro better than batteries for energy storage?';
 export const BATTERY_CLAIM = 'Lithium-ion batteries are the cheapest way to store energy.';
@@ -43,4 +46,9 @@ export function findStubArticleUrl(device: Device, query: string) {
     const response = await window.sheaf.getWorkspace().api.get('/web/search', { params: { q } });
     return String(response.data.results[0].url);
   }, query);
+}
+
+/** Waits for `result`, which shows when a job of many steps has ended. */
+export function waitForJobResult(result: Locator) {
+  return expect(result).toBeVisible({ timeout: JOB_TIMEOUT_MS });
 }

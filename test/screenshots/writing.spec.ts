@@ -8,11 +8,12 @@ import {
   groundClaim,
   startResearch,
   STORAGE_QUESTION,
+  waitForJobResult,
 } from '../e2e/writingSteps';
 import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
 
 async function captureWhenVisible(device: Device, text: string | RegExp, name: string) {
-  await expect(device.getText(text)).toBeVisible({ timeout: 60_000 });
+  await waitForJobResult(device.getText(text));
   await captureScreen(device, `writing/${name}`);
 }
 
@@ -110,7 +111,7 @@ test('the Research Assistant', async ({ device }) => {
   await startResearch(device, STORAGE_QUESTION);
   await captureWhenVisible(device, /^Reading “Pumped/, 'research-running');
   await device.setSwitch('Slow AI', false);
-  await expect(device.getButton('Open report')).toBeVisible({ timeout: 60_000 });
+  await waitForJobResult(device.getButton('Open report'));
   await captureScreenAtAllWidths(device, 'writing/research-done');
   await device.pressButton('Open report');
   await captureWhenVisible(device, /^Pumped hydro still holds/, 'research-report');
