@@ -6,7 +6,9 @@ import { name as appName } from './app.json';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
 import { registerSurfaceHandlers } from './src/platform/native/surfaces/registerSurfaceHandlers';
 import { forwardSystemLinks } from './src/platform/native/surfaces/systemLinks';
+import { registerHeadlessOvernightTask } from './src/platform/native/writing/systemOvernightTask';
 import { receiveInboundEvent } from './src/services/surfaces/receiveInboundEvent';
+import { runHeadlessJobs } from './src/services/writing/runHeadlessJobs';
 
 const platform = createNativePlatform();
 
@@ -17,3 +19,4 @@ function Root({ launchUrl }) {
 
 AppRegistry.registerComponent(appName, () => Root);
 registerSurfaceHandlers((payload, storageKey) => receiveInboundEvent(platform, payload, storageKey), platform.logError);
+registerHeadlessOvernightTask(() => runHeadlessJobs(platform));
