@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { IconName } from '../../constants/icons';
@@ -15,6 +15,13 @@ type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
 function ToastCard({ icon, params }: { icon: IconName; params: ToastParams }): ReactElement | null {
   const styles = useStyles();
   const { action } = params.props;
+  const visibleMessage = params.isVisible ? params.text1 : undefined;
+
+  // VoiceOver and TalkBack do not read an element when it appears, whatever its role.
+  useEffect(() => {
+    if (visibleMessage) AccessibilityInfo.announceForAccessibility(visibleMessage);
+  }, [visibleMessage]);
+
   if (!params.text1) return null;
   return (
     <View aria-hidden={!params.isVisible} style={styles.card}>

@@ -43,7 +43,8 @@ export function WaveformSlider({ levels, positionSec, durationSec, onSeek }: Wav
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label="Playback position"
         aria-valuemin={0}
         aria-valuemax={Math.floor(durationSec)}

@@ -43,7 +43,8 @@ export function ScrubbableChart({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label="Price chart"
         aria-valuemin={0}
         aria-valuemax={lastIndex}
