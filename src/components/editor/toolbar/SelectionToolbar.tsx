@@ -1,4 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 import { useEditor } from '../../../context/EditorContext';
 import { useEditorState } from '../../../hooks/editor/useEditorState';
@@ -13,13 +14,15 @@ export function SelectionToolbar(): ReactElement {
   const selectedCount = useEditorState(({ selectedIds }) => selectedIds.size);
   const { convert, indent, outdent, moveUp, moveDown, selectAll } = editorTools;
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      selectBlocks(session, []);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [session]);
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        selectBlocks(session, []);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [session]),
+  );
 
   return (
     <>
