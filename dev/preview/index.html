@@ -38,6 +38,10 @@
       [aria-hidden='true'] input[type='checkbox'] {
         display: none;
       }
+      /* On a phone a sheet mounts with its content. Here it is empty for a frame, and must not take the focus yet. */
+      body > div:not(:has([role='button'])) {
+        visibility: hidden;
+      }
       #controls {
         display: flex;
         flex-wrap: wrap;

@@ -4,6 +4,7 @@ import type { PageTheme } from '../../constants/pageThemes';
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { AppText, Card, Icon, Touchable } from '../common';
+import { getItalicStyle } from '../markdown/getItalicStyle';
 
 interface PageThemeCardProps {
   theme: PageTheme;
@@ -29,7 +30,7 @@ export function PageThemeCard({ theme, isSelected, onPress }: PageThemeCardProps
         </View>
         <AppText color="textSecondary" style={{ fontFamily: bodyFonts.regular, fontSize, lineHeight }}>
           Good notes make <Text style={{ fontFamily: bodyFonts.bold }}>old ideas</Text> easy to find and{' '}
-          <Text style={{ fontFamily: bodyFonts.italic }}>new ones</Text> easy to have.
+          <Text style={getItalicStyle(bodyFonts.italic)}>new ones</Text> easy to have.
         </AppText>
       </Card>
     </Touchable>
