@@ -1,5 +1,3 @@
-import { chunk } from 'es-toolkit';
-import { MAX_ACTION_MUTATIONS } from '../../constants/limits';
 import { buildBlockChanges } from '../../domain/blocks/blockDrafts';
 import { UserFacingError } from '../../domain/errors';
 import { buildCardDrafts } from '../../domain/flashcards/buildCardDrafts';
@@ -15,29 +13,18 @@ import type { Workspace } from '../workspace/Workspace';
 const MAX_PAGE_CARD_COUNT = 2000;
 const QUIZ_SAMPLE_SIZE = 40;
 
-/** One commit a batch lets the screen render while a large deck changes. */
-async function commitInBatches(workspace: Workspace, kind: string, changes: RecordChange[]): Promise<UndoOperation> {
-  const undoOperations: UndoOperation[] = [];
-  for (const batch of chunk(changes, MAX_ACTION_MUTATIONS)) {
-    undoOperations.push(await commitUndoable(workspace, kind, batch));
-  }
-  return async () => {
-    for (const undoBatch of undoOperations) await undoBatch();
-  };
-}
-
 /** Renaming to the name of another deck merges the two. Cards in the trash follow, so that they return to the deck. */
 export async function renameDeck(workspace: Workspace, deckName: string, newName: string): Promise<UndoOperation> {
   if (newName === '') throw new UserFacingError('Enter a name for the deck.');
   const cardIds = await listDeckCardIds(workspace.database, deckName, { includesTrashed: true });
   const changes = cardIds.map(id => updateRecord('flashcard', id, { deckName: newName }));
-  return commitInBatches(workspace, 'deck.rename', changes);
+  return commitUndoable(workspace, 'deck.rename', changes);
 }
 
 export async function deleteDeck(workspace: Workspace, deckName: string): Promise<UndoOperation> {
   const cardIds = await listDeckCardIds(workspace.database, deckName, { includesTrashed: false });
   const changes = cardIds.map(id => deleteRecord('flashcard', id));
-  return commitInBatches(workspace, 'deck.delete', changes);
+  return commitUndoable(workspace, 'deck.delete', changes);
 }
 
 /** Copies the deck's text into a new page, one toggle a card, and returns the page's id. */
