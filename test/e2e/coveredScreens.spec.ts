@@ -1,0 +1,33 @@
+import { getBlockInput, expectOutline, startWriting } from './editorDriver';
+import { expect, test } from './fixtures';
+
+test('typing in the editor does not read Home’s recent pages', async ({ device, page }) => {
+  const pageId = await startWriting(device);
+  const statementsHandle = await page.evaluateHandle(() => {
+    const statements: string[] = [];
+    const { database } = window.sheaf.getWorkspace();
+    const { query } = database;
+    database.query = (sql, parameters) => {
+      statements.push(sql);
+      return query(sql, parameters);
+    };
+    return statements;
+  });
+
+  await getBlockInput(device).fill('Typed');
+  await expectOutline(device, pageId, ['text: Typed']);
+
+  expect((await statementsHandle.jsonValue()).filter(sql => sql.includes('page_activity'))).toEqual([]);
+});
+
+test('Home shows the changes that were made while it was covered', async ({ device, page }) => {
+  await device.addPage({ title: 'First' });
+  await expect(device.getText('Nothing is due today')).toBeVisible();
+  await device.openScreen('Trash');
+  await device.addPage({ title: 'Second' }, [{ type: 'todo', content: { text: 'Overdue' }, dueDate: '2020-01-01' }]);
+
+  await page.evaluate(() => window.sheaf.goBack());
+
+  await expect(device.getButton('Second')).toBeVisible();
+  await expect(device.getText('0 of 1 done')).toBeVisible();
+});
