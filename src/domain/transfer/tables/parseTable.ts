@@ -42,12 +42,12 @@ function readColumns([header = [], ...otherRows]: readonly string[][], isNotion:
     .filter(({ name, texts }) => name !== '' || texts.some(Boolean));
 }
 
-/** Prefers a column named Title or Name, then a text column that is the first or has one line in every cell. */
+/** Prefers a column named Title or Name, then a text column that is the first or has no empty cell. */
 function findTitleColumn(columns: readonly ColumnDraft[]): ColumnDraft | undefined {
-  return (
-    columns.find(({ name }) => /^(?:title|name)$/i.test(name)) ??
-    columns.find(({ type, texts }, index) => type === 'text' && (index === 0 || texts.every(text => /^.+$/.test(text))))
+  const textColumns = columns.filter(
+    ({ type, texts }, index) => type === 'text' && (index === 0 || texts.every(Boolean)),
   );
+  return columns.find(({ name }) => /^(?:title|name)$/i.test(name)) ?? textColumns[0];
 }
 
 /** Without a title column, the first column names the rows and also stays a typed property. */

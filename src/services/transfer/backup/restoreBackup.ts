@@ -4,6 +4,7 @@ import { INBOX_PAGE_ID } from '../../../domain/pages/inbox';
 import { createId } from '../../../domain/records/recordIds';
 import type { EntityName, SyncedRecord } from '../../../domain/records/recordTypes';
 import { findRecords } from '../../../storage/replica/recordQueries';
+import type { RecordEntry } from '../../../storage/replica/recordStatements';
 import { hasAccountContent } from '../../../storage/transfer/transferRepository';
 import { importMedia } from '../../media/importMedia';
 import type { Workspace } from '../../workspace/Workspace';
@@ -16,6 +17,8 @@ import {
 } from '../TransferContext';
 import { readBackupPart, type OpenedBackup } from './openBackup';
 
+const ACTION_KIND = 'backup.restore';
+const MIN_BATCH_SIZE = 200;
 /** Holds the id of a backup whose restore has started and not ended. */
 const UNFINISHED_RESTORE_KEY = 'transfer.unfinishedRestoreId';
 
@@ -33,14 +36,14 @@ export async function assertCanRestore(
 }
 
 /**
- * New records keep their timestamps. The settings, the Inbox and tombstones can exist in an empty account, so they are
- * overwritten by an edit. Any other existing record is from an interrupted restore, and may have been edited since.
+ * Returns those of `records` that are not stored yet. The settings, the Inbox and tombstones can exist in an empty
+ * account, so they are overwritten. Any other stored record is from an interrupted restore, and may have been edited.
  */
-async function restoreRecords(
+async function mergeStoredRecords(
   { database, store }: Workspace,
   entity: EntityName,
   records: SyncedRecord[],
-): Promise<void> {
+): Promise<RecordEntry[]> {
   const storedRecords = await findRecords(
     database,
     entity,
@@ -51,11 +54,18 @@ async function restoreRecords(
   const overwrites = existingRecords
     .filter(({ id }) => entity === 'settings' || id === INBOX_PAGE_ID || storedRecordsById.get(id)?.deletedAt)
     .map(record => ({ entity, id: record.id, fields: record }));
-  await store.commitRecords(
-    'backup.restore',
-    newRecords.map(record => ({ entity, record })),
-  );
-  await store.commitAction('backup.restore', overwrites);
+  if (overwrites.length > 0) await store.commitAction(ACTION_KIND, overwrites);
+  return newRecords.map(record => ({ entity, record }));
+}
+
+/** Small parts share a commit, because each commit starts a sync cycle and refreshes the open screens. */
+async function restoreRecords(workspace: Workspace, backup: OpenedBackup, context: TransferContext): Promise<void> {
+  const entries: RecordEntry[] = [];
+  await processInSlices(context, 'Restoring your notebook', backup.manifest.parts, async part => {
+    entries.push(...(await mergeStoredRecords(workspace, part.entity, await readBackupPart(backup, part))));
+    if (entries.length >= MIN_BATCH_SIZE) await workspace.store.commitRecords(ACTION_KIND, entries.splice(0));
+  });
+  await workspace.store.commitRecords(ACTION_KIND, entries);
 }
 
 export async function restoreBackup(
@@ -75,9 +85,7 @@ export async function restoreBackup(
       await importMedia(workspace, { path, name, mime }, { id, pageId: null });
     });
   });
-  await processInSlices(context, 'Restoring your notebook', backup.manifest.parts, async part =>
-    restoreRecords(workspace, part.entity, await readBackupPart(backup, part)),
-  );
+  await restoreRecords(workspace, backup, context);
 
   await workspace.preferences.removeItem(UNFINISHED_RESTORE_KEY);
   return {
