@@ -6,12 +6,15 @@ declare global {
   var sqlite: Sqlite3Static;
 }
 
-/** Real SQLite in memory. A database keeps its rows after `close`, until it is deleted. */
-export function createMemoryDatabases(): SqlDatabaseFactory {
+/**
+ * Real SQLite in memory. A database keeps its rows after `close`, until it is deleted. `fileName` opens a file in
+ * sqlite-wasm's in-memory file system.
+ */
+export function createMemoryDatabases(fileName = ':memory:'): SqlDatabaseFactory {
   const databases = new Map<string, Database>();
   return {
     async open(name) {
-      const database = databases.get(name) ?? new globalThis.sqlite.oo1.DB(':memory:');
+      const database = databases.get(name) ?? new globalThis.sqlite.oo1.DB(fileName);
       databases.set(name, database);
       return {
         query: async <Row>(sql: string, parameters: SqlValue[] = []) =>
