@@ -27,13 +27,12 @@ function findPartLength(text: string, maxTokens: number): number {
   return findSplitIndex(text, length);
 }
 
-/** Calls `processPart` in order on parts of `text` that each fit the model's context. The parts concatenate to `text`. */
-export async function processInParts<Result>(
+/** Splits `text` into parts that each fit the model's context. The parts concatenate to `text`. */
+export function splitIntoParts(
   limits: ModelLimits,
   text: string,
-  processPart: (part: TextPart) => Promise<Result>,
   { reservedTokens = 0, maxPartTokens = Infinity }: PartOptions = {},
-): Promise<Result[]> {
+): TextPart[] {
   const maxTokens = Math.floor(Math.min(getInputTokenBudget(limits) - reservedTokens, maxPartTokens));
   if (maxTokens < MIN_PART_TOKENS) throw new AiError('input_too_long');
 
@@ -44,10 +43,22 @@ export async function processInParts<Result>(
     remainder = remainder.slice(length);
   }
 
+  return partTexts.map((partText, index) => ({
+    text: partText,
+    index,
+    partCount: partTexts.length,
+    key: deriveId('textPart', String(index), partText),
+  }));
+}
+
+/** Calls `processPart` on each part of `text`, in order. */
+export async function processInParts<Result>(
+  limits: ModelLimits,
+  text: string,
+  processPart: (part: TextPart) => Promise<Result>,
+  options?: PartOptions,
+): Promise<Result[]> {
   const results: Result[] = [];
-  for (const [index, partText] of partTexts.entries()) {
-    const key = deriveId('textPart', String(index), partText);
-    results.push(await processPart({ text: partText, index, partCount: partTexts.length, key }));
-  }
+  for (const part of splitIntoParts(limits, text, options)) results.push(await processPart(part));
   return results;
 }

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useWorkspace } from '../../context/WorkspaceContext';
 import { useAiSource } from '../../hooks/ai/useAiSource';
-import { useObservable } from '../../hooks/core/useObservable';
+import { useIsConnected } from '../../hooks/core/useIsConnected';
 import { useProviderEmbeddings } from '../../hooks/search/useSearchSettings';
 import { AiErrorBanner } from '../ai/AiErrorBanner';
 import { ConfirmSheet, ListGroup, ListRow, Toggle } from '../common';
@@ -12,7 +11,7 @@ const TOGGLE_LABEL = 'Provider embeddings';
 export function ProviderEmbeddingsGroup(): ReactElement {
   const { label, capabilities } = useAiSource();
   const { fraction, error, setEnabled, retryEmbedding } = useProviderEmbeddings();
-  const isConnected = useObservable(useWorkspace().platform.network, state => state.isConnected);
+  const isConnected = useIsConnected();
   const [isConfirming, setIsConfirming] = useState(false);
   const progressTitle = isConnected ? `Sending pages to ${label}` : 'Waiting for a connection';
 

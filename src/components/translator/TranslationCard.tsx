@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { usePlatform } from '../../context/ServicesContext';
 import { isRightToLeft, type Language } from '../../domain/translator/languages';
-import { showToast } from '../../hooks/core/toasts';
+import { useCopyText } from '../../hooks/core/useCopyText';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { AppText, Card, IconButton } from '../common';
 
@@ -14,13 +14,9 @@ interface TranslationCardProps {
 }
 
 export function TranslationCard({ text, language, isComplete }: TranslationCardProps): ReactElement {
-  const { clipboard, shareSheet } = usePlatform();
+  const { shareSheet } = usePlatform();
+  const copyText = useCopyText();
   const runOperation = useRunOperation();
-
-  function copyText(): void {
-    clipboard.setText(text);
-    showToast('Translation copied', { kind: 'success' });
-  }
 
   function shareText(): void {
     runOperation(() => shareSheet.shareText({ title: `${language} translation`, text }));
@@ -39,7 +35,7 @@ export function TranslationCard({ text, language, isComplete }: TranslationCardP
               label="Copy translation"
               color="textSecondary"
               size={20}
-              onPress={copyText}
+              onPress={() => copyText(text, 'Translation copied')}
             />
             <IconButton
               icon="export-variant"

@@ -1,4 +1,5 @@
 import { shuffle, sortBy, uniqBy } from 'es-toolkit';
+import { collapseWhitespace } from '../text/collapseWhitespace';
 import type { CardText } from './cardFields';
 
 export interface QuizQuestion {
@@ -13,7 +14,7 @@ const MAX_DISTRACTOR_COUNT = 3;
 const CANDIDATE_COUNT = 6;
 
 export function getComparisonKey(text: string): string {
-  return text.replace(/\s+/g, ' ').trim().toLowerCase();
+  return collapseWhitespace(text).toLowerCase();
 }
 
 /** The back of any card with the same front is also correct, so it is never a distractor. */

@@ -1,13 +1,10 @@
 import { escapeRegExp } from 'es-toolkit';
+import { collapseWhitespace } from '../text/collapseWhitespace';
 import { getByteLength } from '../text/getByteLength';
 
 /** A shorter quote could occur in a page by chance. */
 const MIN_PASSAGE_BYTES = 20;
 const MAX_PASSAGE_LENGTH = 800;
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
 
 /** Keeps the length of `text`, so that offsets stay valid. */
 function foldPunctuation(text: string): string {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import { UserFacingError } from '../../domain/errors';
+import { logUnexpectedError } from '../../domain/errors';
 import type { AiTaskContext } from '../../services/ai/AiTaskContext';
 import type { Workspace } from '../../services/workspace/Workspace';
 
@@ -37,7 +37,7 @@ export function useAiTask(runTask: TaskFunction): AiTask {
       await runTask(workspace, { signal, onProgress: fraction => publishState({ status: 'running', fraction }) });
       publishState({ status: 'done' });
     } catch (error) {
-      if (!signal.aborted && !(error instanceof UserFacingError)) workspace.platform.logError('AI task failed', error);
+      if (!signal.aborted) logUnexpectedError(workspace.platform, 'AI task failed', error);
       publishState({ status: 'failed', error });
     }
   }

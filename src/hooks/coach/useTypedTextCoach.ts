@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
-import { z } from 'zod';
 import { applySuggestion } from '../../domain/coach/suggestions';
-import { useStoredDraft } from '../core/useStoredDraft';
+import { useTextDraft } from '../core/useTextDraft';
 import { useCoach, type Coach } from './useCoach';
 
 interface TypedTextCoach {
@@ -11,23 +10,21 @@ interface TypedTextCoach {
   editText(getNewText: (latestText: string) => string): void;
 }
 
-const draftPreference = { key: 'coachDraft', schema: z.object({ text: z.string() }), defaultValue: { text: '' } };
-
 /** The coach for typed text, which is stored on this device as it is typed. */
 export function useTypedTextCoach(): TypedTextCoach {
-  const { draft, isLoaded, getDraft, updateDraft } = useStoredDraft(draftPreference);
-  const segments = useMemo(() => [{ id: 'typedText', text: draft.text }], [draft.text]);
+  const { text, isLoaded, getText, setText } = useTextDraft('coachDraft');
+  const segments = useMemo(() => [{ id: 'typedText', text }], [text]);
 
   const coach = useCoach(segments, (_workspace, suggestion) => {
-    const { text, inverse } = applySuggestion(suggestion, getDraft().text);
-    updateDraft({ text });
+    const { text: editedText, inverse } = applySuggestion(suggestion, getText());
+    setText(editedText);
     return inverse;
   });
 
   return {
     coach,
     isLoaded,
-    text: draft.text,
-    editText: getNewText => updateDraft({ text: getNewText(getDraft().text) }),
+    text,
+    editText: getNewText => setText(getNewText(getText())),
   };
 }

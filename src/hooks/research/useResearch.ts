@@ -4,13 +4,13 @@ import { summarizeResearch, type ResearchProgress } from '../../domain/research/
 import { canSearchWeb } from '../../services/research/searchSources';
 import { listCheckpoints } from '../../storage/jobs/listCheckpoints';
 import { useAiSource } from '../ai/useAiSource';
-import { useObservable } from '../core/useObservable';
+import { useIsConnected } from '../core/useIsConnected';
 import { useReplicaQuery } from '../core/useReplicaQuery';
 
 export function useCanSearchWeb(): UseQueryResult<boolean> {
   const workspace = useWorkspace();
   const { sourceId } = useAiSource();
-  const isConnected = useObservable(workspace.platform.network, state => state.isConnected);
+  const isConnected = useIsConnected();
   return useQuery({ queryKey: ['canSearchWeb', sourceId, isConnected], queryFn: () => canSearchWeb(workspace) });
 }
 

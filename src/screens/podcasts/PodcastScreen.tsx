@@ -7,14 +7,13 @@ import { JobResultRow } from '../../components/jobs/JobRow';
 import { PodcastSourceForm } from '../../components/podcasts/PodcastSourceForm';
 import { RecentShowsGroup } from '../../components/podcasts/RecentShowsGroup';
 import { spacing } from '../../constants/theme';
-import { usePlatform } from '../../context/ServicesContext';
-import { useObservable } from '../../hooks/core/useObservable';
+import { useIsConnected } from '../../hooks/core/useIsConnected';
 import { useJobs } from '../../hooks/jobs/useJobs';
 
 const TOOL_DESCRIPTION = 'Turn an episode into a page with its summary, key points and timed chapters.';
 
 export function PodcastScreen(): ReactElement {
-  const isConnected = useObservable(usePlatform().network, state => state.isConnected);
+  const isConnected = useIsConnected();
   const jobsQuery = useJobs({ type: 'podcast' });
   const [latestJob] = jobsQuery.data ?? [];
   const unfinishedJob = latestJob?.status === 'done' ? undefined : latestJob;

@@ -1,7 +1,8 @@
+import { buildContentChange } from '../../domain/blocks/buildContentChange';
 import type { CalendarEvent, CalendarLink, CalendarOperation } from '../../domain/calendar/calendarTypes';
 import { buildEventNotes } from '../../domain/calendar/eventMarkers';
 import { getScheduleKey } from '../../domain/calendar/schedules';
-import { deleteRecord, updateRecord, type RecordChange } from '../../domain/records/recordChanges';
+import { deleteRecord, type RecordChange } from '../../domain/records/recordChanges';
 import { removeCalendarLinks, saveCalendarLinks } from '../../storage/surfaces/calendarRepository';
 import type { Workspace } from '../workspace/Workspace';
 
@@ -34,8 +35,7 @@ async function runOperation(
     }
     case 'updateBlock': {
       const { block, event } = operation;
-      const change = updateRecord('block', block.id, { content: { ...block.content, ...event.schedule } });
-      return { change: { ...change, baseContentVersion: block.contentVersion }, savedLink: buildLink(block.id, event) };
+      return { change: buildContentChange(block, event.schedule), savedLink: buildLink(block.id, event) };
     }
     case 'deleteEvent':
       await calendar.deleteEvent(operation.event.id);

@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { contentFormats } from '../../domain/blocks/blockContent';
+import { buildContentChange } from '../../domain/blocks/buildContentChange';
 import { applySuggestion, type Suggestion, type TextSegment } from '../../domain/coach/suggestions';
 import { UserFacingError } from '../../domain/errors';
 import { deriveTitle } from '../../domain/pages/deriveTitle';
 import { getBlockText } from '../../domain/pages/pageText';
-import { updateRecord } from '../../domain/records/recordChanges';
 import type { Block } from '../../domain/records/recordTypes';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
@@ -31,8 +31,7 @@ export function applySuggestionToPage(workspace: Workspace, suggestion: Suggesti
     const block = await findRecord(workspace.database, 'block', suggestion.segment.id);
     if (!block || !isOwnProse(block)) throw new UserFacingError('This paragraph is no longer on the page.');
     const { text, inverse } = applySuggestion(suggestion, getBlockText(block));
-    const change = updateRecord('block', block.id, { content: { ...block.content, text } });
-    await workspace.store.commitAction('block.edit', [{ ...change, baseContentVersion: block.contentVersion }]);
+    await workspace.store.commitAction('block.edit', [buildContentChange(block, { text })]);
     return inverse;
   });
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { AiClient } from '../../agent/AiClient';
 import { generateObject } from '../../agent/chains';
 import { wrapAsData } from '../../agent/definePrompt';
-import { processInParts } from '../../agent/processInParts';
+import { splitIntoParts } from '../../agent/processInParts';
 import { coachPrompt } from '../../agent/prompts/studyPrompts';
 import { splitIntoBatches } from '../../agent/splitIntoBatches';
 import { getInputTokenBudget } from '../../agent/tokenBudget';
@@ -24,16 +24,12 @@ const MAX_BATCH_TOKENS = 1500;
 const answerSchema = z.object({ edits: z.array(proposedEditSchema.extend({ paragraphNumber: z.number() })) });
 
 /** Splits the segments at line breaks, and a line over `maxPartTokens` further. */
-async function listParagraphs(
-  client: AiClient,
-  segments: readonly TextSegment[],
-  maxPartTokens: number,
-): Promise<Paragraph[]> {
+function listParagraphs(client: AiClient, segments: readonly TextSegment[], maxPartTokens: number): Paragraph[] {
   const paragraphs: Paragraph[] = [];
   for (const segment of segments) {
     for (const line of segment.text.matchAll(/\S.*/g)) {
       let start = line.index;
-      for (const text of await processInParts(client, line[0], part => Promise.resolve(part.text), { maxPartTokens })) {
+      for (const { text } of splitIntoParts(client, line[0], { maxPartTokens })) {
         paragraphs.push({ segment, start, text });
         start += text.length;
       }
@@ -64,11 +60,7 @@ export async function suggestEdits(
 ): Promise<void> {
   const client = await getAiClient(workspace);
   const tokenBudget = Math.min(getInputTokenBudget(client), MAX_BATCH_TOKENS);
-  const batches = splitIntoBatches(
-    await listParagraphs(client, segments, tokenBudget),
-    tokenBudget,
-    ({ text }) => text,
-  );
+  const batches = splitIntoBatches(listParagraphs(client, segments, tokenBudget), tokenBudget, ({ text }) => text);
   for (const [index, batch] of batches.entries()) {
     onProgress?.(index / batches.length);
     onSuggestions(await requestSuggestions(client, batch, signal));

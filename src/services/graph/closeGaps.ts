@@ -1,7 +1,8 @@
 import { listBlockLinks } from '../../domain/blocks/blockText';
+import { buildContentChange } from '../../domain/blocks/buildContentChange';
 import { bindPageLink, readBindings, type LinkedPage } from '../../domain/inline/bindings';
 import { ORDER_STEP } from '../../domain/records/orderKeys';
-import { createRecord, updateRecord, type RecordChange } from '../../domain/records/recordChanges';
+import { createRecord, type RecordChange } from '../../domain/records/recordChanges';
 import type { Block } from '../../domain/records/recordTypes';
 import { findPageByTitle } from '../../storage/editor/linkedPageRepository';
 import { listBlocksWithMissingTarget } from '../../storage/graph/gapRepository';
@@ -14,8 +15,7 @@ function bindTarget(block: Block, title: string, pageId: string): RecordChange {
   for (const { target } of listBlockLinks(block)) {
     if (target.toLowerCase() === title.toLowerCase()) links[target] = pageId;
   }
-  const change = updateRecord('block', block.id, { content: { ...block.content, links } });
-  return { ...change, baseContentVersion: block.contentVersion };
+  return buildContentChange(block, { links });
 }
 
 /** Creates the page `title` unless it exists, and binds the links that were missing it. Returns the page's id. */

@@ -6,8 +6,8 @@ import type { Job, RecordFields } from '../../domain/records/recordTypes';
 import { listActiveJobs, listDisconnectedOvernightJobs } from '../../storage/jobs/jobRepository';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import { createJobContext, type JobControl } from './createJobContext';
-import { jobDefinitions } from './definitions/jobDefinitions';
 import type { JobDefinitionLoaders } from './JobDefinition';
+import { jobDefinitions } from './jobDefinitions';
 
 type JobFields = Partial<RecordFields<'job'>>;
 

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { AiError, type AiErrorCode } from '../../agent/AiError';
 import { wrapAsData } from '../../agent/definePrompt';
-import { processInParts } from '../../agent/processInParts';
+import { splitIntoParts } from '../../agent/processInParts';
 import { estimateTokens, getInputTokenBudget, takeWithinBudget, type ModelLimits } from '../../agent/tokenBudget';
 import { ApiError } from '../../api/apiErrors';
 import { fetchWebArticle } from '../../api/webApi';
@@ -40,14 +40,12 @@ export function isSourceError(error: unknown): error is Error {
   return error instanceof ApiError && SOURCE_API_ERROR_CODES.includes(error.code);
 }
 
-async function selectSections(limits: ModelLimits, text: string, query: string): Promise<string> {
+function selectSections(limits: ModelLimits, text: string, query: string): string {
   const terms = listQuestionTerms(query);
-  const sections = await processInParts(
-    limits,
-    text,
-    part => Promise.resolve({ ...part, rank: -countMatchedWords(part.text, terms) }),
-    { maxPartTokens: SECTION_TOKENS },
-  );
+  const sections = splitIntoParts(limits, text, { maxPartTokens: SECTION_TOKENS }).map(part => ({
+    ...part,
+    rank: -countMatchedWords(part.text, terms),
+  }));
   const tokenBudget = Math.min(getInputTokenBudget(limits) - estimateTokens(query), MAX_PROMPT_TOKENS);
   const bestSections = takeWithinBudget(sortBy(sections, ['rank']), tokenBudget, section => section.text);
   return sortBy(bestSections, ['index'])
@@ -62,6 +60,6 @@ export async function readWebPage(context: WebContext, url: string, query: strin
     url: article.url,
     title: truncateToLine(article.title, MAX_TITLE_LENGTH) || getHostName(article.url),
     text,
-    promptData: wrapAsData('page', await selectSections(context.client, text, query)),
+    promptData: wrapAsData('page', selectSections(context.client, text, query)),
   };
 }

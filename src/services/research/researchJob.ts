@@ -6,7 +6,7 @@ import { generateObject, generateText } from '../../agent/chains';
 import { formatPassages, selectPassages } from '../../agent/formatPassages';
 import { researchGapsPrompt, researchPlanPrompt, researchReportPrompt } from '../../agent/prompts/researchPrompts';
 import { estimateTokens, getInputTokenBudget } from '../../agent/tokenBudget';
-import { deriveId } from '../../domain/records/recordIds';
+import { deriveResultPageId } from '../../domain/jobs/deriveResultPageId';
 import { formatReport } from '../../domain/research/formatReport';
 import { researchInputSchema, researchPlanSchema } from '../../domain/research/researchSteps';
 import type { WebPassage } from '../../domain/research/webSources';
@@ -68,7 +68,7 @@ function writeReport(context: JobContext, questions: string, passages: WebPassag
     const markdown = formatReport(await generateText(client, researchReportPrompt, variables, { signal }), sources);
     if (markdown === null) throw new AiError('invalid_output');
 
-    const pageId = deriveId('jobResult', job.id);
+    const pageId = deriveResultPageId(job.id);
     const { changes } = await buildMarkdownPage(workspace, { title: job.title, icon: 'web' }, markdown, { pageId });
     step.addChanges(changes);
     return pageId;

@@ -4,8 +4,8 @@ import { wrapAsData } from '../../agent/definePrompt';
 import { summaryPrompt } from '../../agent/prompts/summaryPrompt';
 import { removeImages } from '../../domain/ai/citations';
 import { applyGeneratedSummary, getFingerprint } from '../../domain/ai/summaryContent';
+import { buildContentChange } from '../../domain/blocks/buildContentChange';
 import { UserFacingError } from '../../domain/errors';
-import { updateRecord } from '../../domain/records/recordChanges';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
 import { readSummarySource } from '../../storage/summary/readSummarySource';
@@ -50,7 +50,7 @@ export const summaryJob = defineJob(inputSchema, async (context, { pageId, block
       throw new UserFacingError('The summary block was removed from the page.');
     }
     const content = applyGeneratedSummary(block.content, { text, sourceFingerprint });
-    step.addChanges([{ ...updateRecord('block', blockId, { content }), baseContentVersion: block.contentVersion }]);
+    step.addChanges([buildContentChange(block, content)]);
     return pageId;
   });
 });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { splitIntoBatches } from '../../agent/splitIntoBatches';
 import { listBlockFootnoteIds } from '../../domain/blocks/blockText';
 import { UserFacingError } from '../../domain/errors';
+import { deriveResultPageId } from '../../domain/jobs/deriveResultPageId';
 import { getPageTitle } from '../../domain/pages/pageText';
 import { deriveId } from '../../domain/records/recordIds';
 import type { Page } from '../../domain/records/recordTypes';
@@ -57,7 +58,7 @@ export const translationJob = defineJob(inputSchema, async (context, { pageId, t
     // A child of a database would become one of its rows.
     const parentId = path.at(-2)?.isDatabase ? null : page.parentId;
     const fields = { title: `${title} (${targetLanguage})`, parentId, icon: page.icon ?? 'translate', tags: page.tags };
-    const newPage = await buildNewPage(workspace, fields, deriveId('jobResult', job.id));
+    const newPage = await buildNewPage(workspace, fields, deriveResultPageId(job.id));
     step.addChanges([newPage, ...buildTranslatedChanges(content, newPage.id, getTranslation)]);
     return newPage.id;
   });

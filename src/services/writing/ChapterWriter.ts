@@ -18,7 +18,7 @@ import { writingModes, type Project } from '../../domain/writing/project';
 import { summarizeChapter } from '../../domain/writing/summarizeChapter';
 import { getChapterStepKey } from '../../domain/writing/writingTasks';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
-import { listLivePages } from '../../storage/writing/projectRepository';
+import { findLivePages } from '../../storage/writing/projectRepository';
 import type { JobContext } from '../jobs/JobDefinition';
 import {
   formatBackground,
@@ -164,7 +164,7 @@ export class ChapterWriter {
     const { database } = this.context.workspace;
     const earlierIds = this.project.chapters.slice(0, this.index).map(({ id }) => id);
     const unreadIds = earlierIds.filter(id => !this.summariesById.has(id));
-    for (const { id, title } of await listLivePages(database, unreadIds)) {
+    for (const { id, title } of await findLivePages(database, unreadIds)) {
       this.summariesById.set(id, `${title}: ${summarizeChapter(await listPageBlocks(database, id))}`);
     }
     return earlierIds.flatMap(id => this.summariesById.get(id) ?? []);

@@ -8,7 +8,7 @@ import type { Block, Job } from '../../domain/records/recordTypes';
 import { PROPOSAL_STEP_KEY, proposalSchema, type Proposal } from '../../domain/writing/writingTasks';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { findRecord, findRecords } from '../../storage/replica/recordQueries';
-import { listLivePages } from '../../storage/writing/projectRepository';
+import { findLivePages } from '../../storage/writing/projectRepository';
 import { commitUndoable, type UndoOperation } from '../databases/commitUndoable';
 import { parseLinkedMarkdown } from '../editor/markdownPages';
 import { getCheckpointId } from '../jobs/createJobContext';
@@ -37,7 +37,7 @@ async function buildReplacementChanges(
   pageId: string,
   markdown: string,
 ): Promise<RecordChange[]> {
-  const [page] = await listLivePages(workspace.database, [pageId]);
+  const [page] = await findLivePages(workspace.database, [pageId]);
   if (!page) throw new UserFacingError('This chapter’s page was deleted. Restore it from the trash first.');
 
   const blocks = await listRewritableBlocks(workspace, pageId);

@@ -1,12 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { keyBy } from 'es-toolkit';
+import { buildContentChange } from '../../domain/blocks/buildContentChange';
 import { UserFacingError } from '../../domain/errors';
 import { getPageTitle } from '../../domain/pages/pageText';
 import { updateRecord, type RecordChange } from '../../domain/records/recordChanges';
 import { applyTextEdit, readEditSuggestions, type EditSuggestion } from '../../domain/writing/editSuggestions';
 import type { Project } from '../../domain/writing/project';
 import { findRecord, findRecords } from '../../storage/replica/recordQueries';
-import { listLivePages } from '../../storage/writing/projectRepository';
+import { findLivePages } from '../../storage/writing/projectRepository';
 import { commitUndoable, type UndoOperation } from '../databases/commitUndoable';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import { readProject } from './projectCommands';
@@ -38,7 +39,7 @@ export async function listSuggestions(workspace: Workspace, projectId: string): 
     'block',
     suggestions.map(({ blockId }) => blockId),
   );
-  const pages = await listLivePages(
+  const pages = await findLivePages(
     database,
     blocks.map(({ pageId }) => pageId),
   );
@@ -75,9 +76,9 @@ export function acceptSuggestion(
     if (!isUndecided || !block || text === null) {
       throw new UserFacingError('This passage has changed, so the suggestion no longer applies.');
     }
-    const blockChange = updateRecord('block', block.id, { content: { ...block.content, text } });
+
     return commitUndoable(workspace, 'suggestion.accept', [
-      { ...blockChange, baseContentVersion: block.contentVersion },
+      buildContentChange(block, { text }),
       await buildRemovalChange(workspace, projectId, [suggestion.id]),
     ]);
   });

@@ -1,7 +1,7 @@
 import { UserFacingError } from '../../domain/errors';
 import type { Project } from '../../domain/writing/project';
 import { PROPOSAL_STEP_KEY, proposalSchema, writingInputSchema } from '../../domain/writing/writingTasks';
-import { listLivePages } from '../../storage/writing/projectRepository';
+import { findLivePages } from '../../storage/writing/projectRepository';
 import { formatBlocksAsMarkdown } from '../editor/markdownPages';
 import { defineJob, type JobContext } from '../jobs/JobDefinition';
 import { ChapterWriter } from './ChapterWriter';
@@ -19,7 +19,7 @@ async function redoChapter(
 ): Promise<void> {
   const { workspace, runStep, setProgress } = context;
   const chapter = project.chapters.find(({ id }) => id === chapterId);
-  const [page] = await listLivePages(workspace.database, [chapterId]);
+  const [page] = await findLivePages(workspace.database, [chapterId]);
   if (!chapter || !page) throw new UserFacingError('This chapter is no longer part of the project.');
 
   setProgress(0.3);

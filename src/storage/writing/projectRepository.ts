@@ -27,7 +27,7 @@ export async function findProject(database: SqlDatabase, projectId: string): Pro
 }
 
 /** Returns the pages with `pageIds` that are outside the trash, in that order. */
-export function listLivePages(database: SqlDatabase, pageIds: readonly string[]): Promise<Page[]> {
+export function findLivePages(database: SqlDatabase, pageIds: readonly string[]): Promise<Page[]> {
   return queryRecords(
     database,
     'page',
@@ -39,7 +39,7 @@ export function listLivePages(database: SqlDatabase, pageIds: readonly string[])
 /** Returns the pages of the written chapters that are outside the trash, in outline order. */
 export function listChapterPages(database: SqlDatabase, { chapters }: Pick<Project, 'chapters'>): Promise<Page[]> {
   const chapterIds = chapters.map(({ id }) => id);
-  return listLivePages(database, chapterIds);
+  return findLivePages(database, chapterIds);
 }
 
 /** Returns the keys of the completed steps of all the project's jobs. */

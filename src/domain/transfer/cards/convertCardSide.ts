@@ -3,6 +3,7 @@ import { DomUtils, ElementType, parseDocument } from 'htmlparser2';
 import { escapeInline } from '../../inline/parseInline';
 import { escapeBlockStarts } from '../../markdown/blockSyntax';
 import { formatCode, formatUrlLink } from '../../markdown/formatMarkdown';
+import { collapseWhitespace } from '../../text/collapseWhitespace';
 import { isOpenableUrl } from '../../text/isOpenableUrl';
 
 type HtmlNode = ReturnType<typeof parseDocument>['children'][number];
@@ -39,7 +40,7 @@ function getVerbatimText(node: HtmlNode): string {
 }
 
 function getVerbatimLine(node: HtmlNode): string {
-  return getVerbatimText(node).replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(getVerbatimText(node));
 }
 
 /** Markers must touch their text and cannot span lines. */

@@ -1,8 +1,0 @@
-import { transcriptionJob } from '../../audio/transcriptionJob';
-import { podcastJob } from '../../podcasts/podcastJob';
-import type { JobDefinitionLoaders } from '../JobDefinition';
-
-export const audioJobs: JobDefinitionLoaders = {
-  podcast: () => podcastJob,
-  transcription: () => transcriptionJob,
-};
