@@ -1,4 +1,4 @@
-import { addBlock, addMediaBlocks, getBlockInput, openSeededPage } from './editorDriver';
+import { addBlock, addMediaBlocks, getBlockInput, openSeededPage } from './editorSteps';
 import { expect, test } from './fixtures';
 
 const TEXT_KINDS = [

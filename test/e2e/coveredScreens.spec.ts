@@ -1,4 +1,4 @@
-import { getBlockInput, expectOutline, startWriting } from './editorDriver';
+import { getBlockInput, expectOutline, startWriting } from './editorSteps';
 import { expect, test } from './fixtures';
 
 test('typing in the editor does not read Home’s recent pages', async ({ device, page }) => {

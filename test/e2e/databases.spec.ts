@@ -1,5 +1,5 @@
 import { buildDatabase } from '../support/databases';
-import { getBoardColumn, getBounds, liftCard, openDatabase, readCellLabels, selectTab } from './databaseActions';
+import { getBoardColumn, getBounds, liftCard, openDatabase, readCellLabels, selectTab } from './databaseSteps';
 import { expect, test } from './fixtures';
 
 function buildReadingList() {

@@ -1,4 +1,4 @@
-import { expectOutline, getBlockInput, liftBlock, openSeededPage, startWriting } from './editorDriver';
+import { expectOutline, getBlockInput, liftBlock, openSeededPage, startWriting } from './editorSteps';
 import { expect, test } from './fixtures';
 
 test('acceptance 6: "[[Ideas" creates the missing page, which lists the backlink', async ({ device }) => {

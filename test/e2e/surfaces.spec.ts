@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { buildTodaySchedule, buildTodayTodo, setClockAhead, turnOnCalendarSync } from './surfacesFixtures';
+import { buildTodaySchedule, buildTodayTodo, setClockAhead, turnOnCalendarSync } from './surfaceSteps';
 
 test('a calendar edit updates the schedule block', async ({ device }) => {
   await device.addPage({ title: 'Plans' }, [buildTodaySchedule('Supplier call')]);

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { connectProvider, enableOnDeviceAi, expect, test } from './aiFixtures';
 import type { Device } from './Device';
-import { expectOutline } from './editorDriver';
+import { expectOutline } from './editorSteps';
 import {
   BATTERY_CLAIM,
   createProject,

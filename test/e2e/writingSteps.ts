@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 import type { Device } from './Device';
-import { getBlockInput, openSeededPage } from './editorDriver';
+import { getBlockInput, openSeededPage } from './editorSteps';
 import { expect } from './fixtures';
 
 const JOB_TIMEOUT_MS = 60_000;

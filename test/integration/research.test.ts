@@ -8,8 +8,8 @@ import {
 } from '../../src/agent/prompts/researchPrompts';
 import { searchWeb } from '../../src/api/webApi';
 import { summarizeResearch } from '../../src/domain/research/researchSteps';
-import { readPageMarkdown } from '../../src/services/editor/markdownPages';
 import { cancelJob, retryJob } from '../../src/services/jobs/jobCommands';
+import { readPageMarkdown } from '../../src/services/pages/markdownPages';
 import { checkSource, searchForClaim } from '../../src/services/research/groundClaim';
 import { startResearch } from '../../src/services/research/startResearch';
 import { listCheckpoints } from '../../src/storage/jobs/listCheckpoints';

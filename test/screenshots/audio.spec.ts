@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { buildActionItemFields } from '../../src/domain/audio/actionItems';
 import { buildTranscriptFields } from '../../src/domain/audio/transcriptLines';
-import { addDays } from '../../src/domain/databases/values/addDays';
+import { addDays } from '../../src/domain/dates/addDays';
 import { formatCalendarDay } from '../../src/domain/dates/formatDates';
 import { createRecord } from '../../src/domain/records/recordChanges';
 import type { NewRecordFields } from '../../src/domain/records/recordDefaults';

@@ -1,6 +1,6 @@
 import { deriveSampleId } from '../../src/domain/samples/samplePages';
 import { tasksSample } from '../../src/domain/samples/tasksSample';
-import { liftCard, openDatabase, selectTab } from '../e2e/databaseActions';
+import { liftCard, openDatabase, selectTab } from '../e2e/databaseSteps';
 import type { Device } from '../e2e/Device';
 import { expect, test } from '../e2e/fixtures';
 import { buildDatabase } from '../support/databases';

@@ -3,7 +3,7 @@ import { pageThemes } from '../../src/constants/pageThemes';
 import { buildBlockChanges, type BlockDraft } from '../../src/domain/blocks/blockDrafts';
 import { createRecord, deleteRecord, updateRecord } from '../../src/domain/records/recordChanges';
 import type { Device } from '../e2e/Device';
-import { addMediaBlocks, liftBlock, openSeededPage } from '../e2e/editorDriver';
+import { addMediaBlocks, liftBlock, openSeededPage } from '../e2e/editorSteps';
 import { expect, test } from '../e2e/fixtures';
 import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
 

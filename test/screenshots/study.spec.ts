@@ -1,4 +1,4 @@
-import { addDays } from '../../src/domain/databases/values/addDays';
+import { addDays } from '../../src/domain/dates/addDays';
 import { formatCalendarDay } from '../../src/domain/dates/formatDates';
 import { connectProvider, enableOnDeviceAi, expect, test } from '../e2e/aiFixtures';
 import type { Device } from '../e2e/Device';

@@ -1,6 +1,6 @@
 import { deleteRecord, updateRecord } from '../../src/domain/records/recordChanges';
 import { expect, test } from '../e2e/fixtures';
-import { buildTodaySchedule, buildTodayTodo, setClockAhead, turnOnCalendarSync } from '../e2e/surfacesFixtures';
+import { buildTodaySchedule, buildTodayTodo, setClockAhead, turnOnCalendarSync } from '../e2e/surfaceSteps';
 import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
 
 const LONG_TITLE = '机器学习 reading group with a very long title that has to be cut somewhere sensible';

@@ -9,7 +9,7 @@ import { entityNames } from '../../src/domain/records/recordDefaults';
 import type { Block, EntityName, Page } from '../../src/domain/records/recordTypes';
 import { joinPath } from '../../src/domain/transfer/archivePaths';
 import type { ImportFormat } from '../../src/domain/transfer/importTypes';
-import { formatBlocksAsMarkdown } from '../../src/services/editor/markdownPages';
+import { formatBlocksAsMarkdown } from '../../src/services/pages/markdownPages';
 import { planImport } from '../../src/services/transfer/import/planImport';
 import { runImport } from '../../src/services/transfer/import/runImport';
 import type { Workspace } from '../../src/services/workspace/Workspace';

@@ -4,9 +4,8 @@ import { usePlatform } from '../../context/ServicesContext';
 import { emailSchema, passwordSchema, serverUrlSchema } from '../../domain/account/accountFields';
 import type { ServerForm } from '../../hooks/core/useServerForm';
 import type { PasswordCredentials } from '../../services/session/authenticate';
-import { Button, FormTextField } from '../common';
+import { Button, FormError, FormTextField } from '../common';
 import { currentPasswordFieldProps, emailFieldProps, newPasswordFieldProps, serverUrlFieldProps } from './fieldProps';
-import { FormError } from './FormError';
 
 export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema, serverUrl: serverUrlSchema });
 

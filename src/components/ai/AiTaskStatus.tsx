@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { AiTask } from '../../hooks/ai/useAiTask';
-import { ProgressCard } from '../common/ProgressCard';
+import { ProgressCard } from '../common';
 import { AiErrorBanner } from './AiErrorBanner';
 
 /** Shows a running task's progress with Cancel, or its failure with the fix. */

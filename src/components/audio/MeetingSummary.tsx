@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Recording } from '../../domain/records/recordTypes';
 import type { ActionItemSelection } from '../../hooks/audio/useActionItems';
-import { useToday } from '../../hooks/databases/useToday';
+import { useToday } from '../../hooks/core/useToday';
 import { useJob } from '../../hooks/jobs/useJobs';
 import { RequireAiSource } from '../ai/SetUpAi';
 import { AppText, EmptyState, ListGroup, SectionHeader } from '../common';

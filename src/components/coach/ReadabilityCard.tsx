@@ -2,8 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../constants/theme';
 import { measureReadability, MIN_SCORED_WORD_COUNT, type FleschScores } from '../../domain/coach/measureReadability';
-import { AppText, Badge, Card, Divider, ProgressBar } from '../common';
-import { FigureRow } from '../common/FigureRow';
+import { AppText, Badge, Card, Divider, FigureRow, ProgressBar } from '../common';
 
 const unscoredMessages = {
   tooShort: `Reading ease appears from ${MIN_SCORED_WORD_COUNT} words.`,

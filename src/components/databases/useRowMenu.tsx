@@ -3,7 +3,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import type { DatabaseRow, PropertyDefinition } from '../../domain/databases/databaseTypes';
 import { getPageTitle } from '../../domain/pages/pageText';
 import type { DatabaseView } from '../../domain/records/recordTypes';
-import { useRunUndoable } from '../../hooks/databases/useRunUndoable';
+import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { openPage } from '../../navigation/navigator';
 import { restorePage, trashPage } from '../../services/pages/trash';
 import { updatePage } from '../../services/pages/updatePage';

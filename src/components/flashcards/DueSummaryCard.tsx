@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { describeNextReview, type Deck } from '../../domain/flashcards/describeCards';
 import { formatCount } from '../../domain/text/formatCount';
-import { useToday } from '../../hooks/databases/useToday';
+import { useToday } from '../../hooks/core/useToday';
 import { AppText, Button, ButtonRow, Card, IconTile } from '../common';
 
 interface DueSummaryCardProps {

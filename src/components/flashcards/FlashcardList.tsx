@@ -4,7 +4,7 @@ import type { DeckScope } from '../../domain/flashcards/cardFields';
 import { formatDueStatus } from '../../domain/flashcards/describeCards';
 import { getMarkdownExcerpt } from '../../domain/markdown/getMarkdownExcerpt';
 import { useDebouncedValue } from '../../hooks/core/useDebouncedValue';
-import { useToday } from '../../hooks/databases/useToday';
+import { useToday } from '../../hooks/core/useToday';
 import { useCards } from '../../hooks/flashcards/useFlashcardQueries';
 import { openScreen } from '../../navigation/navigator';
 import { Badge, CardList, EmptyState, ListRow, QueryBoundary } from '../common';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { describeNextReview } from '../../domain/flashcards/describeCards';
 import { isPassingGrade } from '../../domain/flashcards/scheduleReview';
 import { formatCount } from '../../domain/text/formatCount';
-import { useToday } from '../../hooks/databases/useToday';
+import { useToday } from '../../hooks/core/useToday';
 import { useDecks } from '../../hooks/flashcards/useFlashcardQueries';
 import { goBack } from '../../navigation/navigator';
 import type { ReviewSession } from '../../services/flashcards/reviewSession';

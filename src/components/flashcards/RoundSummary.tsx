@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { spacing } from '../../constants/theme';
 import type { CardText } from '../../domain/flashcards/cardFields';
 import { getMarkdownExcerpt } from '../../domain/markdown/getMarkdownExcerpt';
-import { Card, EmptyState, ListGroup, ListRow } from '../common';
-import { FigureRow } from '../common/FigureRow';
+import { Card, EmptyState, FigureRow, ListGroup, ListRow } from '../common';
 
 interface RoundSummaryProps {
   title: string;

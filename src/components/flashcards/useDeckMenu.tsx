@@ -3,7 +3,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { getDeckTitle } from '../../domain/flashcards/describeCards';
 import { showUndoToast } from '../../hooks/core/toasts';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
-import { useRunUndoable } from '../../hooks/databases/useRunUndoable';
+import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { openPage } from '../../navigation/navigator';
 import { deleteDeck, renameDeck, saveDeckAsPage } from '../../services/flashcards/decks';
 import { MenuSheet, TextPromptSheet } from '../common';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { researchFieldsSchema, splitUrls } from '../../domain/research/researchFields';
 import { useServerForm } from '../../hooks/core/useServerForm';
-import { Button, FormTextField } from '../common';
-import { urlFieldProps } from './urlFieldProps';
+import { Button, FormTextField, urlFieldProps } from '../common';
 
 const fieldsSchema = researchFieldsSchema.pick({ pastedUrls: true });
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { getHostName } from '../../domain/text/getHostName';
-import { useOpenUrl } from '../../hooks/editor/useOpenUrl';
+import { useOpenUrl } from '../../hooks/core/useOpenUrl';
 import type { Evidence } from '../../services/research/groundClaim';
 import { AppText, Badge, Card, Checkbox, IconButton } from '../common';
 

@@ -7,11 +7,8 @@ import { useCanSearchWeb } from '../../hooks/research/useResearch';
 import { useFormRecovery } from '../../hooks/writing/useFormRecovery';
 import { openScreen } from '../../navigation/navigator';
 import { startResearch } from '../../services/research/startResearch';
-import { FormError } from '../account/FormError';
-import { Banner, Button, FormTextField } from '../common';
-import { DiscardGuard } from '../common/DiscardGuard';
+import { Banner, Button, DiscardGuard, FormError, FormTextField, urlFieldProps } from '../common';
 import { NoSearchBanner } from './NoSearchBanner';
-import { urlFieldProps } from './urlFieldProps';
 
 export function ResearchForm({ initialQuestion }: { initialQuestion: string }): ReactElement {
   const workspace = useWorkspace();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { SourceReading } from '../../domain/research/researchSteps';
 import { formatCount } from '../../domain/text/formatCount';
 import { getHostName } from '../../domain/text/getHostName';
-import { useOpenUrl } from '../../hooks/editor/useOpenUrl';
+import { useOpenUrl } from '../../hooks/core/useOpenUrl';
 import { Icon, ListGroup, ListRow, type ListRowProps } from '../common';
 
 function describeReading({ url, passages, failureMessage }: SourceReading): Partial<ListRowProps> {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { useDeviceQuery } from '../../hooks/core/useDeviceQuery';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
-import { useDeviceQuery } from '../../hooks/surfaces/useDeviceQuery';
 import { Banner } from '../common';
 
 /** Says why scheduled notifications would be missing or late. Renders nothing when they work. */

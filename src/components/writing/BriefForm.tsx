@@ -4,9 +4,7 @@ import { briefFieldsSchema, type BriefFields } from '../../domain/writing/briefF
 import { useServerForm } from '../../hooks/core/useServerForm';
 import { useRole } from '../../hooks/roles/useRoles';
 import { useFormRecovery } from '../../hooks/writing/useFormRecovery';
-import { FormError } from '../account/FormError';
-import { Button, FormTextField, ListGroup, ListRow, Screen } from '../common';
-import { DiscardGuard } from '../common/DiscardGuard';
+import { Button, DiscardGuard, FormError, FormTextField, ListGroup, ListRow, Screen } from '../common';
 import { RolePickerSheet } from '../roles/RolePickerSheet';
 import { ModeField } from './ModeField';
 import { SourcesField } from './SourcesField';

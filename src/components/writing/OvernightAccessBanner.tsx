@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { useDeviceQuery } from '../../hooks/core/useDeviceQuery';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
-import { useDeviceQuery } from '../../hooks/surfaces/useDeviceQuery';
 import { Banner } from '../common';
 
 const RESTRICTION_MESSAGE =

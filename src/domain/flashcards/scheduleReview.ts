@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { addDays } from '../databases/values/addDays';
+import { addDays } from '../dates/addDays';
 import type { Flashcard } from '../records/recordTypes';
 
 export const grades = [0, 1, 2, 3, 4, 5] as const;

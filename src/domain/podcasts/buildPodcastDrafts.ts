@@ -1,6 +1,6 @@
 import type { TranscriptLine } from '../audio/transcriptLines';
 import type { BlockDraft } from '../blocks/blockDrafts';
-import { buildParagraphDrafts } from '../documents/buildParagraphDrafts';
+import { buildParagraphDrafts } from '../blocks/buildParagraphDrafts';
 import { escapeInline } from '../inline/parseInline';
 import { formatPlaybackTime } from '../media/playback';
 import { collapseWhitespace } from '../text/collapseWhitespace';

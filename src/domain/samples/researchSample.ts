@@ -1,4 +1,4 @@
-import { addDays } from '../databases/values/addDays';
+import { addDays } from '../dates/addDays';
 import type { RecordChange } from '../records/recordChanges';
 import { buildSamplePage, deriveSampleId, type SamplePage, type SamplePart } from './samplePages';
 import { TASKS_TITLE } from './tasksSample';

@@ -1,7 +1,7 @@
 import { buildColumnDraft } from '../databases/columns/columnDrafts';
 import { derivePropertyId, planDatabase } from '../databases/columns/planDatabase';
 import type { PropertyType } from '../databases/databaseTypes';
-import { addDays } from '../databases/values/addDays';
+import { addDays } from '../dates/addDays';
 import { ORDER_STEP } from '../records/orderKeys';
 import type { RecordChange } from '../records/recordChanges';
 import { buildSamplePage, deriveSampleId, type SamplePart } from './samplePages';

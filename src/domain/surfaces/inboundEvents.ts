@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { BlockDraft } from '../blocks/blockDrafts';
-import { buildParagraphDrafts } from '../documents/buildParagraphDrafts';
+import { buildParagraphDrafts } from '../blocks/buildParagraphDrafts';
 import { splitParagraphs } from '../documents/paragraphs';
 import { escapeInline } from '../inline/parseInline';
 import { createId } from '../records/recordIds';

@@ -3,7 +3,7 @@ import { rebaseSuggestions, type Suggestion, type TextSegment } from '../../doma
 import { suggestEdits } from '../../services/coach/suggestEdits';
 import type { Workspace } from '../../services/workspace/Workspace';
 import { useAiTask, type AiTask } from '../ai/useAiTask';
-import { useRunUndoable } from '../databases/useRunUndoable';
+import { useRunUndoable } from '../core/useRunUndoable';
 
 export interface Coach {
   task: AiTask;

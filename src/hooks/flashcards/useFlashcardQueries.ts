@@ -9,7 +9,7 @@ import type { SqlDatabase } from '../../platform/storage';
 import type { Workspace } from '../../services/workspace/Workspace';
 import { countTrashedCards, listCards, listDecks } from '../../storage/flashcards/flashcardRepository';
 import { useReplicaQuery } from '../core/useReplicaQuery';
-import { useToday } from '../databases/useToday';
+import { useToday } from '../core/useToday';
 
 /** These reads can visit every card, so a screen under the review screen must not repeat them after each grade. */
 function useFocusedCardQuery<Data>(

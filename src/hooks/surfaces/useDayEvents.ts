@@ -2,8 +2,8 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { getSyncedCalendar } from '../../services/calendar/CalendarSync';
 import { listDayEvents, type DayEvent } from '../../services/calendar/listDayEvents';
 import { getWorkspaceQueryClient } from '../../services/workspace/queryClient';
+import { useDeviceQuery } from '../core/useDeviceQuery';
 import { useObservable } from '../core/useObservable';
-import { useDeviceQuery } from './useDeviceQuery';
 
 /** Returns the events of `day` (`YYYY-MM-DD`), and none while they load. */
 export function useDayEvents(day: string): DayEvent[] {

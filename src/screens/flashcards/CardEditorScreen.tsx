@@ -1,8 +1,15 @@
 import { pickBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { FormError } from '../../components/account/FormError';
-import { Button, FormTextField, GroupLabel, IconButton, ListGroup, Screen } from '../../components/common';
-import { DiscardGuard } from '../../components/common/DiscardGuard';
+import {
+  Button,
+  DiscardGuard,
+  FormError,
+  FormTextField,
+  GroupLabel,
+  IconButton,
+  ListGroup,
+  Screen,
+} from '../../components/common';
 import { CardView } from '../../components/flashcards/CardView';
 import { DeckPickerRow } from '../../components/flashcards/DeckPickerRow';
 import { SourcePageRow } from '../../components/flashcards/SourcePageRow';
@@ -10,8 +17,8 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { cardFieldsSchema, type CardFields } from '../../domain/flashcards/cardFields';
 import { showToast } from '../../hooks/core/toasts';
 import { useDebouncedValue } from '../../hooks/core/useDebouncedValue';
+import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { useServerForm } from '../../hooks/core/useServerForm';
-import { useRunUndoable } from '../../hooks/databases/useRunUndoable';
 import { goBack } from '../../navigation/navigator';
 import type { RouteProps } from '../../navigation/routeTypes';
 import { addCards, deleteCard, editCard } from '../../services/flashcards/cards';

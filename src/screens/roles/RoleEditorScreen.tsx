@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { FormError } from '../../components/account/FormError';
-import { Button, DiscardGuard, FormTextField, IconButton, Screen } from '../../components/common';
+import { Button, DiscardGuard, FormError, FormTextField, IconButton, Screen } from '../../components/common';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { showUndoToast } from '../../hooks/core/toasts';
 import { useRunOperation } from '../../hooks/core/useRunOperation';

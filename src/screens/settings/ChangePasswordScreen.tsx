@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { currentPasswordFieldProps, newPasswordFieldProps } from '../../components/account/fieldProps';
-import { FormError } from '../../components/account/FormError';
-import { Button, FormTextField, Screen } from '../../components/common';
+import { Button, FormError, FormTextField, Screen } from '../../components/common';
 import { passwordSchema } from '../../domain/account/accountFields';
 import { showToast } from '../../hooks/core/toasts';
 import { useServerForm } from '../../hooks/core/useServerForm';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { currentPasswordFieldProps } from '../../components/account/fieldProps';
-import { FormError } from '../../components/account/FormError';
-import { AppText, Button, FormTextField, Screen } from '../../components/common';
+import { AppText, Button, FormError, FormTextField, Screen } from '../../components/common';
 import { passwordSchema } from '../../domain/account/accountFields';
 import { useServerForm } from '../../hooks/core/useServerForm';
 import { useDeleteAccount } from '../../hooks/settings/useAccount';

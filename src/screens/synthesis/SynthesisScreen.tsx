@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { FormError } from '../../components/account/FormError';
 import { SetUpAiBanner } from '../../components/ai/SetUpAi';
-import { Button, FormTextField, ListGroup, Screen } from '../../components/common';
+import { Button, FormError, FormTextField, ListGroup, Screen } from '../../components/common';
 import { KnowledgeGapsSection } from '../../components/graph/KnowledgeGapsSection';
 import { JobResultRow } from '../../components/jobs/JobRow';
 import { useWorkspace } from '../../context/WorkspaceContext';

@@ -8,7 +8,7 @@ import { SampleDataBadge } from '../../components/trackers/SampleDataBadge';
 import { spacing } from '../../constants/theme';
 import { getBaseForm, getReportName } from '../../domain/trackers/filings';
 import { formatMarketDate } from '../../domain/trackers/formatMarketDates';
-import { useOpenUrl } from '../../hooks/editor/useOpenUrl';
+import { useOpenUrl } from '../../hooks/core/useOpenUrl';
 import { useMarketData } from '../../hooks/trackers/useMarketData';
 import { openScreen } from '../../navigation/navigator';
 import type { RouteProps } from '../../navigation/routeTypes';

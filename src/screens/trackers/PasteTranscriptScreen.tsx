@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { FormError } from '../../components/account/FormError';
-import { Button, DiscardGuard, FormTextField, Screen } from '../../components/common';
+import { Button, DiscardGuard, FormError, FormTextField, Screen } from '../../components/common';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { pastedTranscriptSchema } from '../../domain/trackers/transcripts';
 import { useServerForm } from '../../hooks/core/useServerForm';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { FormError } from '../../components/account/FormError';
-import { Button, DiscardGuard, FormTextField, Screen } from '../../components/common';
+import { Button, DiscardGuard, FormError, FormTextField, Screen } from '../../components/common';
 import { SourcePicker } from '../../components/trackers/topics/SourcePicker';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { topicFormSchema } from '../../domain/trackers/topics';

@@ -1,9 +1,16 @@
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { FormError } from '../../components/account/FormError';
-import { AppText, Button, Card, FormTextField, IconButton, Screen } from '../../components/common';
-import { DiscardGuard } from '../../components/common/DiscardGuard';
+import {
+  AppText,
+  Button,
+  Card,
+  DiscardGuard,
+  FormError,
+  FormTextField,
+  IconButton,
+  Screen,
+} from '../../components/common';
 import { MoveButtons } from '../../components/databases/MoveButtons';
 import { ProjectBoundary } from '../../components/writing/ProjectBoundary';
 import { spacing } from '../../constants/theme';

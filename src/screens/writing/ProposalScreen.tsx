@@ -12,7 +12,7 @@ import { useReplicaQuery } from '../../hooks/core/useReplicaQuery';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { goBack } from '../../navigation/navigator';
 import type { RouteProps } from '../../navigation/routeTypes';
-import { readPageMarkdown } from '../../services/editor/markdownPages';
+import { readPageMarkdown } from '../../services/pages/markdownPages';
 import { acceptProposal, discardProposal } from '../../services/writing/proposals';
 
 const versionOptions = [
@@ -51,9 +51,7 @@ function ProposalReview({ project, proposal }: { project: Project; proposal: Pro
         isOutline ? 'New outline' : (project.chapters.find(({ id }) => id === proposal.chapterId)?.title ?? 'Chapter')
       }
       subtitle={
-        isOutline
-          ? 'It replaces your outline only if you accept it.'
-          : 'The text it replaces is kept as a sub-page.'
+        isOutline ? 'It replaces your outline only if you accept it.' : 'The text it replaces is kept as a sub-page.'
       }
       footer={
         <ButtonRow>

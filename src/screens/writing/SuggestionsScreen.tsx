@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText, Button, EmptyState, QueryBoundary, Screen } from '../../components/common';
 import { SuggestionCard } from '../../components/writing/SuggestionCard';
 import { formatCount } from '../../domain/text/formatCount';
-import { useRunUndoable } from '../../hooks/databases/useRunUndoable';
+import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { useSuggestions } from '../../hooks/writing/useProjects';
 import { goBack } from '../../navigation/navigator';
 import type { RouteProps } from '../../navigation/routeTypes';

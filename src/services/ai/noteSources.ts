@@ -8,7 +8,7 @@ import { formatFootnoteDefinition } from '../../domain/markdown/footnoteSyntax';
 import type { NewRecordFields } from '../../domain/records/recordDefaults';
 import { truncateToLine } from '../../domain/text/truncateToLine';
 import { findRecords } from '../../storage/replica/recordQueries';
-import { buildMarkdownPage } from '../editor/markdownPages';
+import { buildMarkdownPage } from '../pages/markdownPages';
 import type { RetrievedPassage } from '../search/retrievePassages';
 import type { Workspace } from '../workspace/Workspace';
 

@@ -3,7 +3,7 @@ import type { ModelFile } from '../../domain/ai/aiSettings';
 import { UserFacingError } from '../../domain/errors';
 import { createId } from '../../domain/records/recordIds';
 import type { FileStore, PickedFile } from '../../platform/files';
-import { getAccountDirectory } from '../media/accountDirectories';
+import { getAccountDirectory } from '../workspace/accountDirectories';
 import type { Workspace } from '../workspace/Workspace';
 import { getAiSettingsStore } from './aiSettingsStore';
 

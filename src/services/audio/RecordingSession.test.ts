@@ -3,8 +3,8 @@ import { openTestWorkspace, type TestWorkspace } from '../../../test/support/ope
 import { readBlockTexts } from '../../../test/support/records';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { listRecordings } from '../../storage/audio/recordingRepository';
-import { getAccountDirectory } from '../media/accountDirectories';
 import { getLiveStatuses } from '../surfaces/liveStatuses';
+import { getAccountDirectory } from '../workspace/accountDirectories';
 import { readRecording } from './readRecording';
 import { getRecordingSession } from './RecordingSession';
 

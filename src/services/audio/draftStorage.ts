@@ -1,6 +1,6 @@
 import { recordingDraftSchema, type RecordingDraft } from '../../domain/audio/recordingDraft';
 import { readPreference, writePreference, type Preference } from '../../storage/preferences';
-import { getAccountDirectory } from '../media/accountDirectories';
+import { getAccountDirectory } from '../workspace/accountDirectories';
 import type { Workspace } from '../workspace/Workspace';
 
 const draftPreference: Preference<RecordingDraft | null> = {

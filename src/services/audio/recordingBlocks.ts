@@ -1,5 +1,5 @@
 import type { BlockDraft, BlockFields } from '../../domain/blocks/blockDrafts';
-import { buildParagraphDrafts } from '../../domain/documents/buildParagraphDrafts';
+import { buildParagraphDrafts } from '../../domain/blocks/buildParagraphDrafts';
 import { ORDER_STEP } from '../../domain/records/orderKeys';
 import { createRecord, type RecordChange } from '../../domain/records/recordChanges';
 import { listFilledLines } from '../../domain/text/listFilledLines';

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { partition } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { coalesceRuns } from '../../domain/async/coalesceRuns';
 import type {
   CalendarAnswer,
   CalendarLink,
@@ -11,9 +12,8 @@ import type {
 import { getQuestionKey, planAnswer, planReconciliation } from '../../domain/calendar/planReconciliation';
 import type { EntityRecord } from '../../domain/records/recordTypes';
 import { listCalendarLinks, removeCalendarLinks } from '../../storage/surfaces/calendarRepository';
-import { coalesceRuns } from '../surfaces/coalesceRuns';
-import { defineStoredState } from '../surfaces/defineStoredState';
-import { scheduleRefreshes } from '../surfaces/scheduleRefreshes';
+import { defineStoredState } from '../workspace/defineStoredState';
+import { scheduleRefreshes } from '../workspace/scheduleRefreshes';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import { applyCalendarOperations } from './applyCalendarOperations';
 import { readCalendarState } from './readCalendarState';

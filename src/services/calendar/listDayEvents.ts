@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import type { Schedule } from '../../domain/blocks/blockContent';
 import { readEventMarker } from '../../domain/calendar/eventMarkers';
 import { isScheduledOnDay, normalizeSchedule } from '../../domain/calendar/schedules';
-import { addDays } from '../../domain/databases/values/addDays';
+import { addDays } from '../../domain/dates/addDays';
 import { listCalendarLinks, listScheduleBlocks } from '../../storage/surfaces/calendarRepository';
 import type { Workspace } from '../workspace/Workspace';
 import { getSyncedCalendar } from './CalendarSync';

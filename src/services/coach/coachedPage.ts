@@ -8,7 +8,7 @@ import { getBlockText } from '../../domain/pages/pageText';
 import type { Block } from '../../domain/records/recordTypes';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
-import { createMarkdownPage } from '../editor/markdownPages';
+import { createMarkdownPage } from '../pages/markdownPages';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 
 /** Each edit rewrites its block, so two quick edits of one block must not overlap. */

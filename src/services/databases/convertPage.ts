@@ -7,8 +7,8 @@ import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
 import { updateRecord } from '../../domain/records/recordChanges';
 import { listSubPageTexts } from '../../storage/databases/rowRepository';
 import { listViews } from '../../storage/databases/schemaRepository';
+import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
-import { commitUndoable, type UndoOperation } from './commitUndoable';
 
 export interface Conversion {
   pageId: string;

@@ -14,8 +14,8 @@ import { deleteRecord, updateRecord, upsertRecord } from '../../domain/records/r
 import { createId } from '../../domain/records/recordIds';
 import { listCellsWithoutOptions } from '../../storage/databases/rowRepository';
 import { listProperties } from '../../storage/databases/schemaRepository';
+import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
-import { commitUndoable, type UndoOperation } from './commitUndoable';
 import type { PropertyReference } from './properties';
 
 /** Adds an option after the others and returns its id. */

@@ -11,8 +11,8 @@ import { deleteRecord, updateRecord } from '../../domain/records/recordChanges';
 import { createId } from '../../domain/records/recordIds';
 import { listPropertyCells } from '../../storage/databases/rowRepository';
 import { listProperties, readSchema } from '../../storage/databases/schemaRepository';
+import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
-import { commitUndoable, type UndoOperation } from './commitUndoable';
 
 export interface PropertyReference {
   databaseId: string;

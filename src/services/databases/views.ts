@@ -6,8 +6,8 @@ import { ORDER_STEP } from '../../domain/records/orderKeys';
 import { createRecord, deleteRecord, updateRecord } from '../../domain/records/recordChanges';
 import type { DatabaseView } from '../../domain/records/recordTypes';
 import { listViews } from '../../storage/databases/schemaRepository';
+import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
-import { commitUndoable, type UndoOperation } from './commitUndoable';
 
 /** Adds a view after the others, under a unique name, and returns its id. */
 export async function createView(

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { cornerNames } from '../../domain/documents/cropCorners';
 import { readPreference, writePreference, type Preference } from '../../storage/preferences';
-import { getAccountDirectory } from '../media/accountDirectories';
+import { getAccountDirectory } from '../workspace/accountDirectories';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 
 const scanPageSchema = z.object({

@@ -1,7 +1,7 @@
 import { difference, range } from 'es-toolkit';
 import { throwIfAborted } from '../../agent/abortSignals';
 import { buildBlockChanges, type BlockDraft } from '../../domain/blocks/blockDrafts';
-import { buildParagraphDrafts, type PdfSource } from '../../domain/documents/buildParagraphDrafts';
+import { buildParagraphDrafts, type PdfSource } from '../../domain/blocks/buildParagraphDrafts';
 import { ORDER_STEP } from '../../domain/records/orderKeys';
 import type { RecordChange } from '../../domain/records/recordChanges';
 import { listExtractedPageNumbers } from '../../storage/media/pdfRepository';

@@ -1,4 +1,4 @@
-import type { PdfSource } from '../../domain/documents/buildParagraphDrafts';
+import type { PdfSource } from '../../domain/blocks/buildParagraphDrafts';
 import type { PageSelection } from '../../domain/documents/pdfProtocol';
 import { escapeInline } from '../../domain/inline/parseInline';
 import { ORDER_STEP } from '../../domain/records/orderKeys';

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { buildBlockChanges, type BlockDraft } from '../../domain/blocks/blockDrafts';
-import { buildParagraphDrafts } from '../../domain/documents/buildParagraphDrafts';
+import { buildParagraphDrafts } from '../../domain/blocks/buildParagraphDrafts';
 import { splitParagraphs } from '../../domain/documents/paragraphs';
 import type { RecordChange } from '../../domain/records/recordChanges';
 import { importMedia } from '../media/importMedia';

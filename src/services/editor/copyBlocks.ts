@@ -6,9 +6,9 @@ import { chooseLinkTarget, getBoundId, type Bindings } from '../../domain/inline
 import type { MarkdownResolvers, ResolvedAttachment } from '../../domain/markdown/resolveReferences';
 import type { Block } from '../../domain/records/recordTypes';
 import { findRecords } from '../../storage/replica/recordQueries';
+import { formatBlocksAsMarkdown } from '../pages/markdownPages';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import type { EditorSession } from './EditorSession';
-import { formatBlocksAsMarkdown } from './markdownPages';
 
 /** What the links and file paths in the last copied Markdown refer to. */
 const getCopiedReferences = defineWorkspaceService(() => ({

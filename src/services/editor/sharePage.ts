@@ -1,7 +1,7 @@
 import { getPageTitle } from '../../domain/pages/pageText';
 import type { Page } from '../../domain/records/recordTypes';
+import { formatBlocksAsMarkdown } from '../pages/markdownPages';
 import type { EditorSession } from './EditorSession';
-import { formatBlocksAsMarkdown } from './markdownPages';
 
 /** Opens the share sheet with the page as Markdown, unsaved text included. */
 export async function sharePage({ workspace, document }: EditorSession, page: Page): Promise<void> {

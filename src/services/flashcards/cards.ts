@@ -3,7 +3,7 @@ import { UserFacingError } from '../../domain/errors';
 import { cardTextSchema, type CardFields } from '../../domain/flashcards/cardFields';
 import { getInitialSchedule } from '../../domain/flashcards/scheduleReview';
 import { createRecord, deleteRecord, updateRecord } from '../../domain/records/recordChanges';
-import { commitUndoable, type UndoOperation } from '../databases/commitUndoable';
+import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
 
 export function getToday({ platform }: Workspace): string {

@@ -3,11 +3,11 @@ import { UserFacingError } from '../../domain/errors';
 import { buildCardDrafts } from '../../domain/flashcards/buildCardDrafts';
 import { buildQuiz, type QuizQuestion } from '../../domain/flashcards/buildQuiz';
 import { getDeckTitle } from '../../domain/flashcards/describeCards';
-import { deleteRecord, updateRecord, type RecordChange } from '../../domain/records/recordChanges';
+import { deleteRecord, updateRecord } from '../../domain/records/recordChanges';
 import { formatCount } from '../../domain/text/formatCount';
 import { listCards, listDeckCardIds, sampleCards } from '../../storage/flashcards/flashcardRepository';
-import { commitUndoable, type UndoOperation } from '../databases/commitUndoable';
 import { buildNewPage } from '../pages/createPage';
+import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
 
 const MAX_PAGE_CARD_COUNT = 2000;

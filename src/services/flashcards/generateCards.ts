@@ -11,7 +11,7 @@ import { listPageCardFronts } from '../../storage/flashcards/flashcardRepository
 import { findRecord } from '../../storage/replica/recordQueries';
 import type { AiTaskContext } from '../ai/AiTaskContext';
 import { getAiClient } from '../ai/getAiClient';
-import { readPageMarkdown } from '../editor/markdownPages';
+import { readPageMarkdown } from '../pages/markdownPages';
 import type { Workspace } from '../workspace/Workspace';
 
 const MAX_CARDS_PER_PART = 8;

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { ApiError, ServerUnreachableError } from '../../api/apiErrors';
 import { MAX_SYNC_ATTEMPTS } from '../../constants/limits';
+import { coalesceRuns } from '../../domain/async/coalesceRuns';
 import { getUserMessage, logUnexpectedError } from '../../domain/errors';
 import { deleteRecord } from '../../domain/records/recordChanges';
 import {
@@ -11,7 +12,6 @@ import {
   type DeliveryState,
   type UploadEntry,
 } from '../../storage/media/mediaFileRepository';
-import { coalesceRuns } from '../surfaces/coalesceRuns';
 import { BackoffTimer } from '../sync/BackoffTimer';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import { deleteStoredFiles, evictCachedFiles } from './mediaCache';

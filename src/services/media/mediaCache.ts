@@ -4,8 +4,8 @@ import {
   listOrphanedFiles,
   type StoredFile,
 } from '../../storage/media/mediaFileRepository';
+import { getAccountDirectory } from '../workspace/accountDirectories';
 import type { Workspace } from '../workspace/Workspace';
-import { getAccountDirectory } from './accountDirectories';
 
 const MAX_CACHE_BYTES = 500 * 1024 * 1024;
 /** How long an imported file is kept for its caller to commit the record. */

@@ -1,7 +1,7 @@
 import { getSharedCopyDirectory } from '../../platform/files';
+import { getAccountDirectory, getAccountTemporaryDirectory } from '../workspace/accountDirectories';
 import { subscribeToAvailability } from '../workspace/availability';
 import type { Workspace } from '../workspace/Workspace';
-import { getAccountDirectory, getAccountTemporaryDirectory } from './accountDirectories';
 import { deleteOrphanedFiles } from './mediaCache';
 import { getUploadQueue } from './UploadQueue';
 

@@ -1,7 +1,7 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { createId } from '../../domain/records/recordIds';
-import { getAccountTemporaryDirectory } from '../media/accountDirectories';
 import { downloadFile } from '../media/downloadFile';
+import { getAccountTemporaryDirectory } from '../workspace/accountDirectories';
 import type { Workspace } from '../workspace/Workspace';
 
 const MAX_TEXT_BYTES = 20 * 1024 * 1024;

@@ -11,8 +11,8 @@ import { formatReport } from '../../domain/research/formatReport';
 import { researchInputSchema, researchPlanSchema } from '../../domain/research/researchSteps';
 import type { WebPassage } from '../../domain/research/webSources';
 import { truncateToLine } from '../../domain/text/truncateToLine';
-import { buildMarkdownPage } from '../editor/markdownPages';
 import { defineJob, type JobContext } from '../jobs/JobDefinition';
+import { buildMarkdownPage } from '../pages/markdownPages';
 import { MAX_QUERY_LENGTH } from './searchSources';
 import { SourceCollector } from './SourceCollector';
 

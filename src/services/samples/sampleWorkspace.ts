@@ -5,7 +5,7 @@ import { sampleParts } from '../../domain/samples/sampleParts';
 import { getLastPageOrder } from '../../storage/pages/pageRepository';
 import { listChildPages } from '../../storage/pages/pageTreeRepository';
 import { listSamplePages } from '../../storage/samples/sampleRepository';
-import { commitUndoable, type UndoOperation } from '../databases/commitUndoable';
+import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
 
 export interface SampleRemoval {

@@ -9,9 +9,9 @@ import { UserFacingError } from '../../domain/errors';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
 import { readSummarySource } from '../../storage/summary/readSummarySource';
-import { formatBlocksAsMarkdown } from '../editor/markdownPages';
 import { condenseToFit } from '../jobs/condenseToFit';
 import { defineJob } from '../jobs/JobDefinition';
+import { formatBlocksAsMarkdown } from '../pages/markdownPages';
 import type { Workspace } from '../workspace/Workspace';
 
 const READING_PROGRESS_SHARE = 0.8;

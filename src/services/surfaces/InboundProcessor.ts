@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { coalesceRuns } from '../../domain/async/coalesceRuns';
 import { buildInboundEvent, type InboundEvent, type InboundPayload } from '../../domain/surfaces/inboundEvents';
 import {
   appendInboundEvent,
@@ -8,10 +9,9 @@ import {
   markEventApplied,
   removeInboundEvent,
 } from '../../storage/surfaces/inboundQueue';
+import { scheduleRefreshes } from '../workspace/scheduleRefreshes';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import { applyInboundEvent } from './applyInboundEvent';
-import { coalesceRuns } from './coalesceRuns';
-import { scheduleRefreshes } from './scheduleRefreshes';
 
 interface InboundState {
   /** Events made while nobody was signed in. They wait until the user claims or discards them. */

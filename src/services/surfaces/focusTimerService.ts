@@ -1,3 +1,4 @@
+import { coalesceRuns } from '../../domain/async/coalesceRuns';
 import { buildAppUrl } from '../../domain/surfaces/appLinks';
 import {
   describeCycle,
@@ -13,11 +14,10 @@ import {
 import { getTodoTitle } from '../../domain/surfaces/widgetSnapshot';
 import type { LocalNotification } from '../../platform/surfacesPlatform';
 import { findLiveTodo } from '../../storage/surfaces/todoRepository';
+import { defineStoredState } from '../workspace/defineStoredState';
+import { scheduleRefreshes } from '../workspace/scheduleRefreshes';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
-import { coalesceRuns } from './coalesceRuns';
-import { defineStoredState } from './defineStoredState';
 import { setLiveStatus } from './liveStatuses';
-import { scheduleRefreshes } from './scheduleRefreshes';
 
 const NOTIFICATION_ID = 'focus-timer';
 /** A timeout does not follow a change of the device clock, so the end time is compared again this often. */

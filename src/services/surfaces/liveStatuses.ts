@@ -1,9 +1,9 @@
 import { isEqual, sortBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import { coalesceRuns } from '../../domain/async/coalesceRuns';
 import { liveStatusSchema, type LiveStatus } from '../../domain/surfaces/liveStatus';
+import { scheduleRefreshes } from '../workspace/scheduleRefreshes';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
-import { coalesceRuns } from './coalesceRuns';
-import { scheduleRefreshes } from './scheduleRefreshes';
 
 /** The statuses that are showing, the most urgent kind first. */
 export const getLiveStatuses = defineWorkspaceService(() => createStore<LiveStatus[]>(() => []));

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineStoredState } from './defineStoredState';
+import { defineStoredState } from '../workspace/defineStoredState';
 
 const notificationSettingsSchema = z.object({
   remindsOfTodos: z.boolean(),

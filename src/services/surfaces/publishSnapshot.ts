@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
+import { coalesceRuns } from '../../domain/async/coalesceRuns';
 import { formatCalendarDay } from '../../domain/dates/formatDates';
 import { buildSnapshotTodos, type WidgetSnapshot } from '../../domain/surfaces/widgetSnapshot';
 import { listTodosForDay } from '../pages/todos';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
-import { coalesceRuns } from './coalesceRuns';
 import { getLiveStatuses } from './liveStatuses';
 import { getNotificationSettings } from './notificationSettings';
 

@@ -1,9 +1,9 @@
+import { coalesceRuns } from '../../domain/async/coalesceRuns';
 import { buildAppUrl } from '../../domain/surfaces/appLinks';
 import { listActiveJobs } from '../../storage/jobs/jobRepository';
+import { scheduleRefreshes } from '../workspace/scheduleRefreshes';
 import type { Workspace } from '../workspace/Workspace';
-import { coalesceRuns } from './coalesceRuns';
 import { setLiveStatus } from './liveStatuses';
-import { scheduleRefreshes } from './scheduleRefreshes';
 
 async function refreshJobStatus(workspace: Workspace): Promise<void> {
   const activeJobs = await listActiveJobs(workspace.database);

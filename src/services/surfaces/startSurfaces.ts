@@ -1,12 +1,12 @@
 import type { EntityRecord } from '../../domain/records/recordTypes';
 import { getCalendarSync } from '../calendar/CalendarSync';
+import { scheduleRefreshes } from '../workspace/scheduleRefreshes';
 import type { Workspace } from '../workspace/Workspace';
 import { startFocusTimer } from './focusTimerService';
 import { getInboundProcessor } from './InboundProcessor';
 import { getLiveStatuses, startLiveStatuses } from './liveStatuses';
 import { getNotificationSettings } from './notificationSettings';
 import { publishSnapshot } from './publishSnapshot';
-import { scheduleRefreshes } from './scheduleRefreshes';
 import { startJobStatus } from './startJobStatus';
 import { scheduleTodoReminders } from './todoReminders';
 

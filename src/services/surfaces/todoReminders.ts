@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { isEqual, sortBy } from 'es-toolkit';
+import { coalesceRuns } from '../../domain/async/coalesceRuns';
 import { formatCalendarDay } from '../../domain/dates/formatDates';
 import { getPageTitle } from '../../domain/pages/pageText';
 import { buildAppUrl } from '../../domain/surfaces/appLinks';
@@ -7,7 +8,6 @@ import { getTodoTitle } from '../../domain/surfaces/widgetSnapshot';
 import type { LocalNotification } from '../../platform/surfacesPlatform';
 import { listDueTodos } from '../../storage/pages/blockRepository';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
-import { coalesceRuns } from './coalesceRuns';
 import { getNotificationSettings } from './notificationSettings';
 
 type Reminder = LocalNotification & { timeMs: number };

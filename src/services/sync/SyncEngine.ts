@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ServerUnreachableError } from '../../api/apiErrors';
+import { coalesceRuns } from '../../domain/async/coalesceRuns';
 import { getUserMessage, logUnexpectedError } from '../../domain/errors';
 import type { SyncStatus } from '../../domain/sync/summarizeSync';
-import { coalesceRuns } from '../surfaces/coalesceRuns';
 import { BackoffTimer } from './BackoffTimer';
 import { pullChanges } from './pullChanges';
 import { pushActions } from './pushActions';

@@ -3,7 +3,7 @@ import { openTestWorkspace } from '../../../test/support/openTestWorkspace';
 import { addPage } from '../../../test/support/records';
 import { listBlockLinks } from '../../domain/blocks/blockText';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
-import { readPageMarkdown } from '../editor/markdownPages';
+import { readPageMarkdown } from '../pages/markdownPages';
 import { startSynthesisJob } from './startSynthesisJob';
 
 async function runSynthesis(concept: string, pageTexts: string[], modelOutput: string) {

@@ -2,7 +2,7 @@ import type { BlockDraft } from '../../domain/blocks/blockDrafts';
 import { escapeInline } from '../../domain/inline/parseInline';
 import { formatMarketTime } from '../../domain/trackers/formatMarketDates';
 import type { NewsItem } from '../../domain/trackers/marketTypes';
-import { appendBlocks } from '../editor/markdownPages';
+import { appendBlocks } from '../pages/markdownPages';
 import type { Workspace } from '../workspace/Workspace';
 
 function buildNewsBlock({ title, summary, url, source, publishedAt }: NewsItem): BlockDraft {

@@ -1,6 +1,6 @@
 import { buildCallTranscriptRequest, splitTranscript } from '../../api/marketApi';
 import { getBlockPlainText } from '../../domain/blocks/blockText';
-import { buildParagraphDrafts } from '../../domain/documents/buildParagraphDrafts';
+import { buildParagraphDrafts } from '../../domain/blocks/buildParagraphDrafts';
 import { UserFacingError } from '../../domain/errors';
 import { createId } from '../../domain/records/recordIds';
 import { listFilledLines } from '../../domain/text/listFilledLines';

@@ -3,7 +3,7 @@ import { throwIfAborted } from '../../agent/abortSignals';
 import { UserFacingError } from '../../domain/errors';
 import type { SkippedFile } from '../../domain/transfer/importTypes';
 import type { ContentCounts } from '../../domain/transfer/planSummary';
-import { getAccountTemporaryDirectory } from '../media/accountDirectories';
+import { getAccountTemporaryDirectory } from '../workspace/accountDirectories';
 import type { Workspace } from '../workspace/Workspace';
 
 export interface TransferProgress {

@@ -14,8 +14,8 @@ import { languages } from '../../domain/translator/languages';
 import { getCurrentTranslation, swapLanguages, type TranslatorDraft } from '../../domain/translator/translatorDraft';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
-import { createMarkdownPage, readPageMarkdown } from '../editor/markdownPages';
 import { retryJob } from '../jobs/jobCommands';
+import { createMarkdownPage, readPageMarkdown } from '../pages/markdownPages';
 import { startPageTranslation, translateTypedText } from './translatorCommands';
 
 let workspace: TestWorkspace;

@@ -8,8 +8,8 @@ import type { Translation, TranslationRequest } from '../../domain/translator/tr
 import { listJobs } from '../../storage/jobs/jobRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
 import { getAiClient } from '../ai/getAiClient';
-import { createMarkdownPage } from '../editor/markdownPages';
 import { startJob } from '../jobs/jobCommands';
+import { createMarkdownPage } from '../pages/markdownPages';
 import type { Workspace } from '../workspace/Workspace';
 import { detectLanguage, translateText } from './translateText';
 

@@ -1,8 +1,8 @@
 import { difference } from 'es-toolkit';
+import { coalesceRuns } from '../../domain/async/coalesceRuns';
 import { listActiveJobs } from '../../storage/jobs/jobRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
 import { getJobRunner } from '../jobs/JobRunner';
-import { coalesceRuns } from '../surfaces/coalesceRuns';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import { buildJobNotification } from './buildJobNotification';
 

@@ -8,7 +8,7 @@ import { createId } from '../../domain/records/recordIds';
 import { builtInRoles } from '../../domain/roles/builtInRoles';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { listChapterPages, listProjects } from '../../storage/writing/projectRepository';
-import { appendMarkdown } from '../editor/markdownPages';
+import { appendMarkdown } from '../pages/markdownPages';
 import { restorePage } from '../pages/trash';
 import { addSampleWorkspace, removeSampleWorkspace } from '../samples/sampleWorkspace';
 import { readProject, saveOutline } from './projectCommands';

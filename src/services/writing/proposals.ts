@@ -9,10 +9,10 @@ import { PROPOSAL_STEP_KEY, proposalSchema, type Proposal } from '../../domain/w
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { findRecord, findRecords } from '../../storage/replica/recordQueries';
 import { findLivePages } from '../../storage/writing/projectRepository';
-import { commitUndoable, type UndoOperation } from '../databases/commitUndoable';
-import { parseLinkedMarkdown } from '../editor/markdownPages';
 import { getCheckpointId } from '../jobs/createJobContext';
 import { buildNewPage } from '../pages/createPage';
+import { parseLinkedMarkdown } from '../pages/markdownPages';
+import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
 import { buildOutlineChanges, readProject } from './projectCommands';
 

@@ -10,7 +10,7 @@ import { createId } from '../../domain/records/recordIds';
 import type { TextEdit } from '../../domain/writing/editSuggestions';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { listSubtreePages } from '../../storage/pages/pageRepository';
-import { appendMarkdown, readPageMarkdown } from '../editor/markdownPages';
+import { appendMarkdown, readPageMarkdown } from '../pages/markdownPages';
 import type { Workspace } from '../workspace/Workspace';
 import { readProject, saveOutline } from './projectCommands';
 import { acceptProposal, discardProposal } from './proposals';

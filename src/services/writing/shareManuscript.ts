@@ -6,8 +6,8 @@ import { getPageTitle } from '../../domain/pages/pageText';
 import type { Project } from '../../domain/writing/project';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { listChapterPages } from '../../storage/writing/projectRepository';
-import { formatBlocksAsMarkdown } from '../editor/markdownPages';
-import { getAccountTemporaryDirectory } from '../media/accountDirectories';
+import { formatBlocksAsMarkdown } from '../pages/markdownPages';
+import { getAccountTemporaryDirectory } from '../workspace/accountDirectories';
 import type { Workspace } from '../workspace/Workspace';
 
 function buildHeading(title: string): BlockFields {

@@ -1,4 +1,4 @@
-import { scheduleRefreshes } from '../surfaces/scheduleRefreshes';
+import { scheduleRefreshes } from '../workspace/scheduleRefreshes';
 import type { Workspace } from '../workspace/Workspace';
 import { getRunMonitor } from './RunMonitor';
 

@@ -8,7 +8,7 @@ import { applyTextEdit, readEditSuggestions, type EditSuggestion } from '../../d
 import type { Project } from '../../domain/writing/project';
 import { findRecord, findRecords } from '../../storage/replica/recordQueries';
 import { findLivePages } from '../../storage/writing/projectRepository';
-import { commitUndoable, type UndoOperation } from '../databases/commitUndoable';
+import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import { readProject } from './projectCommands';
 

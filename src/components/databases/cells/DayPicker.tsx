@@ -2,9 +2,9 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
-import { addDays } from '../../../domain/databases/values/addDays';
+import { addDays } from '../../../domain/dates/addDays';
 import { formatCalendarDay } from '../../../domain/dates/formatDates';
-import { useToday } from '../../../hooks/databases/useToday';
+import { useToday } from '../../../hooks/core/useToday';
 import { Card, Chip, DateControl } from '../../common';
 import { MonthCalendar } from '../calendar/MonthCalendar';
 

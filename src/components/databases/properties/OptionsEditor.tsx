@@ -3,7 +3,7 @@ import { useWorkspace } from '../../../context/WorkspaceContext';
 import type { PropertyDefinition, SelectOption } from '../../../domain/databases/databaseTypes';
 import { getOptionTone, optionColors } from '../../../domain/databases/options';
 import { useRunOperation } from '../../../hooks/core/useRunOperation';
-import { useRunUndoable } from '../../../hooks/databases/useRunUndoable';
+import { useRunUndoable } from '../../../hooks/core/useRunUndoable';
 import { moveRecord } from '../../../services/databases/moveRecord';
 import { createOption, deleteOption, updateOption } from '../../../services/databases/options';
 import { ListGroup, ListRow, MenuSheet, TextPromptSheet, type MenuItem } from '../../common';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import type { PropertyDefinition, PropertyType } from '../../../domain/databases/databaseTypes';
 import { hasOptions, propertyTypeLabels } from '../../../domain/databases/properties';
-import { useRunUndoable } from '../../../hooks/databases/useRunUndoable';
+import { useRunUndoable } from '../../../hooks/core/useRunUndoable';
 import { goBack } from '../../../navigation/navigator';
 import { deleteProperty, renameProperty } from '../../../services/databases/properties';
 import { ListGroup, ListRow, TextPromptSheet } from '../../common';

@@ -4,7 +4,7 @@ import type { DatabaseSchema, ViewKind } from '../../../domain/databases/databas
 import { getViewName, viewKindLabels, viewKinds } from '../../../domain/databases/views/viewSettings';
 import type { DatabaseView } from '../../../domain/records/recordTypes';
 import { useRunOperation } from '../../../hooks/core/useRunOperation';
-import { useRunUndoable } from '../../../hooks/databases/useRunUndoable';
+import { useRunUndoable } from '../../../hooks/core/useRunUndoable';
 import { moveRecord } from '../../../services/databases/moveRecord';
 import { createView, deleteView, duplicateView, updateView } from '../../../services/databases/views';
 import { shareViewAsCsv } from '../../../services/transfer/export/shareViewAsCsv';

@@ -4,7 +4,7 @@ import { spacing } from '../../../constants/theme';
 import { useEditor } from '../../../context/EditorContext';
 import { getBlockPlainText } from '../../../domain/blocks/blockText';
 import { formatDueDay } from '../../../domain/dates/formatDates';
-import { useToday } from '../../../hooks/databases/useToday';
+import { useToday } from '../../../hooks/core/useToday';
 import { updateBlock } from '../../../services/editor/blockCommands';
 import { Badge, Checkbox, Touchable } from '../../common';
 import { openDueDateSheet } from '../sheets/DueDateSheet';

@@ -5,9 +5,9 @@ import { useEditor } from '../../../context/EditorContext';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { getInlinePlainText } from '../../../domain/inline/parseInline';
 import { getHostName } from '../../../domain/text/getHostName';
+import { useOpenUrl } from '../../../hooks/core/useOpenUrl';
 import { useFootnotes } from '../../../hooks/editor/useEditorQueries';
 import { useEditorState } from '../../../hooks/editor/useEditorState';
-import { useOpenUrl } from '../../../hooks/editor/useOpenUrl';
 import { AppText, IconButton, Touchable } from '../../common';
 import { openFootnote } from '../sheets/FootnoteSheet';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { parseAddress } from '../../../domain/editor/editorFields';
-import { TextPromptSheet, type TextFieldProps } from '../../common';
+import { TextPromptSheet, urlFieldProps } from '../../common';
 
 interface AddressSheetProps {
   title: string;
@@ -9,18 +9,11 @@ interface AddressSheetProps {
   onClose(): void;
 }
 
-export const addressFieldProps = {
-  placeholder: 'https://',
-  keyboardType: 'url',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} satisfies Partial<TextFieldProps>;
-
 export function AddressSheet({ title, initialUrl, onSubmit, onClose }: AddressSheetProps): ReactElement {
   return (
     <TextPromptSheet
       title={title}
-      field={{ label: 'Web address', ...addressFieldProps }}
+      field={{ label: 'Web address', ...urlFieldProps }}
       initialText={initialUrl}
       submitLabel="Add link"
       onSubmit={async address => onSubmit(parseAddress(address))}

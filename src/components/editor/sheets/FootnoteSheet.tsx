@@ -8,8 +8,7 @@ import { useServerForm } from '../../../hooks/core/useServerForm';
 import { updateFootnote } from '../../../services/editor/footnotes';
 import { addFootnotes, removeFootnote } from '../../../services/editor/inlineCommands';
 import { findRecord } from '../../../storage/replica/recordQueries';
-import { Banner, Button, ButtonRow, FormTextField, Sheet, useSheet } from '../../common';
-import { addressFieldProps } from './AddressSheet';
+import { Banner, Button, ButtonRow, FormTextField, Sheet, urlFieldProps, useSheet } from '../../common';
 
 interface FootnoteSheetProps {
   footnote?: FootnoteBody;
@@ -48,7 +47,7 @@ function FootnoteSheet({ footnote, onSave, onRemove, onClose }: FootnoteSheetPro
   return (
     <Sheet sheet={sheet} title={footnote ? 'Footnote' : 'Add a footnote'} footer={footer}>
       <FormTextField control={form.control} name="text" label="Note" multiline autoFocus={!footnote} />
-      <FormTextField control={form.control} name="sourceUrl" label="Source (optional)" {...addressFieldProps} />
+      <FormTextField control={form.control} name="sourceUrl" label="Source (optional)" {...urlFieldProps} />
       {form.formErrorMessage ? <Banner tone="rose" message={form.formErrorMessage} /> : null}
     </Sheet>
   );

@@ -4,7 +4,7 @@ import { spacing } from '../../../constants/theme';
 import { formatMarketDate } from '../../../domain/trackers/formatMarketDates';
 import { formatPrice } from '../../../domain/trackers/formatNumbers';
 import type { AnalystRating, SecurityReference } from '../../../domain/trackers/marketTypes';
-import { useOpenUrl } from '../../../hooks/editor/useOpenUrl';
+import { useOpenUrl } from '../../../hooks/core/useOpenUrl';
 import { useMarketData } from '../../../hooks/trackers/useMarketData';
 import { useQuote } from '../../../hooks/trackers/useTrackerQueries';
 import { Badge, EmptyState, ListGroup, ListRow } from '../../common';

@@ -1,10 +1,10 @@
 /** @jest-environment ./test/jest/timeZoneEnvironment.js */
 import { buildColumnRows, buildProperty } from '../../../../test/support/databases';
 import { runInTimeZone, testTimeZones } from '../../../../test/support/timeZones';
+import { addDays } from '../../dates/addDays';
 import { formatCalendarDay } from '../../dates/formatDates';
 import { filterRows } from '../views/filterRows';
 import { prefillValues } from '../views/prefillValues';
-import { addDays } from './addDays';
 import { formatCellLabel } from './formatCell';
 import { parseValue } from './parseValue';
 

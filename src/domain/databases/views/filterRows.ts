@@ -1,8 +1,8 @@
+import { addDays } from '../../dates/addDays';
 import { getCellValue } from '../buildRow';
 import type { CellValue, DatabaseRow, PropertyDefinition, ViewFilter } from '../databaseTypes';
 import { listSelectedOptions } from '../options';
 import { findProperty, TITLE_PROPERTY } from '../properties';
-import { addDays } from '../values/addDays';
 import { formatCellText } from '../values/formatCell';
 import { findOperator, isFilterComplete } from './filterOperators';
 

@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
+import { addDays } from '../../dates/addDays';
 import type { CellValue, PropertyDefinition, ViewFilter } from '../databaseTypes';
 import { listSelectedOptions } from '../options';
 import { TITLE_PROPERTY } from '../properties';
-import { addDays } from '../values/addDays';
 import { isFilterComplete } from './filterOperators';
 import { buildCellPredicate } from './filterRows';
 

@@ -1,5 +1,5 @@
-import { addDays } from '../../databases/values/addDays';
 import { listInterpretations } from '../../databases/values/parseValue';
+import { addDays } from '../../dates/addDays';
 import { joinCells, type DelimitedText } from './parseDelimitedText';
 
 const TOTAL_LABEL_PATTERN = /^(?:grand )?totals?:?$/i;

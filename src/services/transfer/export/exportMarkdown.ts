@@ -19,7 +19,7 @@ import { listProperties } from '../../../storage/databases/schemaRepository';
 import { listSubtreePages } from '../../../storage/pages/pageRepository';
 import { findRecords } from '../../../storage/replica/recordQueries';
 import { listLivePages } from '../../../storage/transfer/transferRepository';
-import { formatBlocksAsMarkdown } from '../../editor/markdownPages';
+import { formatBlocksAsMarkdown } from '../../pages/markdownPages';
 import type { Workspace } from '../../workspace/Workspace';
 import { processInSlices, type TransferContext } from '../TransferContext';
 import { ZipWriter } from '../zip/ZipWriter';

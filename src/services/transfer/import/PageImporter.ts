@@ -1,6 +1,6 @@
 import { buildBlockChanges, type BlockDraft } from '../../../domain/blocks/blockDrafts';
+import { buildParagraphDrafts } from '../../../domain/blocks/buildParagraphDrafts';
 import { planDatabase, type DatabasePlan } from '../../../domain/databases/columns/planDatabase';
-import { buildParagraphDrafts } from '../../../domain/documents/buildParagraphDrafts';
 import { ORDER_STEP } from '../../../domain/records/orderKeys';
 import { createRecord, type RecordChange } from '../../../domain/records/recordChanges';
 import type { NewRecordFields } from '../../../domain/records/recordDefaults';

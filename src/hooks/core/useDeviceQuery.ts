@@ -1,7 +1,7 @@
 import { hashKey, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePlatform } from '../../context/ServicesContext';
-import { useReplicaQuery } from '../core/useReplicaQuery';
+import { useReplicaQuery } from './useReplicaQuery';
 
 /** A query of state that changes outside the app. It also reads again on each mount and each foreground. */
 export function useDeviceQuery<Data>(options: Parameters<typeof useReplicaQuery<Data>>[0]): UseQueryResult<Data> {

@@ -1,11 +1,15 @@
 import { expect, type Locator } from '@playwright/test';
-import { updateRecord } from '../../src/domain/records/recordChanges';
 import type { ViewSettings } from '../../src/domain/databases/databaseTypes';
+import { updateRecord } from '../../src/domain/records/recordChanges';
 import type { buildDatabase } from '../support/databases';
 import type { Device } from './Device';
 
 /** Stores a database, with `tableSettings` on its table view, and opens it. */
-export async function openDatabase(device: Device, database: ReturnType<typeof buildDatabase>, tableSettings: ViewSettings = {}) {
+export async function openDatabase(
+  device: Device,
+  database: ReturnType<typeof buildDatabase>,
+  tableSettings: ViewSettings = {},
+) {
   await device.commitChanges([...database.changes, updateRecord('view', database.getViewId('table'), tableSettings)]);
   await device.openScreen('Page', { pageId: database.databaseId });
 }
@@ -16,11 +20,13 @@ export function selectTab({ page }: Device, name: string) {
 
 /** Returns the accessibility label of each cell of a table column, from top to bottom. */
 export function readCellLabels({ page }: Device, propertyName: string) {
-  return page.getByRole('button', { name: new RegExp(`^${propertyName} of `) }).evaluateAll(cells =>
-    cells
-      .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
-      .map(cell => cell.getAttribute('aria-label')),
-  );
+  return page
+    .getByRole('button', { name: new RegExp(`^${propertyName} of `) })
+    .evaluateAll(cells =>
+      cells
+        .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
+        .map(cell => cell.getAttribute('aria-label')),
+    );
 }
 
 export function getBoardColumn({ page }: Device, name: string) {

@@ -1,6 +1,6 @@
 import { debounce } from 'es-toolkit';
 import type { EntityRecord } from '../../domain/records/recordTypes';
-import type { Workspace } from '../workspace/Workspace';
+import type { Workspace } from './Workspace';
 
 interface RefreshOptions {
   /** Names the refresh in the error log. */

@@ -1,7 +1,7 @@
-import type { UndoOperation } from '../../services/databases/commitUndoable';
+import type { UndoOperation } from '../../services/workspace/commitUndoable';
 import type { Workspace } from '../../services/workspace/Workspace';
-import { showUndoToast } from '../core/toasts';
-import { useRunOperation } from '../core/useRunOperation';
+import { showUndoToast } from './toasts';
+import { useRunOperation } from './useRunOperation';
 
 type RunUndoable = (message: string, operation: (workspace: Workspace) => Promise<UndoOperation>) => void;
 

@@ -1,6 +1,6 @@
 import { UserFacingError } from '../../domain/errors';
 import { isOpenableUrl } from '../../domain/text/isOpenableUrl';
-import { useRunOperation } from '../core/useRunOperation';
+import { useRunOperation } from './useRunOperation';
 
 /** Returns a function that opens a link from a note, or explains why it does not open. */
 export function useOpenUrl(): (url: string) => void {

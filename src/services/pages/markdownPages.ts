@@ -10,8 +10,8 @@ import type { NewRecordFields } from '../../domain/records/recordDefaults';
 import { findPagesByTitles } from '../../storage/editor/linkedPageRepository';
 import { getLastBlockOrder, listPageBlocks } from '../../storage/pages/blockRepository';
 import { findRecords } from '../../storage/replica/recordQueries';
-import { buildNewPage } from '../pages/createPage';
 import type { Workspace } from '../workspace/Workspace';
+import { buildNewPage } from './createPage';
 
 interface MarkdownPageOptions extends MarkdownResolvers {
   /** Also seeds the block ids, so that a repeated call writes the same records. */

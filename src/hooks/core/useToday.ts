@@ -1,5 +1,5 @@
 import { formatCalendarDay } from '../../domain/dates/formatDates';
-import { useCurrentTime } from '../core/useCurrentTime';
+import { useCurrentTime } from './useCurrentTime';
 
 /** Returns the device's calendar day as `YYYY-MM-DD`. */
 export function useToday(): string {

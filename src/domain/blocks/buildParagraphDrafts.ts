@@ -1,6 +1,6 @@
-import type { BlockDraft } from '../blocks/blockDrafts';
 import { escapeInline } from '../inline/parseInline';
 import { splitLongText } from '../text/splitLongText';
+import type { BlockDraft } from './blockDrafts';
 
 /** The content keys that tell search which PDF page a block came from. */
 export type PdfSource = { pdfMediaId: string; pdfPageNumber: number };

@@ -1,4 +1,4 @@
-import type { Workspace } from '../workspace/Workspace';
+import type { Workspace } from './Workspace';
 
 /** Returns the directory for the account's persistent files. It is erased at sign-out. */
 export function getAccountDirectory({ platform, storageKey }: Workspace): string {

@@ -3,7 +3,7 @@ import { deleteRecord, type RecordChange } from '../../domain/records/recordChan
 import { getRecordKey } from '../../domain/records/recordIds';
 import type { FieldValues } from '../../domain/records/recordTypes';
 import { findRecords } from '../../storage/replica/recordQueries';
-import type { Workspace } from '../workspace/Workspace';
+import type { Workspace } from './Workspace';
 
 export type UndoOperation = () => Promise<void>;
 

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Observable } from '../../platform/device';
 import { readPreference, writePreference, type Preference } from '../../storage/preferences';
-import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
+import { defineWorkspaceService, type Workspace } from './Workspace';
 
 /** A preference that both services and screens change. Observers see its default value until the first `read`. */
 export interface StoredState<Value> extends Observable<Value> {
