@@ -1,9 +1,8 @@
-import { Mutex } from 'async-mutex';
-import { useState } from 'react';
 import type { LinkedPage } from '../../domain/inline/bindings';
 import { getPageTitle } from '../../domain/pages/pageText';
 import { deleteRecord } from '../../domain/records/recordChanges';
 import { showUndoToast } from '../../hooks/core/toasts';
+import { useRunExclusiveOperation } from '../../hooks/core/useRunExclusiveOperation';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { openPage } from '../../navigation/navigator';
 import { appendPageLink, createMissingPage } from '../../services/graph/closeGaps';
@@ -16,11 +15,11 @@ interface GapActions {
 
 export function useGapActions(refreshGaps: () => Promise<unknown>): GapActions {
   const runOperation = useRunOperation();
-  const [mutex] = useState(() => new Mutex());
+  const runExclusiveOperation = useRunExclusiveOperation();
 
   /** Taps are ignored until the list is refreshed, so that a double tap acts once. */
   function runAction(action: (workspace: Workspace) => Promise<void>): void {
-    if (!mutex.isLocked()) runOperation(workspace => mutex.runExclusive(() => action(workspace).then(refreshGaps)));
+    runExclusiveOperation(workspace => action(workspace).then(refreshGaps));
   }
 
   function removeLink(blockId: string): void {
