@@ -73,6 +73,10 @@ describe('two similar pages', () => {
     expect((await readGaps()).unlinkedPairs).toHaveLength(1);
   });
 
+  it('are not suggested again as isolated pages', async () => {
+    expect((await readGaps()).isolatedPages).toEqual([]);
+  });
+
   it('are no gap once they are linked', async () => {
     await appendPageLink(workspace, carsId, { id: trucksId, title: 'Trucks' });
 

@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { differenceBy, upperFirst } from 'es-toolkit';
 import type { SqlDatabase } from '../../platform/storage';
 import { findPagesByTitles } from '../../storage/editor/linkedPageRepository';
 import {
@@ -59,12 +59,18 @@ async function buildLinkSuggestions(database: SqlDatabase, pairs: readonly PageP
   });
 }
 
+function getPairKey({ pageId, similarPageId }: PagePair): string {
+  return [pageId, similarPageId].sort().join();
+}
+
 export async function readKnowledgeGaps({ database }: Workspace): Promise<KnowledgeGaps> {
   const missingTargets = await listMissingTargets(database, MAX_GAPS_PER_KIND);
+  const unlinkedPairs = await listUnlinkedSimilarPages(database, MAX_GAPS_PER_KIND);
+  const isolatedPages = differenceBy(await listIsolatedPages(database, MAX_GAPS_PER_KIND), unlinkedPairs, getPairKey);
   return {
     missingTargets,
     concepts: await listConceptsWithoutPage(database, missingTargets),
-    isolatedPages: await buildLinkSuggestions(database, await listIsolatedPages(database, MAX_GAPS_PER_KIND)),
-    unlinkedPairs: await buildLinkSuggestions(database, await listUnlinkedSimilarPages(database, MAX_GAPS_PER_KIND)),
+    isolatedPages: await buildLinkSuggestions(database, isolatedPages),
+    unlinkedPairs: await buildLinkSuggestions(database, unlinkedPairs),
   };
 }
