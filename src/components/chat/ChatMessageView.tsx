@@ -7,7 +7,7 @@ import { decodeAnswer } from '../../domain/chat/chatMessages';
 import type { ChatMessage } from '../../domain/records/recordTypes';
 import { showOpenToast } from '../../hooks/core/toasts';
 import { useCopyText } from '../../hooks/core/useCopyText';
-import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { useRunExclusiveOperation } from '../../hooks/core/useRunExclusiveOperation';
 import { openPage } from '../../navigation/navigator';
 import { saveAnswerAsPage } from '../../services/chat/chatCommands';
 import { AppText, IconButton } from '../common';
@@ -37,7 +37,7 @@ export const SavedAnswer = memo(function SavedAnswer({
 }: SavedAnswerProps): ReactElement {
   const styles = useStyles();
   const copyText = useCopyText();
-  const runOperation = useRunOperation();
+  const runExclusiveOperation = useRunExclusiveOperation();
   const answer = decodeAnswer(message);
   const buttonProps = { size: 20, color: 'textSecondary' } as const;
 
@@ -46,7 +46,7 @@ export const SavedAnswer = memo(function SavedAnswer({
   }
 
   function saveAsPage(): void {
-    runOperation(async workspace => {
+    runExclusiveOperation(async workspace => {
       const pageId = await saveAnswerAsPage(workspace, question, answer);
       showOpenToast('Saved as a page', () => openPage(pageId));
     });

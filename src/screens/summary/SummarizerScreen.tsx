@@ -3,18 +3,18 @@ import { RequireAiSource } from '../../components/ai/SetUpAi';
 import { CardList, EmptyState, ListRow, QueryBoundary, Screen, SearchField } from '../../components/common';
 import { PageIconTile } from '../../components/pages/PageIconTile';
 import { getPageTitle } from '../../domain/pages/pageText';
-import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { useRunExclusiveOperation } from '../../hooks/core/useRunExclusiveOperation';
 import { usePageSuggestions } from '../../hooks/search/useIndexQueries';
 import { openPage } from '../../navigation/navigator';
 import { summarizePage } from '../../services/summary/summaryCommands';
 
 export function SummarizerScreen(): ReactElement {
-  const runOperation = useRunOperation();
+  const runExclusiveOperation = useRunExclusiveOperation();
   const [searchText, setSearchText] = useState('');
   const pagesQuery = usePageSuggestions(searchText.trim());
 
   function startSummary(pageId: string): void {
-    runOperation(async workspace => {
+    runExclusiveOperation(async workspace => {
       await summarizePage(workspace, pageId);
       openPage(pageId);
     });

@@ -59,6 +59,15 @@ it('saves a checkpoint for each step', async () => {
   ]);
 });
 
+it('creates one job when the same work is started twice at once', async () => {
+  const { workspace } = await openWorkspaceWithAi();
+  const newJob = { type: 'synthesis', title: 'Garnet', input: { concept: 'garnet' } } as const;
+
+  const [firstId, secondId] = await Promise.all([startJob(workspace, newJob), startJob(workspace, newJob)]);
+
+  expect(secondId).toBe(firstId);
+});
+
 it('reports the current step and progress', async () => {
   const { workspace, jobId } = await startBlockedJob();
 

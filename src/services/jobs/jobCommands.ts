@@ -1,7 +1,8 @@
+import { isEqual } from 'es-toolkit';
 import { canRetryJob, isJobActive, type JobType } from '../../domain/jobs/jobStatus';
 import { createRecord, deleteRecord, updateRecord } from '../../domain/records/recordChanges';
 import type { Job, RecordFields } from '../../domain/records/recordTypes';
-import { listCompletedSteps } from '../../storage/jobs/jobRepository';
+import { listActiveJobs, listCompletedSteps } from '../../storage/jobs/jobRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
 import type { Workspace } from '../workspace/Workspace';
 import { getJobRunner } from './JobRunner';
@@ -18,7 +19,21 @@ export interface NewJob {
   id?: string;
 }
 
-/** Creates a job on this device and returns its id without waiting for it to end. */
+async function findActiveDuplicate(
+  { database, deviceId }: Workspace,
+  { type, input }: NewJob,
+): Promise<Job | undefined> {
+  // A stored input has no undefined properties.
+  const storedInput: unknown = JSON.parse(JSON.stringify(input));
+  return (await listActiveJobs(database)).find(
+    job => job.deviceId === deviceId && job.type === type && isEqual(job.inputParameters, storedInput),
+  );
+}
+
+/**
+ * Creates a job on this device and returns its id without waiting for it to end. Unless `id` is given, an active job
+ * of this device with the same `type` and `input` is reused, so that a double tap pays for one run.
+ */
 export async function startJob(workspace: Workspace, newJob: NewJob): Promise<string> {
   const { store, deviceId } = workspace;
   const { type, title, input, pageId = null, overnight = false, id } = newJob;
@@ -28,8 +43,13 @@ export async function startJob(workspace: Workspace, newJob: NewJob): Promise<st
     { type, title, inputParameters: input, pageId, overnight, status: 'queued', deviceId, createdAt },
     id,
   );
-  await getJobRunner(workspace).changeJobs(() => store.commitAction('job.start', [change]));
-  return change.id;
+  let jobId = change.id;
+  await getJobRunner(workspace).changeJobs(async () => {
+    const duplicateJob = id ? undefined : await findActiveDuplicate(workspace, newJob);
+    if (duplicateJob) jobId = duplicateJob.id;
+    else await store.commitAction('job.start', [change]);
+  });
+  return jobId;
 }
 
 function updateJobIf(
