@@ -36,6 +36,12 @@ describe('a concept on three pages', () => {
     expect((await readGaps()).concepts).toEqual([]);
   });
 
+  it('is no gap when a page title starts with it', async () => {
+    await addPage(workspace, { title: 'Stack pressure limits' });
+
+    expect((await readGaps()).concepts).toEqual([]);
+  });
+
   it('is no gap when one of the pages is trashed', async () => {
     await trashPage(workspace, mondayId);
 

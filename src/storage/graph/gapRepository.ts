@@ -9,6 +9,10 @@ const MIN_CONCEPT_PAGE_COUNT = 3;
 const IS_MISSING_TARGET = `(to_page_id IS NULL OR to_page_id NOT IN (SELECT id FROM pages)) AND target <> ''
   AND from_page_id NOT IN trashed_page_ids AND (SELECT type FROM blocks WHERE id = block_id) <> 'embed'`;
 
+/** "Pumped" is only a fragment of the title "Pumped hydro". "!" is the character after the space. */
+const STARTS_PAGE_TITLE = `EXISTS (SELECT 1 FROM live_pages AS page
+  WHERE page.title > key || ' ' COLLATE NOCASE AND page.title < key || '!' COLLATE NOCASE)`;
+
 /** Databases, their rows and the Inbox are not expected to have links. */
 const NOTES = `notes AS NOT MATERIALIZED (
   SELECT * FROM live_pages AS page WHERE id <> '${INBOX_PAGE_ID}' AND is_database = 0
@@ -34,7 +38,8 @@ export function listFrequentConcepts(
   return database.query(
     `SELECT key, min(label) AS title, count(DISTINCT page_id) AS pageCount FROM concepts
      WHERE kind <> 'keyword' AND page_id NOT IN trashed_page_ids
-     GROUP BY key HAVING pageCount >= ? ORDER BY pageCount DESC, key LIMIT ?`,
+     GROUP BY key HAVING pageCount >= ? AND NOT ${STARTS_PAGE_TITLE}
+     ORDER BY pageCount DESC, key LIMIT ?`,
     [MIN_CONCEPT_PAGE_COUNT, limit],
   );
 }
