@@ -8,7 +8,7 @@ export type SourceCapabilities = AiCapabilities & { text: boolean };
 
 const capabilityLabels: [keyof SourceCapabilities, string][] = [
   ['text', 'Text'],
-  ['embeddings', 'Embeddings'],
+  ['embeddings', 'Search by meaning'],
   ['transcription', 'Speech'],
   ['webSearch', 'Web search'],
 ];

@@ -30,5 +30,5 @@ export function getDraftTitle({
   title,
   recordedAt,
 }: Pick<RecordingDraft, 'kind' | 'title' | 'recordedAt'>): string {
-  return title.trim() || `${recordingKinds[kind].label}, ${dayjs(recordedAt).format('MMM D, h:mm A')}`;
+  return title.trim() || `${recordingKinds[kind].label}, ${dayjs(recordedAt).format('MMM D, HH:mm')}`;
 }

@@ -54,15 +54,15 @@ export function OnDeviceScreen({ modelFile }: { modelFile: ModelFile | null }): 
         <CapabilityRow
           icon="graph-outline"
           tone="teal"
-          title="Embeddings"
-          subtitle="Search by meaning is built in, for English."
+          title="Search by meaning"
+          subtitle="Built in, for English."
           isAvailable
         />
         <CapabilityRow
           icon="microphone-outline"
           tone="rose"
           title="Speech"
-          subtitle={support.canTranscribe ? 'Uses this device’s recogniser.' : 'This device has no offline recogniser.'}
+          subtitle={support.canTranscribe ? 'Transcribed on this device.' : 'This device can’t transcribe offline.'}
           isAvailable={support.canTranscribe}
         />
         <CapabilityRow
