@@ -1,7 +1,8 @@
-import { ensureInbox } from '../../domain/pages/inbox';
+import { ensureInbox, INBOX_FIELDS, INBOX_PAGE_ID } from '../../domain/pages/inbox';
+import { updateRecord } from '../../domain/records/recordChanges';
 import type { Workspace } from '../workspace/Workspace';
 
-/** Does nothing when the Inbox exists. */
+/** Creates the Inbox, or renames the server's placeholder, which remains when the first capture is discarded. */
 export function createInbox({ store }: Workspace): Promise<void> {
-  return store.commitAction('inbox.create', [ensureInbox()]);
+  return store.commitAction('inbox.create', [ensureInbox(), updateRecord('page', INBOX_PAGE_ID, INBOX_FIELDS)]);
 }

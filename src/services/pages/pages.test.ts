@@ -3,7 +3,9 @@ import { addPage, readBlockTexts } from '../../../test/support/records';
 import { MAX_PAGE_DEPTH } from '../../constants/limits';
 import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
 import { updateRecord } from '../../domain/records/recordChanges';
+import { findRecord } from '../../storage/replica/recordQueries';
 import { captureToInbox } from './captureToInbox';
+import { createInbox } from './createInbox';
 import { createPage } from './createPage';
 import { movePage, reorderPage } from './movePage';
 import { readPageTree } from './readPageTree';
@@ -101,6 +103,16 @@ it('appends captures to the Inbox in order', async () => {
   await captureToInbox(workspace, 'second');
 
   expect(await readBlockTexts(workspace, INBOX_PAGE_ID)).toEqual(['first', 'second']);
+});
+
+it('restores the title of an Inbox that the server replaced with a placeholder', async () => {
+  const workspace = await openTestWorkspace();
+  await createInbox(workspace);
+  await workspace.store.commitAction('test.seed', [updateRecord('page', INBOX_PAGE_ID, { title: 'Recovered page' })]);
+
+  await createInbox(workspace);
+
+  expect(await findRecord(workspace.database, 'page', INBOX_PAGE_ID)).toMatchObject({ title: 'Inbox' });
 });
 
 it('lists the todos that are due on or before the day', async () => {
