@@ -42,6 +42,14 @@
       body > div:not(:has([role='button'])) {
         visibility: hidden;
       }
+      /* On a phone, a detached screen keeps its layout. Rows that measured zero would make a list render them all. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+      }
+      #root div[style*='display: none'],
+      #root div[style*='display: none'] * {
+        visibility: hidden !important;
+      }
       #controls {
         display: flex;
         flex-wrap: wrap;

@@ -8,7 +8,7 @@ import { createPreviewDriver } from './previewDriver';
 const platform = createPreviewPlatform();
 window.sheaf = createPreviewDriver(createServices(platform));
 
-// As on a phone, screens that are not showing leave the layout.
+// As on a phone, screens that are not showing are detached.
 enableScreens();
 // As on a phone, a field that is focused with text in it gets its caret at the end.
 document.addEventListener('focusin', ({ target }) => {

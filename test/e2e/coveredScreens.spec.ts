@@ -1,4 +1,5 @@
-import { getBlockInput, expectOutline, startWriting } from './editorSteps';
+import { range } from 'es-toolkit';
+import { expectOutline, getBlockInput, openSeededPage, startWriting } from './editorSteps';
 import { expect, test } from './fixtures';
 
 test('typing in the editor does not read Home’s recent pages', async ({ device, page }) => {
@@ -30,4 +31,17 @@ test('Home shows the changes that were made while it was covered', async ({ devi
 
   await expect(device.getButton('Second')).toBeVisible();
   await expect(device.getText('0 of 1 done')).toBeVisible();
+});
+
+test('a long page stays virtualized while it is covered', async ({ device, page }) => {
+  const blocks = range(100).map(index => `Paragraph ${index}`);
+  await openSeededPage(device, { title: 'Long' }, blocks);
+  await expect(device.getText('Paragraph 0')).toBeVisible();
+
+  await device.openScreen('Trash');
+  await expect(device.getText('The trash is empty')).toBeVisible();
+  await device.pressButton('Back');
+
+  await expect(device.getText('Paragraph 0')).toBeVisible();
+  expect(await page.getByText('Paragraph 99').count()).toBe(0);
 });
