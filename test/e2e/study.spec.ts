@@ -52,6 +52,22 @@ test('a typed card is found by search, edited, and restored after deletion', asy
   await expect(device.getButton('Unit of charge? The coulomb')).toBeVisible();
 });
 
+test('a deck rename can be undone after its sheet has closed', async ({ device }) => {
+  await device.commitChanges(buildCardChanges([{}]));
+  await device.openScreen('Deck', { deckName: 'Batteries' });
+  await device.pressButton('Deck actions');
+  await device.pressButton('Rename');
+  await device.getField('Deck name').fill('Cells');
+  await device.pressButton('Save');
+  await expect(device.getText('Rename deck')).toBeHidden();
+  await expect(device.getText('Cells')).toBeVisible();
+
+  await device.pressButton('Undo');
+
+  await expect(device.getText('Batteries')).toBeVisible();
+  await expect(device.getText('Question 1')).toBeVisible();
+});
+
 test('only the chosen cards of a page are saved', async ({ device }) => {
   await runPageAction(device, ['Dendrites grow in cracks.', 'Sulfides need dry rooms.'], 'Make flashcards');
 
