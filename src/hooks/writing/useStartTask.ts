@@ -1,10 +1,10 @@
 import type { WritingTask } from '../../domain/writing/writingTasks';
 import { startWritingTask } from '../../services/writing/projectRuns';
-import { useRunOperation } from '../core/useRunOperation';
+import { useRunExclusiveOperation } from '../core/useRunExclusiveOperation';
 
 /** Returns a function that starts a task of the project. An overnight run also asks to send its notification. */
 export function useStartTask(projectId: string): (task: WritingTask, options?: { overnight: boolean }) => void {
-  const runOperation = useRunOperation();
+  const runOperation = useRunExclusiveOperation();
   return (task, options) =>
     runOperation(async workspace => {
       await startWritingTask(workspace, projectId, task, options);
