@@ -36,8 +36,8 @@ describe('a concept on three pages', () => {
     expect((await readGaps()).concepts).toEqual([]);
   });
 
-  it('is no gap when a page title starts with it', async () => {
-    await addPage(workspace, { title: 'Stack pressure limits' });
+  it.each(['Stack pressure limits', 'Stack pressure-driven cracks'])('is no gap beside the page "%s"', async title => {
+    await addPage(workspace, { title });
 
     expect((await readGaps()).concepts).toEqual([]);
   });

@@ -9,9 +9,9 @@ const MIN_CONCEPT_PAGE_COUNT = 3;
 const IS_MISSING_TARGET = `(to_page_id IS NULL OR to_page_id NOT IN (SELECT id FROM pages)) AND target <> ''
   AND from_page_id NOT IN trashed_page_ids AND (SELECT type FROM blocks WHERE id = block_id) <> 'embed'`;
 
-/** "Pumped" is only a fragment of the title "Pumped hydro". "!" is the character after the space. */
+/** "Round" is a fragment of the title "Round-trip efficiency". The range covers the characters from " " to "-". */
 const STARTS_PAGE_TITLE = `EXISTS (SELECT 1 FROM live_pages AS page
-  WHERE page.title > key || ' ' COLLATE NOCASE AND page.title < key || '!' COLLATE NOCASE)`;
+  WHERE page.title > key || ' ' COLLATE NOCASE AND page.title < key || '.' COLLATE NOCASE)`;
 
 /** Databases, their rows and the Inbox are not expected to have links. */
 const NOTES = `notes AS NOT MATERIALIZED (
