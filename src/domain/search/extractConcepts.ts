@@ -45,6 +45,8 @@ function isNameTerm(term: Term): boolean {
 }
 
 function isPhraseTerm(term: Term): boolean {
+  // A single letter is usually a variable in a formula.
+  if (term.text.length === 1) return false;
   if (isNameTerm(term) || hasTag(term, 'Comparative') || genericWords.has(term.root ?? term.normal)) return false;
   return (hasTag(term, 'Noun') || hasTag(term, 'Adjective')) && isWordTerm(term);
 }

@@ -1,0 +1,7 @@
+import { extractConcepts } from './extractConcepts';
+
+it('does not make a topic of a variable in a formula', () => {
+  const concepts = extractConcepts('If power is bought at price p, selling only breaks even above p / \\eta.');
+
+  expect(concepts.filter(({ kind }) => kind === 'topic').map(({ label }) => label)).not.toContain('above p');
+});
