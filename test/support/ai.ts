@@ -1,4 +1,4 @@
-import { getAiSettingsStore } from '../../src/services/ai/aiSettingsStore';
+import { updateAiSettings } from '../../src/services/ai/aiSettingsStore';
 import { getJobRunner } from '../../src/services/jobs/JobRunner';
 import type { Workspace } from '../../src/services/workspace/Workspace';
 import { findRecord } from '../../src/storage/replica/recordQueries';
@@ -6,7 +6,7 @@ import type { TestWorkspace } from './openTestWorkspace';
 
 /** Selects the on-device source, for which the fake platform supplies its `FakeAiClient`, and returns that client. */
 export async function enableFakeAi(workspace: TestWorkspace) {
-  await getAiSettingsStore(workspace).updateSettings(() => ({ sourceId: 'onDevice' }));
+  await updateAiSettings(workspace, () => ({ sourceId: 'onDevice' }));
   return workspace.platform.aiClient;
 }
 

@@ -4,7 +4,7 @@ import { connectStubProvider } from '../../../test/support/aiProviders';
 import { openTestWorkspace } from '../../../test/support/openTestWorkspace';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { providerIds, type ProviderId } from '../../domain/ai/aiSettings';
-import { getAiSettingsStore } from '../../services/ai/aiSettingsStore';
+import { updateAiSettings } from '../../services/ai/aiSettingsStore';
 import { getAiClient } from '../../services/ai/getAiClient';
 import type { TextRequest } from '../AiClient';
 import { generateObject } from '../chains';
@@ -100,7 +100,7 @@ describe.each(['openai', 'gemini'] as const)('%s media', providerId => {
 
 it('times out when a stream stalls', async () => {
   const { workspace, stub } = await connectProvider('openai');
-  await getAiSettingsStore(workspace).updateSettings(() => ({ timeoutSeconds: 0.05 }));
+  await updateAiSettings(workspace, () => ({ timeoutSeconds: 0.05 }));
   stub.queuedResponses.push({ events: [{ choices: [] }], isStalled: true });
 
   await expect((await getAiClient(workspace)).generateText(request)).rejects.toMatchObject({ code: 'timeout' });

@@ -19,7 +19,9 @@ const NO_CAPABILITIES: AiCapabilities = { embeddings: false, transcription: fals
 
 /** Returns this device's AI settings, or null while they load. */
 export function useAiSettings(): AiSettings | null {
-  return useObservable(getAiSettingsStore(useWorkspace()).state, ({ settings }) => settings);
+  const settingsStore = getAiSettingsStore(useWorkspace());
+  const settings = useObservable(settingsStore, state => state);
+  return useObservable(settingsStore.isLoaded, isLoaded => isLoaded) ? settings : null;
 }
 
 export function useAiSource(): AiSource {

@@ -5,7 +5,7 @@ import type { AiSettings } from '../../domain/ai/aiSettings';
 import { formatCount } from '../../domain/text/formatCount';
 import { useAiSettings } from '../../hooks/ai/useAiSource';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
-import { getAiSettingsStore } from '../../services/ai/aiSettingsStore';
+import { updateAiSettings } from '../../services/ai/aiSettingsStore';
 
 const TIMEOUT_OPTIONS_SECONDS = [15, 30, 60, 120, 300, 600];
 
@@ -19,7 +19,7 @@ export function AiSettingsScreen(): ReactElement {
   const [isChoosingTimeout, setIsChoosingTimeout] = useState(false);
 
   function saveSettings(changes: Partial<AiSettings>): void {
-    runOperation(workspace => getAiSettingsStore(workspace).updateSettings(() => changes));
+    runOperation(workspace => updateAiSettings(workspace, () => changes));
   }
 
   return (

@@ -9,7 +9,7 @@ import { useOnDeviceSupport } from '../../hooks/ai/useOnDeviceSupport';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { goBack } from '../../navigation/navigator';
 import type { OnDeviceSupport } from '../../platform/aiPlatform';
-import { getAiSettingsStore } from '../../services/ai/aiSettingsStore';
+import { updateAiSettings } from '../../services/ai/aiSettingsStore';
 import { importModelFile, removeModelFile } from '../../services/ai/onDeviceSetup';
 
 function CapabilityRow({ isAvailable, ...rowProps }: ListRowProps & { isAvailable: boolean }): ReactElement {
@@ -33,7 +33,7 @@ export function OnDeviceScreen({ modelFile }: { modelFile: ModelFile | null }): 
   const hasModel = support.hasSystemModel || modelFile !== null;
 
   async function selectSource(): Promise<void> {
-    await getAiSettingsStore(workspace).updateSettings(() => ({ sourceId: 'onDevice' }));
+    await updateAiSettings(workspace, () => ({ sourceId: 'onDevice' }));
     goBack();
   }
 

@@ -5,7 +5,7 @@ import { openTestWorkspace, type TestWorkspace } from '../../../test/support/ope
 import { AiError } from '../../agent/AiError';
 import { findApprovedModel, getProviderEmbedder } from '../search/ProviderEmbedder';
 import { getAccountDirectory } from '../workspace/accountDirectories';
-import { getAiSettingsStore } from './aiSettingsStore';
+import { readAiSettings } from './aiSettingsStore';
 import { findAiClient } from './getAiClient';
 import { importModelFile, removeModelFile } from './onDeviceSetup';
 import { readApiKey } from './providerKeys';
@@ -96,7 +96,7 @@ describe('model files', () => {
     workspace.platform.aiClient.defaultResponder = new AiError('model_unavailable');
 
     await expect(pickModelFile(workspace, 'huge.gguf', 'GGUF')).rejects.toThrow('couldn’t run');
-    expect((await getAiSettingsStore(workspace).readSettings()).modelFile?.name).toBe('small.gguf');
+    expect((await readAiSettings(workspace)).modelFile?.name).toBe('small.gguf');
   });
 
   it('has no source once the file is removed from a device without a system model', async () => {

@@ -1,13 +1,13 @@
 import type { AiClient } from '../../agent/AiClient';
 import { AiError } from '../../agent/AiError';
 import type { Workspace } from '../workspace/Workspace';
-import { getAiSettingsStore } from './aiSettingsStore';
+import { readAiSettings } from './aiSettingsStore';
 import { getModelPath } from './onDeviceSetup';
 import { createProviderClient } from './providerSetup';
 
 /** Returns a client for this device's AI source, or null when none is set. */
 export async function findAiClient(workspace: Workspace): Promise<AiClient | null> {
-  const { sourceId, providers, modelFile } = await getAiSettingsStore(workspace).readSettings();
+  const { sourceId, providers, modelFile } = await readAiSettings(workspace);
   if (sourceId === null) return null;
   if (sourceId === 'onDevice') {
     return workspace.platform.onDeviceModel.createClient(modelFile && getModelPath(workspace, modelFile));

@@ -5,7 +5,7 @@ import { createId } from '../../domain/records/recordIds';
 import type { FileStore, PickedFile } from '../../platform/files';
 import { getAccountDirectory } from '../workspace/accountDirectories';
 import type { Workspace } from '../workspace/Workspace';
-import { getAiSettingsStore } from './aiSettingsStore';
+import { readAiSettings, updateAiSettings } from './aiSettingsStore';
 
 const GGUF_SIGNATURE = 'GGUF';
 
@@ -22,10 +22,10 @@ async function isGgufFile(files: FileStore, { path, byteCount }: PickedFile): Pr
 /** Stores `modelFile` as this device's model file, or none, and deletes the previous one. */
 async function replaceModelFile(workspace: Workspace, modelFile: ModelFile | null): Promise<void> {
   const { files, onDeviceModel } = workspace.platform;
-  const settingsStore = getAiSettingsStore(workspace);
-  const { modelFile: previousFile } = await settingsStore.readSettings();
+
+  const { modelFile: previousFile } = await readAiSettings(workspace);
   const hasModel = modelFile !== null || onDeviceModel.getSupport().hasSystemModel;
-  await settingsStore.updateSettings(({ sourceId }) => ({
+  await updateAiSettings(workspace, ({ sourceId }) => ({
     modelFile,
     sourceId: sourceId === 'onDevice' && !hasModel ? null : sourceId,
   }));

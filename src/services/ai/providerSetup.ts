@@ -6,7 +6,7 @@ import type { ProviderModel } from '../../agent/providers/WireFormat';
 import { verifyClient } from '../../agent/verifyClient';
 import type { ProviderId, ProviderSettings } from '../../domain/ai/aiSettings';
 import type { Workspace } from '../workspace/Workspace';
-import { getAiSettingsStore } from './aiSettingsStore';
+import { readAiSettings, updateAiSettings } from './aiSettingsStore';
 import { readApiKey, removeProviderKey, writeProviderKey } from './providerKeys';
 
 export interface ProviderSetup {
@@ -27,7 +27,7 @@ export async function createProviderClient(workspace: Workspace, setup: Provider
   const { providerId, settings } = setup;
   const baseUrl = providerId === 'custom' ? settings.endpointUrl : workspace.platform.getProviderUrl(providerId);
   if (baseUrl === null) throw new AiError('not_configured');
-  const { timeoutSeconds } = await getAiSettingsStore(workspace).readSettings();
+  const { timeoutSeconds } = await readAiSettings(workspace);
   const connection = { baseUrl, apiKey: await resolveApiKey(workspace, setup), idleTimeoutMs: timeoutSeconds * 1000 };
   return new ProviderClient(providerId, settings, connection, workspace.platform.files);
 }
@@ -51,7 +51,7 @@ export async function saveProvider(workspace: Workspace, setup: ProviderSetup): 
   const { providerId, settings } = setup;
   const apiKey = await resolveApiKey(workspace, setup);
   await writeProviderKey(workspace, providerId, { endpointUrl: settings.endpointUrl, apiKey });
-  await getAiSettingsStore(workspace).updateSettings(({ providers }) => ({
+  await updateAiSettings(workspace, ({ providers }) => ({
     sourceId: providerId,
     providers: { ...providers, [providerId]: settings },
   }));
@@ -59,7 +59,7 @@ export async function saveProvider(workspace: Workspace, setup: ProviderSetup): 
 
 export async function removeProvider(workspace: Workspace, providerId: ProviderId): Promise<void> {
   await removeProviderKey(workspace, providerId);
-  await getAiSettingsStore(workspace).updateSettings(({ sourceId, providers }) => ({
+  await updateAiSettings(workspace, ({ sourceId, providers }) => ({
     sourceId: sourceId === providerId ? null : sourceId,
     providers: omit(providers, [providerId]),
   }));

@@ -3,7 +3,7 @@ import type { TimeRange } from '../../domain/audio/timeRanges';
 import { splitIntoSentences, transcriptLinesSchema, type TranscriptLine } from '../../domain/audio/transcriptLines';
 import { UserFacingError } from '../../domain/errors';
 import type { LocalFile } from '../../platform/files';
-import { getAiSettingsStore } from '../ai/aiSettingsStore';
+import { readAiSettings } from '../ai/aiSettingsStore';
 import { findAiClient } from '../ai/getAiClient';
 import type { JobContext } from '../jobs/JobDefinition';
 import type { Workspace } from '../workspace/Workspace';
@@ -22,7 +22,7 @@ export const NO_TRANSCRIBER_MESSAGE =
 /** Returns the user's provider if it can transcribe, and otherwise the recogniser that never leaves the device. */
 export async function getTranscriber(workspace: Workspace): Promise<Transcriber> {
   const { permissions, speechRecognizer } = workspace.platform;
-  const { sourceId } = await getAiSettingsStore(workspace).readSettings();
+  const { sourceId } = await readAiSettings(workspace);
   const provider = sourceId === 'onDevice' ? null : await findAiClient(workspace);
   if (provider?.capabilities.transcription) return provider;
 

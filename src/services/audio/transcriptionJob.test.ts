@@ -8,7 +8,7 @@ import { actionItemsPrompt, meetingSummaryPrompt } from '../../agent/prompts/aud
 import { getTodoBlockId, readActionItems } from '../../domain/audio/actionItems';
 import { readTranscriptLines } from '../../domain/audio/transcriptLines';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
-import { getAiSettingsStore } from '../ai/aiSettingsStore';
+import { updateAiSettings } from '../ai/aiSettingsStore';
 import { retryJob } from '../jobs/jobCommands';
 import { findLocalMediaFile } from '../media/getMediaFile';
 import { addActionItemsAsTodos, editTranscriptLine } from './meetings';
@@ -56,7 +56,7 @@ describe('transcription', () => {
   ] as const)('uses the system recogniser when %s', async (_case, sourceId, transcriptionModelId) => {
     const limits = { contextTokens: 8000, maxOutputTokens: 1000 };
     const custom = { ...limits, endpointUrl: '', modelId: null, embeddingModelId: null, transcriptionModelId };
-    await getAiSettingsStore(workspace).updateSettings(() => ({ sourceId, providers: { custom } }));
+    await updateAiSettings(workspace, () => ({ sourceId, providers: { custom } }));
 
     const { transcribeAudio } = await getTranscriber(workspace);
 

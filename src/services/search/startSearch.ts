@@ -34,7 +34,7 @@ function scheduleProviderEmbeddings(workspace: Workspace): void {
   getIndexer(workspace).lastSlice.subscribe(({ stage }) => {
     if (stage === 'text') embedPassages();
   });
-  getAiSettingsStore(workspace).state.subscribe(() => embedPassages());
+  getAiSettingsStore(workspace).subscribe(() => embedPassages());
   workspace.onClose(workspace.platform.network.subscribe(() => embedPassages()));
   embedPassages();
 }
