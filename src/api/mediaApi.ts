@@ -1,7 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 import { debounce } from 'es-toolkit';
 import { z } from 'zod';
-import { runWithAbortListener } from '../agent/abortSignals';
+import { runWithAbortListener } from '../domain/async/abortSignals';
 import { hasErrorCode, ServerUnreachableError } from './apiErrors';
 import { parseResponse, type ApiClient } from './createApiClient';
 

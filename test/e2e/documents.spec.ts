@@ -7,7 +7,7 @@ import {
   importPdfFile,
   OCR_TIMEOUT_MS,
   selectPdfLine,
-} from './documentFlows';
+} from './documentSteps';
 import { expect, test } from './fixtures';
 
 test('a photo is scanned into a page with its image and text, offline', async ({ device }) => {

@@ -3,7 +3,7 @@ import { MAX_MEDIA_BYTES } from '../../src/constants/limits';
 import type { MediaKind } from '../../src/domain/media/mediaTypes';
 import { createRecord } from '../../src/domain/records/recordChanges';
 import type { Device } from './Device';
-import { chooseFiles, generatePhotoFile } from './documentFlows';
+import { chooseFiles, generatePhotoFile } from './documentSteps';
 import { expect, test } from './fixtures';
 import { generateAudioFile } from './mediaFiles';
 

@@ -1,6 +1,6 @@
-import { strToU8, unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
-import { chooseFiles } from './documentFlows';
+import { strToU8, unzipSync } from 'fflate';
+import { chooseFiles } from './documentSteps';
 import { expect, test } from './fixtures';
 import { buildTextFile, buildZipFile, chooseFormat, receiveSharedFile } from './transferSteps';
 

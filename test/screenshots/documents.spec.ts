@@ -7,7 +7,7 @@ import {
   importPdfFile,
   OCR_TIMEOUT_MS,
   selectPdfLine,
-} from '../e2e/documentFlows';
+} from '../e2e/documentSteps';
 import { expect, test } from '../e2e/fixtures';
 import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
 

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { createRecord } from '../../src/domain/records/recordChanges';
 import type { Device } from '../e2e/Device';
 import { generateTextPdf } from '../e2e/documentFiles';
-import { chooseFiles, generatePhotoFile } from '../e2e/documentFlows';
+import { chooseFiles, generatePhotoFile } from '../e2e/documentSteps';
 import { expect, test } from '../e2e/fixtures';
 import { generateAudioFile, generateVideoFile } from '../e2e/mediaFiles';
 import { captureScreen, captureScreenAtAllWidths } from './captureScreen';

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import type { Device } from '../e2e/Device';
-import { chooseFiles } from '../e2e/documentFlows';
+import { chooseFiles } from '../e2e/documentSteps';
 import { expect, test } from '../e2e/fixtures';
 import { buildTextFile, buildZipFile, chooseFormat, receiveSharedFile } from '../e2e/transferSteps';
 import { captureScreen, captureScreenAtAllWidths } from './captureScreen';

@@ -2,7 +2,7 @@ import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from
 import { debounce, delay } from 'es-toolkit';
 import { createParser } from 'eventsource-parser';
 import type { ZodType } from 'zod';
-import { runWithAbortListener, throwIfAborted } from '../abortSignals';
+import { runWithAbortListener, throwIfAborted } from '../../domain/async/abortSignals';
 import { AiError } from '../AiError';
 import { parseJson } from '../modelOutput';
 import { convertProviderError, errorBodySchema, getRequestedDelayMs } from './providerErrors';

@@ -8,7 +8,7 @@ import { useOpenUrl } from '../../hooks/core/useOpenUrl';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { usePage } from '../../hooks/pages/usePageQueries';
 import { openPage } from '../../navigation/navigator';
-import { findHeadingBlockId, findPageByTitle } from '../../storage/editor/linkedPageRepository';
+import { findHeadingBlockId, findPageByTitle } from '../../storage/pages/linkedPageRepository';
 
 interface PageLinkProps {
   span: PageLinkSpan;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { throwIfAborted } from '../../agent/abortSignals';
+import { throwIfAborted } from '../../domain/async/abortSignals';
 import { openPage } from '../../navigation/navigator';
 import { getExtractPageId } from '../../services/documents/extractPages';
 import { extractPdfText } from '../../services/documents/extractPdfText';

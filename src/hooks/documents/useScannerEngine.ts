@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { runWithAbortListener } from '../../agent/abortSignals';
+import { runWithAbortListener } from '../../domain/async/abortSignals';
 import type { ScannerEngineMethods } from '../../domain/documents/scannerProtocol';
 import { EngineConnection } from '../../services/documents/EngineConnection';
 import { useDocumentTask, type DocumentTask } from './useDocumentTask';

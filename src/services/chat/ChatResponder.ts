@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { runWithAbortListener } from '../../agent/abortSignals';
+import { runWithAbortListener } from '../../domain/async/abortSignals';
 import { encodeAnswer, type ChatAnswer } from '../../domain/chat/chatMessages';
 import { logUnexpectedError, UserFacingError } from '../../domain/errors';
 import { createRecord } from '../../domain/records/recordChanges';

@@ -1,5 +1,5 @@
 import { difference, range } from 'es-toolkit';
-import { throwIfAborted } from '../../agent/abortSignals';
+import { throwIfAborted } from '../../domain/async/abortSignals';
 import { buildBlockChanges, type BlockDraft } from '../../domain/blocks/blockDrafts';
 import { buildParagraphDrafts, type PdfSource } from '../../domain/blocks/buildParagraphDrafts';
 import { ORDER_STEP } from '../../domain/records/orderKeys';

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { throwIfAborted } from '../../agent/abortSignals';
+import { throwIfAborted } from '../../domain/async/abortSignals';
 import { WHOLE_PHOTO_CORNERS } from '../../domain/documents/cropCorners';
 import type { RpcPeer } from '../../domain/documents/RpcPeer';
 import type { ScannerEngineMethods } from '../../domain/documents/scannerProtocol';

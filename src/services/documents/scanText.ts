@@ -1,8 +1,8 @@
-import { throwIfAborted } from '../../agent/abortSignals';
 import { generateText } from '../../agent/chains';
 import { wrapAsData } from '../../agent/definePrompt';
 import { processInParts } from '../../agent/processInParts';
 import { scanCleanupPrompt } from '../../agent/prompts/scanCleanupPrompt';
+import { throwIfAborted } from '../../domain/async/abortSignals';
 import { getAiClient } from '../ai/getAiClient';
 import type { Workspace } from '../workspace/Workspace';
 import { getScanDraftStore } from './ScanDraftStore';

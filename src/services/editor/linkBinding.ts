@@ -12,7 +12,7 @@ import {
 } from '../../domain/inline/bindings';
 import { getBlockText } from '../../domain/pages/pageText';
 import type { Block } from '../../domain/records/recordTypes';
-import { findPagesByTitles } from '../../storage/editor/linkedPageRepository';
+import { findPagesByTitles } from '../../storage/pages/linkedPageRepository';
 import { findRecords } from '../../storage/replica/recordQueries';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import type { EditorSession } from './EditorSession';

@@ -4,9 +4,9 @@ import { bindPageLink, readBindings, type LinkedPage } from '../../domain/inline
 import { ORDER_STEP } from '../../domain/records/orderKeys';
 import { createRecord, type RecordChange } from '../../domain/records/recordChanges';
 import type { Block } from '../../domain/records/recordTypes';
-import { findPageByTitle } from '../../storage/editor/linkedPageRepository';
 import { listBlocksWithMissingTarget } from '../../storage/graph/gapRepository';
 import { getLastBlockOrder } from '../../storage/pages/blockRepository';
+import { findPageByTitle } from '../../storage/pages/linkedPageRepository';
 import { createPage } from '../pages/createPage';
 import type { Workspace } from '../workspace/Workspace';
 

@@ -1,6 +1,5 @@
 import { differenceBy, upperFirst } from 'es-toolkit';
 import type { SqlDatabase } from '../../platform/storage';
-import { findPagesByTitles } from '../../storage/editor/linkedPageRepository';
 import {
   listFrequentConcepts,
   listIsolatedPages,
@@ -9,6 +8,7 @@ import {
   type MentionedTitle,
   type PagePair,
 } from '../../storage/graph/gapRepository';
+import { findPagesByTitles } from '../../storage/pages/linkedPageRepository';
 import { findPageLabelsById, type PageLabel } from '../../storage/search/pageSearchRepository';
 import type { Workspace } from '../workspace/Workspace';
 

@@ -1,5 +1,5 @@
 import { clamp, once } from 'es-toolkit';
-import { throwIfAborted } from '../../agent/abortSignals';
+import { throwIfAborted } from '../../domain/async/abortSignals';
 import { createRecord, updateRecord, type RecordChange } from '../../domain/records/recordChanges';
 import { deriveId } from '../../domain/records/recordIds';
 import type { Job } from '../../domain/records/recordTypes';

@@ -1,5 +1,5 @@
-import { runWithAbortListener } from '../../agent/abortSignals';
 import { ServerUnreachableError } from '../../api/apiErrors';
+import { runWithAbortListener } from '../../domain/async/abortSignals';
 import { UserFacingError } from '../../domain/errors';
 import { assertFileSize, FileTooLargeError } from '../../domain/media/fileSizes';
 import type { DownloadRequest, FileStore } from '../../platform/files';

@@ -7,8 +7,8 @@ import type { MarkdownResolvers } from '../../domain/markdown/resolveReferences'
 import { ensureInbox, INBOX_PAGE_ID } from '../../domain/pages/inbox';
 import type { RecordChange } from '../../domain/records/recordChanges';
 import type { NewRecordFields } from '../../domain/records/recordDefaults';
-import { findPagesByTitles } from '../../storage/editor/linkedPageRepository';
 import { getLastBlockOrder, listPageBlocks } from '../../storage/pages/blockRepository';
+import { findPagesByTitles } from '../../storage/pages/linkedPageRepository';
 import { findRecords } from '../../storage/replica/recordQueries';
 import type { Workspace } from '../workspace/Workspace';
 import { buildNewPage } from './createPage';

@@ -1,7 +1,7 @@
 import { attemptAsync } from 'es-toolkit';
 import { z } from 'zod';
-import { throwIfAborted } from '../../agent/abortSignals';
 import { ServerUnreachableError } from '../../api/apiErrors';
+import { throwIfAborted } from '../../domain/async/abortSignals';
 import { transcriptLinesSchema } from '../../domain/audio/transcriptLines';
 import { parseTranscript } from '../../domain/podcasts/parseTranscript';
 import { groupIntoParagraphs } from '../../domain/podcasts/podcastOutline';

@@ -1,5 +1,5 @@
-import { runWithAbortListener, throwIfAborted } from '../../agent/abortSignals';
 import { AiError } from '../../agent/AiError';
+import { runWithAbortListener, throwIfAborted } from '../../domain/async/abortSignals';
 import { quantizeVector } from '../../domain/vectors/vectorMath';
 import { WORD_VECTOR_MODEL_ID } from '../../domain/vectors/wordVectors';
 import { getEmbeddedFraction } from '../../storage/search/vectorRepository';

@@ -1,5 +1,5 @@
 import { delay } from 'es-toolkit';
-import { throwIfAborted } from '../../agent/abortSignals';
+import { throwIfAborted } from '../../domain/async/abortSignals';
 import { UserFacingError } from '../../domain/errors';
 import type { SkippedFile } from '../../domain/transfer/importTypes';
 import type { ContentCounts } from '../../domain/transfer/planSummary';

@@ -1,4 +1,3 @@
-import { throwIfAborted } from '../../../src/agent/abortSignals';
 import type {
   AiClient,
   TextRequest,
@@ -6,6 +5,7 @@ import type {
   TranscriptSegment,
   WebSearchResult,
 } from '../../../src/agent/AiClient';
+import { throwIfAborted } from '../../../src/domain/async/abortSignals';
 import type { LocalFile } from '../../../src/platform/files';
 
 /** A response that ends at the model's length limit. */

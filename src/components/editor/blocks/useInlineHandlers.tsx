@@ -7,7 +7,7 @@ import { openPage } from '../../../navigation/navigator';
 import { openTag } from '../../../navigation/openTag';
 import { bindLinkTarget } from '../../../services/editor/inlineCommands';
 import { createPage } from '../../../services/pages/createPage';
-import { findPageByTitle } from '../../../storage/editor/linkedPageRepository';
+import { findPageByTitle } from '../../../storage/pages/linkedPageRepository';
 import { ConfirmSheet } from '../../common';
 import { FootnoteMarker } from '../../markdown/FootnoteMarker';
 import type { InlineHandlers } from '../../markdown/InlineText';

@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { debounce } from 'es-toolkit';
 import { initLlama, type LlamaContext } from 'llama.rn';
-import { throwIfAborted } from '../../../agent/abortSignals';
 import type { TextRequest, TextResult } from '../../../agent/AiClient';
 import { AiError } from '../../../agent/AiError';
 import { ON_DEVICE_CONTEXT_TOKENS, ON_DEVICE_OUTPUT_TOKENS } from '../../../agent/createOnDeviceClient';
+import { throwIfAborted } from '../../../domain/async/abortSignals';
 
 const IDLE_RELEASE_DELAY_MS = 60_000;
 

@@ -1,8 +1,8 @@
 import { AppleFoundationModels } from '@react-native-ai/apple';
 import type { EventSubscription } from 'react-native';
-import { runWithAbortListener, throwIfAborted } from '../../../agent/abortSignals';
 import type { TextRequest, TextResult } from '../../../agent/AiClient';
 import { AiError } from '../../../agent/AiError';
+import { runWithAbortListener, throwIfAborted } from '../../../domain/async/abortSignals';
 
 export function isSystemModelAvailable(): boolean {
   return AppleFoundationModels.isAvailable();

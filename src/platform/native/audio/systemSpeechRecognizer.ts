@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
-import { runWithAbortListener } from '../../../agent/abortSignals';
 import type { TranscriptSegment } from '../../../agent/AiClient';
+import { runWithAbortListener } from '../../../domain/async/abortSignals';
 import { UserFacingError } from '../../../domain/errors';
 import type { SpeechRecognizer } from '../../aiPlatform';
 

@@ -1,5 +1,5 @@
 import { delay } from 'es-toolkit';
-import { throwIfAborted } from '../../../agent/abortSignals';
+import { throwIfAborted } from '../../../domain/async/abortSignals';
 import type { RecordChange } from '../../../domain/records/recordChanges';
 import type { RecordStore } from '../../../storage/RecordStore';
 

@@ -1,7 +1,7 @@
 import { crc32 } from '@exodus/bytes/crc.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { deflateSync, Zip, ZipPassThrough, type ZipInputFile } from 'fflate';
-import { throwIfAborted } from '../../../agent/abortSignals';
+import { throwIfAborted } from '../../../domain/async/abortSignals';
 import type { FileStore } from '../../../platform/files';
 import { DEFLATE_METHOD } from './openZip';
 

@@ -1,6 +1,6 @@
 import { attempt, noop } from 'es-toolkit';
 import { Inflate, ZipPassThrough } from 'fflate';
-import { throwIfAborted } from '../../../agent/abortSignals';
+import { throwIfAborted } from '../../../domain/async/abortSignals';
 import { UserFacingError } from '../../../domain/errors';
 import { normalizePath } from '../../../domain/transfer/archivePaths';
 import type { SourceFile } from '../../../domain/transfer/importTypes';
