@@ -16,7 +16,7 @@ test('a photo is scanned into a page with its image and text, offline', async ({
 
   await chooseFiles(device, 'Take a photo', await generatePhotoFile(device, { isTilted: true }));
   await device.pressButton('Crop');
-  await device.pressButton('Recognize text');
+  await device.pressButton('Recognise text');
   await device.getButton('Save as page').click({ timeout: OCR_TIMEOUT_MS });
 
   await expect(device.getButton('View image')).toBeVisible();
@@ -43,7 +43,7 @@ test('an image-only PDF offers OCR, whose text is searchable', async ({ device }
   await importPdfFile(device, await generateImageOnlyPdf(photo.buffer));
 
   await expect(device.getText('This PDF has only images')).toBeVisible();
-  await device.pressButton('Recognize text');
+  await device.pressButton('Recognise text');
   await expect(device.getText('Text saved as a page')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
   await device.openScreen('Search', { query: 'electrolytes' });
 

@@ -32,7 +32,7 @@ test('scanner', async ({ device }) => {
   await expect(device.getText('Crop page 2')).toBeVisible();
   await device.pressButton('Crop');
 
-  await expect(device.getButton('Recognize text')).toBeVisible();
+  await expect(device.getButton('Recognise text')).toBeVisible();
   await captureScreenAtAllWidths(device, 'scanner/pages');
   await device.pressButton('Discard scan');
   await captureScreen(device, 'scanner/discard');
@@ -40,13 +40,13 @@ test('scanner', async ({ device }) => {
   await device.pressButton('Page 2');
   await captureScreen(device, 'scanner/page-menu');
   await device.pressButton('Move earlier');
-  await device.pressButton('Recognize text');
+  await device.pressButton('Recognise text');
   await captureScreen(device, 'scanner/recognizing');
 
   await expect(device.getButton('Save as page')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
   await captureScreen(device, 'scanner/text-without-ai');
   await enableOnDeviceAi(device);
-  await device.getField('Recognized text').fill('The garnet ce1ls failed | after f0rty cycles.');
+  await device.getField('Recognised text').fill('The garnet ce1ls failed | after f0rty cycles.');
   await device.pressButton('Clean up with AI');
   await expect(device.getField('AI cleanup')).toHaveValue('The garnet cells failed after forty cycles.');
   await captureScreenAtAllWidths(device, 'scanner/cleanup');
@@ -120,7 +120,7 @@ test('unreadable PDFs', async ({ device }) => {
   await captureScreen(device, 'pdf/image-only');
 
   await device.page.route('**/documentEngine/*.js', () => {});
-  await device.pressButton('Recognize text');
+  await device.pressButton('Recognise text');
   await captureScreen(device, 'pdf/recognizing');
   await device.pressButton('Cancel');
   await importPdfFile(device, await generateTextPdf(1));

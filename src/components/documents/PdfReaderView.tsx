@@ -74,7 +74,7 @@ export function PdfReaderView({ pdf, file }: { pdf: PdfReference; file: LocalFil
               <Banner
                 icon="image-outline"
                 message={describeImageOnlyPages(imageOnlyPageCount, pageCount)}
-                action={{ label: 'Recognize text', onPress: recognizeText }}
+                action={{ label: 'Recognise text', onPress: recognizeText }}
               />
             )}
           </View>

@@ -26,7 +26,7 @@ export function ScanPagesStep({ pages, scanner, onAddPhotos, onAdjustCrop }: Sca
   const closeSheet = (): void => setOpenSheet(null);
 
   function openText(): void {
-    runTask('Recognizing text', async (workspace, context) => {
+    runTask('Recognising text', async (workspace, context) => {
       await recognizeScanText(workspace, engine, context);
       openScreen('ScanText');
     });
@@ -71,7 +71,7 @@ export function ScanPagesStep({ pages, scanner, onAddPhotos, onAdjustCrop }: Sca
         runningTask ? (
           <TaskProgressCard task={runningTask} />
         ) : (
-          <Button icon="text-recognition" label={isRecognized ? 'Review text' : 'Recognize text'} onPress={openText} />
+          <Button icon="text-recognition" label={isRecognized ? 'Review text' : 'Recognise text'} onPress={openText} />
         )
       }
     >

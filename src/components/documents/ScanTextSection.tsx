@@ -6,7 +6,7 @@ import { getScanDraftStore, type ScanPage } from '../../services/documents/ScanD
 import { SectionHeader, SegmentedControl, TextField } from '../common';
 
 const versionOptions = [
-  { value: 'recognized', label: 'Keep recognized' },
+  { value: 'recognized', label: 'Keep recognised' },
   { value: 'cleaned', label: 'Accept cleanup' },
 ] as const;
 
@@ -24,7 +24,7 @@ export function ScanTextSection({ page, pageNumber }: { page: ScanPage; pageNumb
         <View style={styles.column}>
           <TextField
             multiline
-            label="Recognized text"
+            label="Recognised text"
             placeholder="No text was found. Type it here, or go back and rotate or retake the page."
             value={page.text ?? ''}
             onChangeText={text => updatePage({ text, isTextEdited: true })}

@@ -44,7 +44,7 @@ export function usePdfExtraction(reader: PdfReader, pdf: PdfReference): PdfExtra
   }
 
   function recognizeText(): void {
-    runTask('Recognizing text', async (workspace, context) => {
+    runTask('Recognising text', async (workspace, context) => {
       async function readParagraphs(pageNumber: number): Promise<string[]> {
         const paragraphs = await readTextLayer(pageNumber);
         if (paragraphs.length > 0) return paragraphs;

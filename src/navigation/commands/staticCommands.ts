@@ -8,8 +8,8 @@ import { audioCommands } from './audioCommands';
 import type { Command } from './commandTypes';
 import { studyCommands } from './studyCommands';
 import { surfacesCommands } from './surfacesCommands';
-import { writingCommands } from './writingCommands';
 import { transferCommands } from './transferCommands';
+import { writingCommands } from './writingCommands';
 
 function openSearch(params: AppRoutes['Search']): void {
   const showScreen = activeRoute.getState().route?.name === 'Search' ? replaceScreen : openScreen;

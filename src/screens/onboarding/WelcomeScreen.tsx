@@ -30,7 +30,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<AuthRoutes, 'Welc
         <ListRow
           icon="file-document-multiple-outline"
           title="Pages and databases"
-          subtitle="Write, link and organize, even offline"
+          subtitle="Write, link and organise, even offline"
         />
         <ListRow
           icon="chart-line"

@@ -19,7 +19,7 @@ interface Execution {
 const MAX_CONCURRENT_JOBS = 3;
 
 /** Runs the jobs whose `deviceId` is this device. The job records are the source of truth for what should run. */
-export class JobRunner {
+class JobRunner {
   /** Serializes every status change, so that none is based on a stale read. */
   private readonly mutex = new Mutex();
   private readonly executions = new Map<string, Execution>();

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { once } from 'es-toolkit';
+import { formatShortDate } from '../../dates/formatDates';
 import type { CellValue, PropertyDefinition } from '../databaseTypes';
 import { listSelectedOptions } from '../options';
 import { hasOptions } from '../properties';
@@ -32,7 +33,7 @@ export function formatCellText(value: CellValue, { type, options }: ValueDefinit
 export function formatCellLabel(value: CellValue, property: ValueDefinition, today?: string): string {
   if (typeof value === 'number') return formatCellNumber(value);
   if (typeof value === 'string' && property.type === 'date') {
-    return dayjs(value).format(value.slice(0, 4) === today?.slice(0, 4) ? 'MMM D' : 'MMM D, YYYY');
+    return today ? formatShortDate(value, today) : dayjs(value).format('MMM D, YYYY');
   }
   const text = formatCellText(value, property);
   return property.type === 'url' ? text.replace(/^https?:\/\/(?:www\.)?/i, '') : text;

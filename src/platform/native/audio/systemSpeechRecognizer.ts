@@ -14,7 +14,7 @@ interface SpeechModule extends TurboModule {
 
 const messagesByErrorCode: Record<string, string> = {
   language_unavailable: 'This device is downloading speech recognition for your language. Retry in a few minutes.',
-  language_unsupported: 'This device can’t recognize speech in your language. Choose a provider in AI settings.',
+  language_unsupported: 'This device can’t recognise speech in your language. Choose a provider in AI settings.',
   recognition_failed:
     'Speech recognition on this device stopped. Check that dictation is on in the device’s settings, then retry.',
 };
