@@ -5,7 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import type { IconName } from '../../constants/icons';
 import { radius, shadows, sizes, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
-import type { ToastAction } from '../../hooks/core/toasts';
+import { getVisibleToast, type ToastAction } from '../../hooks/core/toasts';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -54,6 +54,15 @@ const toastConfig: ToastConfig = {
 
 /** Shows toasts below the header's buttons. A modal covers the app's host, so each modal mounts its own. */
 export function ToastHost(): ReactElement {
+  // A toast that this host is showing moves to the host beneath it, so that closing a sheet does not remove an Undo.
+  useEffect(() => {
+    const earlierToast = getVisibleToast();
+    return () => {
+      const toast = getVisibleToast();
+      if (toast && toast !== earlierToast) Toast.show(toast);
+    };
+  }, []);
+
   return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + sizes.header} />;
 }
 

@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { getUserMessage } from '../../domain/errors';
 
 export interface ToastAction {
@@ -11,16 +11,24 @@ export type ToastKind = 'info' | 'success' | 'error';
 const VISIBLE_DURATION_MS = 3000;
 const EXTENDED_VISIBLE_DURATION_MS = 6000;
 
+let visibleToast: ToastShowParams | null = null;
+
+export function getVisibleToast(): ToastShowParams | null {
+  return visibleToast;
+}
+
 export function showToast(
   message: string,
   { kind = 'info', action }: { kind?: ToastKind; action?: ToastAction } = {},
 ): void {
-  Toast.show({
+  visibleToast = {
     type: kind,
     text1: message,
     props: { action },
     visibilityTime: action || kind === 'error' ? EXTENDED_VISIBLE_DURATION_MS : VISIBLE_DURATION_MS,
-  });
+    onHide: () => (visibleToast = null),
+  };
+  Toast.show(visibleToast);
 }
 
 export function showUndoToast(message: string, onUndo: () => void): void {
