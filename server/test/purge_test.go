@@ -128,6 +128,22 @@ func TestPurgeKeepsMediaThatAnotherPageUses(t *testing.T) {
 	assert.False(t, phone.isPurged(mediaRecord))
 }
 
+func TestPurgeKeepsEverySegmentOfARecordingThatAnotherPagePlays(t *testing.T) {
+	t.Parallel()
+	_, phone, page, _ := startWithBlock(t)
+	otherPage, firstID, secondID := buildPage("Other"), phone.uploadImage("first"), phone.uploadImage("second")
+	recording := buildSampleRecord("recording").withFields(object{"pageId": page.getID(), "mediaId": firstID, "segments": []any{
+		object{"mediaId": firstID, "startSec": 0, "durationSec": 30},
+		object{"mediaId": secondID, "startSec": 30, "durationSec": 30},
+	}})
+	phone.pushMutations(otherPage, recording, buildImageBlock(otherPage, firstID))
+
+	phone.trashAndPurge(page)
+
+	phone.Get("/media/" + secondID.String()).RequireStatus(http.StatusOK)
+	assert.False(t, phone.isPurged(recording))
+}
+
 func TestPurgeKeepsMediaInTheHistoryOfAnotherPage(t *testing.T) {
 	t.Parallel()
 	_, phone, page, _ := startWithBlock(t)

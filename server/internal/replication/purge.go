@@ -127,9 +127,13 @@ func (c *changeSet) getSubtree(ctx context.Context, pageID uuid.UUID) (subtree, 
 }
 
 func (c *changeSet) purgeSubtree(ctx context.Context, tree subtree) error {
+	keptIDs, err := c.moveSharedRecordings(ctx, tree)
+	if err != nil {
+		return err
+	}
 	for _, key := range tree.keys {
 		// A media record is purged with its file.
-		if key.entity != api.EntityNameMedia {
+		if key.entity != api.EntityNameMedia && !keptIDs[key.id] {
 			c.putRecord(newPurgedRecord(key, c.now))
 		}
 	}
@@ -137,6 +141,7 @@ func (c *changeSet) purgeSubtree(ctx context.Context, tree subtree) error {
 	if err != nil {
 		return err
 	}
+	mediaIDs = slices.DeleteFunc(mediaIDs, func(mediaID uuid.UUID) bool { return keptIDs[mediaID] })
 	for _, mediaID := range mediaIDs {
 		mediaRecord, err := c.getRecord(ctx, recordKey{entity: api.EntityNameMedia, id: mediaID})
 		if err != nil {
