@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/e2e/findChromium';
 
@@ -13,7 +14,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   reporter: 'list',
   use: {
     baseURL: previewUrl,
@@ -41,7 +42,7 @@ export default defineConfig({
       gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
     },
     {
-      command: 'node dev/preview/serve.js',
+      command: 'node dev/preview/serve.js --frozen',
       env: { SERVER_PORT: serverPort, PREVIEW_PORT: previewPort },
       url: `${previewUrl}/dev/preview/main.bundle?platform=web&dev=false&minify=false`,
       timeout: START_TIMEOUT_MS,

@@ -10,8 +10,4 @@ window.sheaf = createPreviewDriver(createServices(platform));
 
 // As on a phone, screens that are not showing are detached.
 enableScreens();
-// As on a phone, a field that is focused with text in it gets its caret at the end.
-document.addEventListener('focusin', ({ target }) => {
-  if (target instanceof HTMLInputElement && target.selectionEnd === 0) target.selectionStart = target.value.length;
-});
 createRoot(document.getElementById('root') as HTMLElement).render(<App platform={platform} />);

@@ -3,8 +3,8 @@ import { startAudio } from '../audio/startAudio';
 import { startMedia } from '../media/startMedia';
 import { startSearch } from '../search/startSearch';
 import { startSurfaces } from '../surfaces/startSurfaces';
-import { startWriting } from '../writing/startWriting';
 import { startAutomaticSync } from '../sync/startAutomaticSync';
+import { startWriting } from '../writing/startWriting';
 import type { Workspace } from './Workspace';
 
 /** Starts the background work of a signed-in workspace. Each part stops when the workspace closes. */

@@ -4,11 +4,11 @@ import { editorMigrations } from './editorMigrations';
 import { mediaMigrations } from './mediaMigrations';
 import { pageMigrations } from './pageMigrations';
 import { recordTablesMigration } from './recordTablesMigration';
+import type { Migration } from './runMigrations';
 import { searchMigrations } from './searchMigrations';
 import { studyMigrations } from './studyMigrations';
 import { surfacesMigrations } from './surfacesMigrations';
 import { syncMigrations } from './syncMigrations';
-import type { Migration } from './runMigrations';
 
 /** A migration may depend only on those before it. */
 export const allMigrations: Migration[] = [
