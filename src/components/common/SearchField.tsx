@@ -1,11 +1,11 @@
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, radius, sizes, spacing, typography } from '../../constants/theme';
 import { createThemedStyles, useColors, useColorSchemeName } from '../../context/ThemeContext';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
+interface SearchFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** Also the accessibility label. */
   placeholder: string;
   value: string;
@@ -17,9 +17,11 @@ export function SearchField(inputProps: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const scheme = useColorSchemeName();
+  // The render on focus also runs the input's mount effects, which would move the caret if a key arrived before them.
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.frame}>
-      <Icon name="magnify" size={20} />
+      <Icon name="magnify" size={20} color={isFocused ? 'primary' : 'textSecondary'} />
       <TextInput
         aria-label={inputProps.placeholder}
         placeholderTextColor={colors.textSecondary}
@@ -29,6 +31,8 @@ export function SearchField(inputProps: SearchFieldProps): ReactElement {
         autoCorrect={false}
         returnKeyType="search"
         {...inputProps}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={styles.input}
       />
       {inputProps.value !== '' && (

@@ -31,7 +31,11 @@ export function BlockInput({ rowKey, block, placeholder }: BlockInputProps): Rea
   function changeText(text: string): void {
     if (!controller.handleChangeText(rowKey, text)) return;
     const slashOffset = (session.state.getState().caret?.start ?? 1) - 1;
-    openSheet(onClose => <SlashMenuSheet slashOffset={slashOffset} onClose={onClose} />, { keepsKeyboard: true });
+    const activeBlock = session.getActiveBlock() ?? block;
+    const suffixLength = getBlockText(activeBlock).length - slashOffset - 1;
+    openSheet(onClose => <SlashMenuSheet slashOffset={slashOffset} suffixLength={suffixLength} onClose={onClose} />, {
+      keepsKeyboard: true,
+    });
   }
 
   return (

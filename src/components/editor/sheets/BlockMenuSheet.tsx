@@ -7,7 +7,7 @@ import { createCaret, type TextRange } from '../../../domain/editor/editTypes';
 import { getBlockText } from '../../../domain/pages/pageText';
 import type { BlockType } from '../../../domain/records/recordTypes';
 import { useListKeys } from '../../../hooks/commands/useListKeys';
-import { useActiveBlock, useEditorState } from '../../../hooks/editor/useEditorState';
+import { useActiveBlock } from '../../../hooks/editor/useEditorState';
 import { addBlock, convertTargets } from '../../../services/editor/blockCommands';
 import { EmptyState, SearchField, Sheet, TileGrid, useSheet, type SheetController } from '../../common';
 import { groupTones } from '../kinds/BlockKind';
@@ -92,17 +92,25 @@ export function BlockMenuSheet({ onClose }: { onClose(): void }): ReactElement {
   return <BlockMenu sheet={useSheet(onClose)} query={query} onChangeQuery={setQuery} />;
 }
 
+interface SlashMenuSheetProps {
+  slashOffset: number;
+  /** The length of the text that followed the slash. The caret cannot bound the query, as its events arrive late. */
+  suffixLength: number;
+  onClose(): void;
+}
+
 /**
  * The menu that a typed "/" opens. Its query is the block's text after the slash, so keys typed while it opens count,
  * and closing it leaves what was typed.
  */
-export function SlashMenuSheet({ slashOffset, onClose }: { slashOffset: number; onClose(): void }): ReactElement {
+export function SlashMenuSheet({ slashOffset, suffixLength, onClose }: SlashMenuSheetProps): ReactElement {
   const { session } = useEditor();
   const sheet = useSheet(onClose);
   const block = useActiveBlock();
-  const end = useEditorState(({ caret }) => caret?.end ?? 0);
+  const blockText = block ? getBlockText(block) : '';
   const start = slashOffset + 1;
-  const query = block ? getBlockText(block).slice(start, end) : '';
+  const end = blockText.length - suffixLength;
+  const query = blockText.slice(start, end);
   const isProse = query.startsWith(' ');
   const sheetRef = sheet.ref;
 
@@ -112,7 +120,7 @@ export function SlashMenuSheet({ slashOffset, onClose }: { slashOffset: number; 
 
   function changeQuery(newQuery: string): void {
     if (!block) return;
-    const text = replaceRange(getBlockText(block), { start, end }, newQuery);
+    const text = replaceRange(blockText, { start, end }, newQuery);
     session.applyTyping(mergeContent(block, { text }), createCaret(block.id, start + newQuery.length));
   }
 
