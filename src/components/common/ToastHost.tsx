@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { IconName } from '../../constants/icons';
-import { radius, shadows, sizes, spacing } from '../../constants/theme';
+import { MOTION_DURATION_MS, radius, shadows, sizes, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { getVisibleToast, type ToastAction } from '../../hooks/core/toasts';
 import { AppText } from './AppText';
@@ -46,6 +46,8 @@ function ToastCard({ icon, params }: { icon: IconName; params: ToastParams }): R
   );
 }
 
+const SLIDE_ANIMATION = { type: 'timing', duration: MOTION_DURATION_MS } as const;
+
 const toastConfig: ToastConfig = {
   info: (params: ToastParams) => <ToastCard icon="information-outline" params={params} />,
   success: (params: ToastParams) => <ToastCard icon="check-circle-outline" params={params} />,
@@ -63,10 +65,16 @@ export function ToastHost(): ReactElement {
     };
   }, []);
 
-  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + sizes.header} />;
+  // The area clips a toast as it slides in. Otherwise it would cross the header and take a tap meant for a button there.
+  return (
+    <View style={[useStyles().area, { top: useSafeAreaInsets().top + sizes.header }]}>
+      <Toast config={toastConfig} topOffset={0} animationConfig={SLIDE_ANIMATION} />
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  area: { position: 'absolute', left: 0, right: 0, bottom: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     width: '92%',
     maxWidth: sizes.formColumn,
