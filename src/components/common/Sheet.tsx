@@ -50,6 +50,7 @@ interface SheetProps {
 }
 
 const TALL_SHEET_HEIGHT = 600;
+const RESIZE_DELAY_MS = 100;
 
 /**
  * The library's own ScrollView passes `simultaneousHandlers`, which only gesture-handler's legacy components accept.
@@ -77,9 +78,15 @@ export function Sheet({ sheet, title, header, footer, isTall, children }: SheetP
   const { ref } = sheet;
   // The library positions the sheet only when the sheet's own size changes, so each window resize changes it by a point.
   const [resizeCount, setResizeCount] = useState(0);
+  const [windowHeight, setWindowHeight] = useState(0);
+  // The delay lets the library store the new window size first, and keeps two changes from cancelling each other.
+  useEffect(() => {
+    const timer = setTimeout(() => setResizeCount(count => count + 1), RESIZE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [windowHeight]);
   const overlay = (
     <>
-      <View style={styles.resizeProbe} onLayout={() => setResizeCount(count => count + 1)} />
+      <View style={styles.resizeProbe} onLayout={event => setWindowHeight(event.nativeEvent.layout.height)} />
       <ToastHost />
     </>
   );
@@ -100,13 +107,12 @@ export function Sheet({ sheet, title, header, footer, isTall, children }: SheetP
       containerStyle={{
         ...styles.container,
         ...(isTall && { height: TALL_SHEET_HEIGHT + (resizeCount % 2) }),
-        paddingTop: resizeCount % 2,
       }}
       indicatorStyle={styles.indicator}
       backdropProps={{ accessible: false, focusable: false }}
       ExtraOverlayComponent={overlay}
     >
-      <View style={styles.titleRow}>
+      <View style={[styles.titleRow, { paddingTop: resizeCount % 2 }]}>
         <AppText role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
