@@ -63,7 +63,7 @@ test('security', async ({ device }) => {
   await device.pressButton('Sentiment,');
   await captureWhenShown(device, 'Sentiment trend', 'trackers/sentiment');
   await device.pressButton('Close');
-  await device.pressButton(/Sample Wire ·/);
+  await device.pressButton(/Sample \w+ ·/);
   await captureWhenShown(device, 'Save to Inbox', 'trackers/story');
   await device.pressButton('Close');
   await captureTab(device, 'Financials', 'Year ended', 'financials-annual');
