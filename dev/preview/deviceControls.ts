@@ -5,8 +5,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 const switches = new Map<string, StoreApi<boolean>>();
 const actions = new Map<string, (argument?: unknown) => unknown>();
 
-/** Adds a checkbox whose value survives a reload, and returns its state. */
-export function addDeviceSwitch(label: string, defaultValue: boolean): StoreApi<boolean> {
+/** Adds a checkbox and returns its state. With `isPersisted`, the value survives a reload. */
+export function addDeviceSwitch(label: string, defaultValue: boolean, { isPersisted = true } = {}): StoreApi<boolean> {
   const storageKey = `deviceSwitch:${label}`;
   const state = createStore(() => (localStorage.getItem(storageKey) ?? String(defaultValue)) === 'true');
   switches.set(label, state);
@@ -15,7 +15,7 @@ export function addDeviceSwitch(label: string, defaultValue: boolean): StoreApi<
   input.addEventListener('change', () => state.setState(input.checked));
   state.subscribe(isOn => {
     input.checked = isOn;
-    localStorage.setItem(storageKey, String(isOn));
+    if (isPersisted) localStorage.setItem(storageKey, String(isOn));
   });
 
   const labelElement = document.createElement('label');

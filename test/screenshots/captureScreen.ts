@@ -37,3 +37,19 @@ export async function captureScreenAtAllWidths(device: Device, name: string) {
   }
   await device.page.setViewportSize(viewports.phone);
 }
+
+/**
+ * Saves `<name>-loading` and `<name>-error` for the screen that `openScreen` shows, then loads it with Try again.
+ * The screen must not have been open before, because its data would be cached.
+ */
+export async function captureReadStates(device: Device, name: string, openScreen: () => Promise<unknown>) {
+  await device.setSwitch('Block reads', true);
+  await openScreen();
+  await captureScreen(device, `${name}-loading`);
+  await device.setSwitch('Fail reads', true);
+  await device.setSwitch('Block reads', false);
+  await expect(device.getButton('Try again')).toBeVisible();
+  await captureScreen(device, `${name}-error`);
+  await device.setSwitch('Fail reads', false);
+  await device.pressButton('Try again');
+}

@@ -8,6 +8,7 @@ import { addDeviceSwitch } from '../deviceControls';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createPreviewNetwork } from './createPreviewNetwork';
 import { createWorkerDatabases } from './createWorkerDatabases';
+import { addStorageFaults } from './addStorageFaults';
 
 function createPreviewPermissions(): Permissions {
   const deniesPermissions = addDeviceSwitch('Deny permissions', false);
@@ -19,8 +20,7 @@ export function createPreviewCorePlatform(): CorePlatform {
   return {
     defaultServerUrl: document.querySelector<HTMLMetaElement>('meta[name="server-url"]')?.content ?? '',
     deviceName: 'Browser preview',
-    databases: createWorkerDatabases(),
-    openKeyValueStore: createAsyncStorage,
+    ...addStorageFaults({ databases: createWorkerDatabases(), openKeyValueStore: createAsyncStorage }),
     secureStore: createFakeSecureStore(createAsyncStorage('keychain')),
     network: createPreviewNetwork(),
     lifecycle: createAppLifecycle(),
