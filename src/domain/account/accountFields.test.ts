@@ -1,4 +1,5 @@
-import { normalizeServerUrl } from './accountFields';
+import { normalizeServerUrl, serverUrlSchema } from './accountFields';
+import { PLAIN_HTTP_MESSAGE } from './transportSecurity';
 
 it.each([
   ['notes.example.com', 'https://notes.example.com'],
@@ -10,4 +11,14 @@ it.each([
 
 it.each(['', 'two words', 'ftp://example.com'])('rejects the server address %j', input => {
   expect(normalizeServerUrl(input)).toBeNull();
+});
+
+it('rejects a public server address without TLS', () => {
+  expect(serverUrlSchema.safeParse('http://notes.example.com').error?.issues).toMatchObject([
+    { message: PLAIN_HTTP_MESSAGE },
+  ]);
+});
+
+it('reports an invalid server address once', () => {
+  expect(serverUrlSchema.safeParse('two words').error?.issues).toHaveLength(1);
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { canSendCredentials, PLAIN_HTTP_MESSAGE } from './transportSecurity';
 
 // The server owns the rules for addresses and passwords, and names the field that breaks one.
 // These schemas only normalize input and catch what is missing.
@@ -24,4 +25,6 @@ export function normalizeServerUrl(input: string): string | null {
 export const serverUrlSchema = z
   .string()
   .transform(normalizeServerUrl)
-  .pipe(z.string('Enter your server’s address, like notes.example.com.'));
+  .pipe(
+    z.string('Enter your server’s address, like notes.example.com.').refine(canSendCredentials, PLAIN_HTTP_MESSAGE),
+  );

@@ -14,6 +14,12 @@ it.each([
   expect(normalizeEndpointUrl(input)).toBe(expectedUrl);
 });
 
+it('refuses a public endpoint without TLS', () => {
+  const fields = { endpointUrl: 'http://ai.example.com', apiKey: 'abc-123' };
+
+  expect(getProviderFieldsSchema('custom', false).safeParse(fields).success).toBe(false);
+});
+
 it('removes spaces and quotes around a pasted key', () => {
   const fields = getProviderFieldsSchema('openai', false).parse({ endpointUrl: '', apiKey: ' "abc-123"\n' });
 

@@ -1,15 +1,22 @@
 import { z } from 'zod';
 import { normalizeServerUrl } from '../account/accountFields';
+import { canSendCredentials, hasPrivateHost, PLAIN_HTTP_MESSAGE } from '../account/transportSecurity';
 import type { ProviderId } from './aiSettings';
 
 /** Whitespace, quotes and zero-width characters that come along with a pasted value. */
 const PASTE_ARTIFACTS = /[\s"'`“”‘’<>\u200b]/g;
-const LOCAL_HOST_PATTERN = /^(localhost|(10|127|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+)+|[^/:]+\.local)([:/]|$)/i;
+
+/** A model server on the user's own network rarely has a certificate, so its default scheme is `http://`. */
+function normalizeAddress(address: string): string | null {
+  const url = normalizeServerUrl(address);
+  return url !== null && !address.includes('://') && hasPrivateHost(url)
+    ? normalizeServerUrl(`http://${address}`)
+    : url;
+}
 
 /** Returns the base address of an OpenAI-compatible API, with a version segment. Null when `input` is invalid. */
 export function normalizeEndpointUrl(input: string): string | null {
-  const address = input.replace(PASTE_ARTIFACTS, '');
-  const url = normalizeServerUrl(LOCAL_HOST_PATTERN.test(address) ? `http://${address}` : address);
+  const url = normalizeAddress(input.replace(PASTE_ARTIFACTS, ''));
   if (url === null) return null;
   const baseUrl = url.replace(/([^/])\/(chat\/completions|models)$/, '$1');
   return /\/v\d+[a-z]*(\/|$)/.test(new URL(baseUrl).pathname) ? baseUrl : `${baseUrl}/v1`;
@@ -24,7 +31,9 @@ export interface ProviderFields {
 const endpointUrlSchema = z
   .string()
   .transform(normalizeEndpointUrl)
-  .pipe(z.string('Enter the endpoint’s address, like 192.168.1.20:11434.'));
+  .pipe(
+    z.string('Enter the endpoint’s address, like 192.168.1.20:11434.').refine(canSendCredentials, PLAIN_HTTP_MESSAGE),
+  );
 
 const apiKeySchema = z
   .string()

@@ -37,7 +37,7 @@
         </intent>
     </queries>
 
-    <!-- Cleartext is for a server or AI endpoint on the local network. Android cannot allow it by address range. -->
+    <!-- Android cannot limit cleartext to the local network, so transportSecurity.ts does that for credentials. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
