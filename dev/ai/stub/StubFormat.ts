@@ -27,3 +27,7 @@ export interface StubFormat {
   buildTextStream(text: string, isTruncated: boolean): StubResponse;
   errors: Record<'keyRefused' | 'noCredit' | 'rateLimited', StubResponse>;
 }
+
+export function readBearerToken({ authorization }: IncomingHttpHeaders): string | undefined {
+  return authorization?.replace(/^Bearer /, '');
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { generateAnswer, splitIntoChunks } from '../answers/generateAnswer';
 import { searchArticles } from './articles';
-import type { StubFormat, StubRequest, StubResponse } from './StubFormat';
+import { readBearerToken, type StubFormat, type StubRequest, type StubResponse } from './StubFormat';
 
 const models = [
   { id: 'stub-claude-large', display_name: 'Stub Claude Large', max_input_tokens: 200_000, max_tokens: 64_000 },
@@ -59,11 +59,11 @@ function buildError(status: number, type: string, message: string): StubResponse
 }
 
 export const anthropicStub: StubFormat = {
-  readApiKey: headers => headers['x-api-key'],
+  readApiKey: readBearerToken,
   handleRequest,
   buildTextStream,
   errors: {
-    keyRefused: buildError(401, 'authentication_error', 'invalid x-api-key'),
+    keyRefused: buildError(401, 'authentication_error', 'Invalid API key.'),
     noCredit: buildError(402, 'billing_error', 'Payment is required.'),
     rateLimited: { ...buildError(529, 'overloaded_error', 'Overloaded'), headers: { 'retry-after': '0' } },
   },

@@ -3,7 +3,7 @@ import { generateAnswer, splitIntoChunks } from '../answers/generateAnswer';
 import { generateEmbedding } from '../answers/generateEmbedding';
 import { generateTranscript } from '../answers/generateTranscript';
 import { searchArticles } from './articles';
-import type { StubFormat, StubRequest, StubResponse } from './StubFormat';
+import { readBearerToken, type StubFormat, type StubRequest, type StubResponse } from './StubFormat';
 
 const MODEL_IDS = ['stub-chat-large', 'stub-chat-small', 'stub-embedding', 'stub-transcribe', 'stub-image'];
 
@@ -52,7 +52,7 @@ function handleRequest({ path, body, origin }: StubRequest): StubResponse | unde
 }
 
 export const openAiStub: StubFormat = {
-  readApiKey: ({ authorization }) => authorization?.replace(/^Bearer /, ''),
+  readApiKey: readBearerToken,
   handleRequest,
   buildTextStream,
   errors: {

@@ -98,6 +98,14 @@ describe.each(['openai', 'gemini'] as const)('%s media', providerId => {
   });
 });
 
+it('reports an OpenAI refusal that ends with a normal finish reason', async () => {
+  const { client, stub } = await connectProvider('openai');
+  const choices = [{ delta: { refusal: 'I can’t help with that.' } }, { delta: {}, finish_reason: 'stop' }];
+  stub.queuedResponses.push({ events: choices.map(choice => ({ choices: [choice] })) });
+
+  await expect(client.generateText(request)).rejects.toMatchObject({ code: 'content_refused' });
+});
+
 it('times out when a stream stalls', async () => {
   const { workspace, stub } = await connectProvider('openai');
   await updateAiSettings(workspace, () => ({ timeoutSeconds: 0.05 }));

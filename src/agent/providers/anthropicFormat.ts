@@ -57,7 +57,7 @@ async function searchWeb({ http, modelId, maxOutputTokens }: ModelCall, query: s
 }
 
 export const anthropicFormat: WireFormat = {
-  getHeaders: apiKey => ({ 'x-api-key': apiKey, 'anthropic-version': API_VERSION }),
+  getHeaders: apiKey => ({ Authorization: `Bearer ${apiKey}`, 'anthropic-version': API_VERSION }),
   async listModels(http) {
     const { data: models } = await http.getJson('/models?limit=1000', z.object({ data: z.array(modelSchema) }));
     return models.map(model => ({

@@ -111,7 +111,9 @@ export const geminiFormat: WireFormat = {
     // A request is limited to 20 MB, and Base64 adds a third.
     maxAudioBytes: 14_000_000,
     async transcribeAudio({ http, modelId }, { path, mime }, files) {
-      const inlineData = { mimeType: mime, data: await files.readBase64(path) };
+      // Gemini's list of audio types has `audio/m4a` and not `audio/mp4`.
+      const mimeType = mime === 'audio/mp4' ? 'audio/m4a' : mime;
+      const inlineData = { mimeType, data: await files.readBase64(path) };
       const body = { contents: [{ role: 'user', parts: [{ text: TRANSCRIPTION_INSTRUCTION }, { inlineData }] }] };
       const result = await streamText(http, { url: getMethodUrl(modelId, STREAM_METHOD), body, deltaSchema });
       if (result.finishReason === 'length') throw new AiError('output_truncated');

@@ -14,16 +14,19 @@ const outcomes: Record<string, TextDelta['outcome']> = {
 };
 
 const choiceSchema = z.object({
-  delta: z.object({ content: z.string().nullish() }).optional(),
+  delta: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }).optional(),
   finish_reason: z.string().nullish(),
 });
 
 const deltaSchema = z
   .object({ choices: z.array(choiceSchema).default([]) })
-  .transform(({ choices: [choice] }): TextDelta => ({
-    text: choice?.delta?.content,
-    outcome: choice?.finish_reason ? (outcomes[choice.finish_reason] ?? 'stop') : undefined,
-  }));
+  .transform(({ choices: [choice] }): TextDelta => {
+    if (choice?.delta?.refusal) return { outcome: 'content_refused' };
+    return {
+      text: choice?.delta?.content,
+      outcome: choice?.finish_reason ? (outcomes[choice.finish_reason] ?? 'stop') : undefined,
+    };
+  });
 
 const embeddingsSchema = z.object({ data: z.array(z.object({ index: z.number(), embedding: z.array(z.number()) })) });
 

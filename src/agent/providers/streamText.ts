@@ -15,13 +15,14 @@ export async function streamText(
   { url, body, deltaSchema }: { url: string; body: object; deltaSchema: ZodType<TextDelta> },
   onText?: TextRequest['onText'],
 ): Promise<TextResult> {
-  const answer: { text: string; outcome: FinishReason | AiErrorCode } = { text: '', outcome: 'interrupted' };
+  const answer: TextDelta & { text: string } = { text: '' };
   await http.postStream(url, body, deltaSchema, delta => {
-    answer.outcome = delta.outcome ?? answer.outcome;
+    // The first outcome wins, because OpenAI follows a refusal with the finish reason `stop`.
+    answer.outcome ??= delta.outcome;
     if (!delta.text) return;
     answer.text += delta.text;
     onText?.(answer.text);
   });
-  if (answer.outcome !== 'stop' && answer.outcome !== 'length') throw new AiError(answer.outcome);
+  if (answer.outcome !== 'stop' && answer.outcome !== 'length') throw new AiError(answer.outcome ?? 'interrupted');
   return { text: answer.text, finishReason: answer.outcome };
 }
