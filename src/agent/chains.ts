@@ -20,6 +20,16 @@ const MIN_CONTINUATION_TAIL_LENGTH = 400;
 const CONTINUATION_INSTRUCTION =
   'Your answer was cut off. Continue from the exact character where it stopped. Repeat nothing and add no preamble.';
 
+declare const process: { env: Record<string, string | undefined> };
+
+// A chain sends its prompts to LangSmith when any of these variables is "true".
+Object.assign(process.env, {
+  LANGSMITH_TRACING: '',
+  LANGSMITH_TRACING_V2: '',
+  LANGCHAIN_TRACING: '',
+  LANGCHAIN_TRACING_V2: '',
+});
+
 function convertMessage({ type, text }: BaseMessage): AiMessage {
   if (type === 'system') return { role: 'system', content: text };
   return { role: type === 'ai' ? 'assistant' : 'user', content: text };

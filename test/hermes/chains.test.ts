@@ -24,13 +24,13 @@ const reactNativeModule = {
 };
 
 /** Creates a context with the globals of Hermes and of react-native/Libraries/Core/InitializeCore.js. */
-function createPhoneContext(fetch: jest.Mock) {
+function createPhoneContext(fetch: jest.Mock, environment: Record<string, string>) {
   const context = createContext({
     ...{ console, setTimeout, clearTimeout, setInterval, clearInterval, setImmediate, queueMicrotask },
     ...{ TextEncoder, atob, btoa, fetch, Headers, Request, Response, Blob, FormData, AbortController, AbortSignal },
     navigator: { product: 'ReactNative' },
     performance: { now: () => performance.now() },
-    process: { env: { NODE_ENV: 'production' } },
+    process: { env: { NODE_ENV: 'production', ...environment } },
     RN$Bridgeless: true,
     __DEV__: false,
   });
@@ -40,7 +40,7 @@ function createPhoneContext(fetch: jest.Mock) {
 }
 
 /** Bundles `entryName` with Metro's main fields and export condition, and calls its `runChains` in a phone context. */
-async function runOnPhoneGlobals(entryName: string, fetch = jest.fn()): Promise<unknown> {
+async function runOnPhoneGlobals(entryName: string, fetch = jest.fn(), environment = {}): Promise<unknown> {
   const { outputFiles } = await build({
     entryPoints: [path.join(__dirname, entryName)],
     bundle: true,
@@ -53,13 +53,28 @@ async function runOnPhoneGlobals(entryName: string, fetch = jest.fn()): Promise<
     external: ['react-native'],
   });
   const source = `require => { ${outputFiles[0]?.text}; return entry.runChains(); }`;
-  return runInContext(source, createPhoneContext(fetch))(() => reactNativeModule);
+  return runInContext(source, createPhoneContext(fetch, environment))(() => reactNativeModule);
 }
 
 it('runs LangChain chains offline with only the phone’s globals and the polyfills', async () => {
   const fetch = jest.fn();
 
   expect(await runOnPhoneGlobals('chainEntry.ts', fetch)).toEqual(['Be brief.\nHello.\nWhy?', { count: 2 }]);
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+it('makes no request from a chain when the environment enables LangSmith tracing', async () => {
+  const fetch = jest.fn(async () => new Response('{}'));
+
+  await runOnPhoneGlobals('chainEntry.ts', fetch, {
+    LANGSMITH_TRACING: 'true',
+    LANGSMITH_TRACING_V2: 'true',
+    LANGCHAIN_TRACING: 'true',
+    LANGCHAIN_TRACING_V2: 'true',
+    // A tracer would then send its requests before the chain resolves.
+    LANGCHAIN_CALLBACKS_BACKGROUND: 'false',
+  });
+
   expect(fetch).not.toHaveBeenCalled();
 });
 
