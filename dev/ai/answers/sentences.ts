@@ -1,4 +1,5 @@
 import { sortBy, uniq } from 'es-toolkit';
+import { hasSentenceEnd, splitSentences } from '../../../src/domain/text/sentences';
 
 const MIN_SENTENCE_LENGTH = 12;
 const STOP_WORDS = new Set(
@@ -14,12 +15,10 @@ export function removeDataTags(text: string): string {
 
 /** Returns the distinct sentences of `text` without Markdown. Text with no full sentence yields its lines. */
 export function listSentences(text: string): string[] {
-  const fragments = removeDataTags(text)
-    .replace(/^\s*(#+|[->]|\d+\.)\s+(\[.\]\s)?|\*\*|\[\[|\]\]| ?\[\^?\d+\]/gm, '')
-    .split(/\n+|(?<=[.!?])\s+|(?<=。)/)
-    .map(fragment => fragment.trim())
-    .filter(Boolean);
-  const sentences = fragments.filter(fragment => fragment.length >= MIN_SENTENCE_LENGTH && /[.!?。]$/.test(fragment));
+  const fragments = splitSentences(
+    removeDataTags(text).replace(/^\s*(#+|[->]|\d+\.)\s+(\[.\]\s)?|\*\*|\[\[|\]\]| ?\[\^?\d+\]/gm, ''),
+  );
+  const sentences = fragments.filter(fragment => fragment.length >= MIN_SENTENCE_LENGTH && hasSentenceEnd(fragment));
   return uniq(sentences.length > 0 ? sentences : fragments);
 }
 

@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Recording } from '../records/recordTypes';
 import { collapseWhitespace } from '../text/collapseWhitespace';
+import { splitSentences } from '../text/sentences';
 
 export const transcriptLinesSchema = z.array(z.object({ text: z.string(), startSec: z.number() }));
 
@@ -10,13 +11,12 @@ export type TranscriptLine = z.infer<typeof transcriptLinesSchema>[number];
 
 type TranscriptFields = Pick<Recording, 'transcript' | 'transcriptStartSeconds'>;
 
-const SENTENCE_BOUNDARY = /\n|(?<=[.!?…؟])(?<!\b(?:Mrs?|Ms|Dr|Prof|vs|e\.g|i\.e)\.)\s|(?<=[。！？])/;
 const startSecondsSchema = z.array(z.number()).catch([]);
 
 /** Splits `passages` into sentences. A sentence's time is interpolated from its offset in the text of its passage. */
 export function splitIntoSentences(passages: readonly TranscriptLine[], endSec: number): TranscriptLine[] {
   return passages.flatMap((passage, index) => {
-    const sentences = passage.text.split(SENTENCE_BOUNDARY).map(collapseWhitespace).filter(Boolean);
+    const sentences = splitSentences(passage.text).map(collapseWhitespace);
     const durationSec = Math.max(0, (passages[index + 1]?.startSec ?? endSec) - passage.startSec);
     const secondsPerCharacter = durationSec / sumBy(sentences, sentence => sentence.length);
     let characterOffset = 0;

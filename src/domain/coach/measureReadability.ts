@@ -1,5 +1,6 @@
 import { clamp, sumBy } from 'es-toolkit';
 import { countWords } from '../text/countWords';
+import { splitSentences } from '../text/sentences';
 
 export interface FleschScores {
   /** Flesch reading ease, from 0 (hardest) to 100. */
@@ -26,8 +27,6 @@ const MIN_FUNCTION_WORD_SHARE = 0.08;
 
 /** Thai, Lao, Burmese, Khmer, Japanese and Chinese. */
 const UNSPACED_CHARACTER_PATTERN = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff]/g;
-const ABBREVIATION_PATTERN = /\b(?:Mrs?|Ms|Dr|Prof|St|Fig|vs|e\.g|i\.e|et al|[A-Z]\.[A-Z])\./g;
-const SENTENCE_END_PATTERN = /[.!?…؟।]["'”’)]*\s|[。！？\n]/;
 /** Frequent in English, and rare in other languages of the Latin script. */
 const FUNCTION_WORDS = new Set(
   `the and that with this are be been have has had not you your it its of to for from they their which were would can
@@ -39,8 +38,7 @@ function countMatches(text: string, pattern: RegExp): number {
 }
 
 function countSentences(text: string): number {
-  const sentences = text.replace(ABBREVIATION_PATTERN, 'abbreviation').split(SENTENCE_END_PATTERN);
-  return sentences.filter(sentence => /\p{L}/u.test(sentence)).length;
+  return splitSentences(text).filter(sentence => /\p{L}/u.test(sentence)).length;
 }
 
 /** Estimates the syllables of a lower-case English word from its vowel groups, without silent endings. */

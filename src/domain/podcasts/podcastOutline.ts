@@ -1,6 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { TranscriptLine } from '../audio/transcriptLines';
 import { collapseWhitespace } from '../text/collapseWhitespace';
+import { hasSentenceEnd } from '../text/sentences';
 
 export interface Chapter {
   title: string;
@@ -9,11 +10,10 @@ export interface Chapter {
 
 /** About half a minute of English speech. */
 const PARAGRAPH_LENGTH = 400;
-const SENTENCE_END = /[.!?…؟。！？]["”’)]?$/;
 
 /** Joins `lines` into paragraphs that end with a sentence, unless the text has no punctuation. */
 export function groupIntoParagraphs(lines: readonly TranscriptLine[]): TranscriptLine[] {
-  const isComplete = (text: string): boolean => text.length >= PARAGRAPH_LENGTH * (SENTENCE_END.test(text) ? 1 : 2);
+  const isComplete = (text: string): boolean => text.length >= PARAGRAPH_LENGTH * (hasSentenceEnd(text) ? 1 : 2);
   const paragraphs: TranscriptLine[] = [];
   for (const line of lines) {
     const paragraph = paragraphs.at(-1);

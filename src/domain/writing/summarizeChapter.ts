@@ -1,8 +1,8 @@
 import type { BlockBody } from '../blocks/blockContent';
 import { getBlockPlainText } from '../blocks/blockText';
+import { getFirstSentence } from '../text/sentences';
 import { truncateToLine } from '../text/truncateToLine';
 
-const FIRST_SENTENCE_PATTERN = /^[^]*?(?:[.!?](?=\s|$)|[。！？]|$)/;
 const MAX_SENTENCE_COUNT = 4;
 const MAX_SENTENCE_LENGTH = 160;
 
@@ -12,6 +12,6 @@ export function summarizeChapter(blocks: readonly BlockBody[]): string {
   const interval = Math.ceil(paragraphs.length / (MAX_SENTENCE_COUNT - 1));
   return paragraphs
     .filter((_, index) => index % interval === 0 || index === paragraphs.length - 1)
-    .map(block => truncateToLine(FIRST_SENTENCE_PATTERN.exec(getBlockPlainText(block))?.[0] ?? '', MAX_SENTENCE_LENGTH))
+    .map(block => truncateToLine(getFirstSentence(getBlockPlainText(block)), MAX_SENTENCE_LENGTH))
     .join(' ');
 }
