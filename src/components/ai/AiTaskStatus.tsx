@@ -9,6 +9,6 @@ export function AiTaskStatus({ task, label }: { task: AiTask; label: string }): 
   if (state.status === 'failed') return <AiErrorBanner error={state.error} onRetry={task.startTask} />;
   if (state.status !== 'running') return null;
   return (
-    <ProgressCard label={label} fraction={state.fraction > 0 ? state.fraction : null} onCancel={task.cancelTask} />
+    <ProgressCard label={label} fraction={state.progress > 0 ? state.progress : null} onCancel={task.cancelTask} />
   );
 }

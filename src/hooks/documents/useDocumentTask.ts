@@ -1,7 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
 import type { PageProgress, TaskContext } from '../../services/documents/TaskContext';
 import type { Workspace } from '../../services/workspace/Workspace';
-import { useRunOperation } from '../core/useRunOperation';
+import { showErrorToast } from '../core/toasts';
+import { useCancellableTask } from '../core/useCancellableTask';
 
 export interface RunningTask extends PageProgress {
   label: string;
@@ -14,32 +14,13 @@ export interface DocumentTask {
   runTask(label: string, task: (workspace: Workspace, context: TaskContext) => Promise<void>): void;
 }
 
-/** Runs one task at a time, and cancels it when the screen closes. */
 export function useDocumentTask(): DocumentTask {
-  const runOperation = useRunOperation();
-  const [runningTask, setRunningTask] = useState<RunningTask | null>(null);
-  const controllerRef = useRef<AbortController>(null);
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  const runTask: DocumentTask['runTask'] = (label, task) => {
-    if (controllerRef.current) return;
-    const controller = new AbortController();
-    controllerRef.current = controller;
-    const onProgress = (progress: PageProgress): void =>
-      setRunningTask({ ...progress, label, cancel: () => controller.abort() });
-
-    onProgress({ pageNumber: 1, pageCount: 1 });
-    runOperation(async workspace => {
-      try {
-        await task(workspace, { signal: controller.signal, onProgress });
-      } catch (error) {
-        if (!controller.signal.aborted) throw error;
-      } finally {
-        controllerRef.current = null;
-        setRunningTask(null);
-      }
-    });
+  const { state, startTask, cancelTask } = useCancellableTask<Omit<RunningTask, 'cancel'>>(showErrorToast);
+  return {
+    runningTask: state.status === 'running' ? { ...state.progress, cancel: cancelTask } : null,
+    runTask: (label, task) =>
+      startTask({ label, pageNumber: 1, pageCount: 1 }, (workspace, { signal, onProgress }) =>
+        task(workspace, { signal, onProgress: progress => onProgress({ ...progress, label }) }),
+      ),
   };
-
-  return { runningTask, runTask };
 }
