@@ -1,7 +1,17 @@
 import { mapValues, uniq } from 'es-toolkit';
-import { contentFormats, MAX_FOOTNOTE_LENGTH, readTableRows, type BlockContent } from '../blocks/blockContent';
+import {
+  contentFormats,
+  MAX_FOOTNOTE_LENGTH,
+  readSchedule,
+  readString,
+  readTableRows,
+  type BlockBody,
+  type BlockContent,
+} from '../blocks/blockContent';
 import { listBlockFootnoteIds } from '../blocks/blockText';
+import { formatScheduleRange } from '../editor/scheduleEdits';
 import { readBindings } from '../inline/bindings';
+import { escapeInline } from '../inline/parseInline';
 import { maskProtectedSpans } from '../inline/protectedSpans';
 import { getBlockText } from '../pages/pageText';
 import { createRecord, type RecordChange } from '../records/recordChanges';
@@ -41,6 +51,17 @@ function translateContent(block: Block, getTranslation: GetTranslation): BlockCo
   return hasProse(block) ? { ...content, text: getTranslation(getBlockText(block)) } : content;
 }
 
+/** Moves a due date or an event's time into the text, so that the copy is not a second reminder or calendar event. */
+function convertDatesToText({ type, dueDate }: Block, content: BlockContent): BlockBody {
+  const schedule = type === 'schedule' ? readSchedule(content) : null;
+  if (schedule) {
+    const text = [escapeInline(schedule.text), formatScheduleRange(schedule)].filter(Boolean).join(' · ');
+    return { type: 'text', content: { text } };
+  }
+  if (type !== 'todo' || !dueDate) return { type, content };
+  return { type, content: { ...content, text: `${readString(content, 'text')} · ${dueDate}` } };
+}
+
 /** Returns the changes that copy the blocks and footnotes to the page `pageId`, with each passage translated. */
 export function buildTranslatedChanges(
   { blocks, footnotes }: PageContent,
@@ -53,7 +74,11 @@ export function buildTranslatedChanges(
     const { id, updatedAt, deletedAt, contentVersion, ...fields } = block;
     const content = { ...translateContent(block, getTranslation) };
     if (content.footnotes) content.footnotes = mapValues(readBindings(content, 'footnotes'), getCopyId);
-    return createRecord('block', { ...fields, pageId, content }, getCopyId(id));
+    return createRecord(
+      'block',
+      { ...fields, ...convertDatesToText(block, content), pageId, dueDate: null },
+      getCopyId(id),
+    );
   });
 
   const blockIdsByFootnoteId = new Map(blocks.flatMap(block => listBlockFootnoteIds(block).map(id => [id, block.id])));

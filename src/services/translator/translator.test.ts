@@ -72,6 +72,24 @@ describe('page translation', () => {
     expect(blocks.flatMap(listBlockLinks)).toEqual([{ target: 'Ideas', pageId: target.pageId }]);
   });
 
+  it('copies a todo’s due date as text', async () => {
+    const todo = { type: 'todo' as const, dueDate: '2020-03-02', content: { text: 'call' } };
+    const { pageId } = await addPage(workspace, { title: 'Cells' }, [todo]);
+
+    const blocks = await listPageBlocks(workspace.database, await translatePage(pageId));
+
+    expect(blocks).toMatchObject([{ type: 'todo', dueDate: null, content: { text: 'CALL · 2020-03-02' } }]);
+  });
+
+  it('copies an event as text', async () => {
+    const content = { text: 'lab day', isAllDay: true, start: '2020-03-02', end: '2020-03-02' };
+    const { pageId } = await addPage(workspace, { title: 'Cells' }, [{ type: 'schedule', content }]);
+
+    const blocks = await listPageBlocks(workspace.database, await translatePage(pageId));
+
+    expect(blocks).toMatchObject([{ type: 'text', content: { text: 'LAB DAY · Mar 2, 2020 · All day' } }]);
+  });
+
   it('leaves the source page unchanged', async () => {
     const pageId = await createMarkdownPage(workspace, { title: 'Cells' }, 'fact[^1]\n\n[^1]: book');
     const markdown = await readPageMarkdown(workspace, pageId);
