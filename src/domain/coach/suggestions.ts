@@ -1,14 +1,11 @@
 import { z } from 'zod';
+import { findEditOffset, isWholeSpanAt, replaceSpan, textEditSchema } from '../ai/textEdits';
 import { diffText } from '../editor/diffText';
 import { UserFacingError } from '../errors';
-import { hasSameProtectedSpans } from '../inline/protectedSpans';
 import { createId } from '../records/recordIds';
 
-export const proposedEditSchema = z.object({
-  original: z.string(),
-  replacement: z.string(),
+export const proposedEditSchema = textEditSchema.extend({
   kind: z.enum(['spelling', 'grammar', 'clarity', 'concision', 'tone']),
-  reason: z.string(),
 });
 
 export type ProposedEdit = z.infer<typeof proposedEditSchema>;
@@ -34,48 +31,14 @@ export interface Suggestion extends ProposedEdit {
   start: number;
 }
 
-/** Matches two characters of one word in a script that has letter case. Other scripts may have no word separator. */
-const WORD_INTERIOR_PATTERN = /^[\p{Ll}\p{Lu}\d]{2}$/u;
-
 export function getSpanEnd({ start, original }: Suggestion): number {
   return start + original.length;
 }
 
-function isWordBoundary(text: string, offset: number): boolean {
-  return offset === 0 || !WORD_INTERIOR_PATTERN.test(text.slice(offset - 1, offset + 1));
-}
-
-function isWholeSpanAt(text: string, span: string, start: number): boolean {
-  return text.startsWith(span, start) && isWordBoundary(text, start) && isWordBoundary(text, start + span.length);
-}
-
-function listSpanOffsets(text: string, span: string): number[] {
-  const offsets: number[] = [];
-  for (let offset = text.indexOf(span); offset !== -1; offset = text.indexOf(span, offset + 1)) {
-    if (isWholeSpanAt(text, span, offset)) offsets.push(offset);
-  }
-  return offsets;
-}
-
-function replaceSpan(text: string, start: number, { original, replacement }: ProposedEdit): string {
-  return text.slice(0, start) + replacement + text.slice(start + original.length);
-}
-
-function getFormattingMarks(text: string): string {
-  return text.replace(/[^*_~=]/g, '');
-}
-
-/** Returns null unless `edit` names exactly one span of `paragraph`, changes it, and keeps the paragraph's markup. */
+/** Returns null when `edit` does not apply to `paragraph`. */
 export function locateSuggestion(edit: ProposedEdit, { segment, start, text }: Paragraph): Suggestion | null {
-  const { original, replacement } = edit;
-  if (original.trim() === '' || original === replacement) return null;
-  const [offset, ...otherOffsets] = listSpanOffsets(text, original);
-  if (offset === undefined || otherOffsets.length > 0) return null;
-
-  const keepsMarkup =
-    getFormattingMarks(original) === getFormattingMarks(replacement) &&
-    hasSameProtectedSpans(text, replaceSpan(text, offset, edit));
-  return keepsMarkup ? { ...edit, id: createId(), segment, start: start + offset } : null;
+  const offset = findEditOffset(text, edit);
+  return offset === null ? null : { ...edit, id: createId(), segment, start: start + offset };
 }
 
 /** Moves the suggestion to where its span is in `text`, the segment's present text. Null if the span was edited. */

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
-import { AppText, Button, EmptyState, QueryBoundary, Screen } from '../../components/common';
+import { AppText, Button, ButtonRow, EmptyState, QueryBoundary, Screen } from '../../components/common';
 import { SuggestionCard } from '../../components/writing/SuggestionCard';
 import { formatCount } from '../../domain/text/formatCount';
 import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { useSuggestions } from '../../hooks/writing/useProjects';
 import { goBack } from '../../navigation/navigator';
 import type { RouteProps } from '../../navigation/routeTypes';
-import { acceptSuggestion, rejectSuggestions, type LocatedSuggestion } from '../../services/writing/suggestionCommands';
+import {
+  acceptSuggestions,
+  rejectSuggestions,
+  type LocatedSuggestion,
+} from '../../services/writing/suggestionCommands';
 
 /** Each decision brings the next suggestion into the list. */
 const MAX_VISIBLE_SUGGESTIONS = 20;
@@ -15,10 +19,14 @@ export function SuggestionsScreen({ route }: RouteProps<'WritingSuggestions'>): 
   const { projectId } = route.params;
   const suggestionsQuery = useSuggestions(projectId);
   const runUndoable = useRunUndoable();
-  const suggestionCount = suggestionsQuery.data?.length ?? 0;
+  const allSuggestions = suggestionsQuery.data ?? [];
+  const suggestionCount = allSuggestions.length;
 
-  function handleAccept(suggestion: LocatedSuggestion): void {
-    runUndoable('Change made', workspace => acceptSuggestion(workspace, projectId, suggestion));
+  function handleAccept(suggestions: LocatedSuggestion[]): void {
+    const ids = suggestions.map(({ id }) => id);
+    runUndoable(ids.length === 1 ? 'Change made' : 'Changes made', workspace =>
+      acceptSuggestions(workspace, projectId, ids),
+    );
   }
 
   function handleReject(suggestions: LocatedSuggestion[]): void {
@@ -28,10 +36,23 @@ export function SuggestionsScreen({ route }: RouteProps<'WritingSuggestions'>): 
     );
   }
 
+  const footer = (
+    <ButtonRow>
+      <Button variant="secondary" label="Reject all" onPress={() => handleReject(allSuggestions)} />
+      <Button
+        icon="check-all"
+        label="Accept all"
+        disabled={allSuggestions.every(({ isOutdated }) => isOutdated)}
+        onPress={() => handleAccept(allSuggestions)}
+      />
+    </ButtonRow>
+  );
+
   return (
     <Screen
       title="Editing pass"
       subtitle={suggestionCount > 0 ? `${formatCount(suggestionCount, 'suggestion')} left` : undefined}
+      footer={suggestionCount > 1 && footer}
     >
       <QueryBoundary
         query={suggestionsQuery}
@@ -49,7 +70,7 @@ export function SuggestionsScreen({ route }: RouteProps<'WritingSuggestions'>): 
               <SuggestionCard
                 key={suggestion.id}
                 suggestion={suggestion}
-                onAccept={() => handleAccept(suggestion)}
+                onAccept={() => handleAccept([suggestion])}
                 onReject={() => handleReject([suggestion])}
               />
             ))}
@@ -58,7 +79,6 @@ export function SuggestionsScreen({ route }: RouteProps<'WritingSuggestions'>): 
                 {suggestionCount - MAX_VISIBLE_SUGGESTIONS} more will show as you decide.
               </AppText>
             )}
-            <Button variant="plain" label="Reject all" onPress={() => handleReject(suggestions)} />
           </>
         )}
       </QueryBoundary>

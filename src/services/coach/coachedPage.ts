@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
-import { contentFormats } from '../../domain/blocks/blockContent';
 import { buildContentChange } from '../../domain/blocks/buildContentChange';
 import { applySuggestion, type Suggestion, type TextSegment } from '../../domain/coach/suggestions';
 import { UserFacingError } from '../../domain/errors';
 import { deriveTitle } from '../../domain/pages/deriveTitle';
 import { getBlockText } from '../../domain/pages/pageText';
 import type { Block } from '../../domain/records/recordTypes';
+import { isProseBlock } from '../../domain/writing/editSuggestions';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
 import { createMarkdownPage } from '../pages/markdownPages';
@@ -15,8 +15,8 @@ import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 const getEditMutex = defineWorkspaceService(() => new Mutex());
 
 /** A quote holds someone else's words. */
-function isOwnProse({ type, deletedAt }: Block): boolean {
-  return deletedAt === null && contentFormats[type] === 'inline' && type !== 'quote';
+function isOwnProse(block: Block): boolean {
+  return isProseBlock(block) && block.type !== 'quote';
 }
 
 export async function readPageSegments({ database }: Workspace, pageId: string): Promise<TextSegment[]> {

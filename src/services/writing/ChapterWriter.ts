@@ -12,7 +12,7 @@ import {
 import { getInputTokenBudget } from '../../agent/tokenBudget';
 import { removeCitations } from '../../domain/ai/citations';
 import { removeDefinitions, removeUnknownUrls } from '../../domain/ai/removeUnknownUrls';
-import { textEditSchema, type TextEdit } from '../../domain/writing/editSuggestions';
+import { textEditSchema, type TextEdit } from '../../domain/ai/textEdits';
 import type { OutlineChapter } from '../../domain/writing/outline';
 import { writingModes, type Project } from '../../domain/writing/project';
 import { summarizeChapter } from '../../domain/writing/summarizeChapter';

@@ -6,8 +6,8 @@ import {
   editingPassPrompt,
   outlinePrompt,
 } from '../../agent/prompts/writingPrompts';
+import type { TextEdit } from '../../domain/ai/textEdits';
 import { createId } from '../../domain/records/recordIds';
-import type { TextEdit } from '../../domain/writing/editSuggestions';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { listSubtreePages } from '../../storage/pages/pageRepository';
 import { appendMarkdown, readPageMarkdown } from '../pages/markdownPages';
@@ -15,7 +15,7 @@ import type { Workspace } from '../workspace/Workspace';
 import { readProject, saveOutline } from './projectCommands';
 import { acceptProposal, discardProposal } from './proposals';
 import { readProjectDetail } from './readProjectDetail';
-import { acceptSuggestion, listSuggestions, rejectSuggestions } from './suggestionCommands';
+import { acceptSuggestions, listSuggestions, rejectSuggestions } from './suggestionCommands';
 
 const modelOutline = { chapters: [{ title: 'From the model', plan: 'Its plan' }] };
 
@@ -178,16 +178,42 @@ describe('the editing pass', () => {
   it('applies two suggestions for one block that are accepted at once', async () => {
     const { workspace, projectId, suggestions } = await runEditingPass();
 
-    await Promise.all(suggestions.map(suggestion => acceptSuggestion(workspace, projectId, suggestion)));
+    await Promise.all(suggestions.map(suggestion => acceptSuggestions(workspace, projectId, [suggestion.id])));
 
     expect(await readChapterTexts(workspace, projectId)).toEqual(['The lake is huge. The pump is tiny.']);
+  });
+
+  it('applies every suggestion on Accept all', async () => {
+    const { workspace, projectId, suggestions } = await runEditingPass();
+
+    await acceptSuggestions(workspace, projectId, [suggestions[0].id, suggestions[1].id]);
+
+    expect(await readChapterTexts(workspace, projectId)).toEqual(['The lake is huge. The pump is tiny.']);
+  });
+
+  it('reverts Accept all with one Undo', async () => {
+    const { workspace, projectId, suggestions } = await runEditingPass();
+    const undoAccept = await acceptSuggestions(workspace, projectId, [suggestions[0].id, suggestions[1].id]);
+
+    await undoAccept();
+
+    expect(await readChapterTexts(workspace, projectId)).toEqual([DRAFT_TEXT]);
+  });
+
+  it('leaves the second of two overlapping suggestions undecided on Accept all', async () => {
+    const overlappingEdit = { original: 'is very big', replacement: 'sprawls', reason: 'Stronger' };
+    const { workspace, projectId, suggestions } = await runEditingPass([firstEdit, overlappingEdit]);
+
+    await acceptSuggestions(workspace, projectId, [suggestions[0].id, suggestions[1].id]);
+
+    expect(await listSuggestions(workspace, projectId)).toMatchObject([{ ...overlappingEdit, isOutdated: true }]);
   });
 
   it('keeps the user’s later edit elsewhere in the block', async () => {
     const { workspace, projectId, blockId, suggestions } = await runEditingPass();
     await editBlockText(workspace, blockId, 'The lake is very big. I swam in it.');
 
-    await acceptSuggestion(workspace, projectId, suggestions[0]);
+    await acceptSuggestions(workspace, projectId, [suggestions[0].id]);
 
     expect(await readChapterTexts(workspace, projectId)).toEqual(['The lake is huge. I swam in it.']);
   });
@@ -196,14 +222,16 @@ describe('the editing pass', () => {
     const { workspace, projectId, blockId, suggestions } = await runEditingPass();
     await editBlockText(workspace, blockId, 'The lake is vast.');
 
-    await expect(acceptSuggestion(workspace, projectId, suggestions[0])).rejects.toThrow('This passage has changed');
+    await expect(acceptSuggestions(workspace, projectId, [suggestions[0].id])).rejects.toThrow(
+      'This passage has changed',
+    );
     expect(await readChapterTexts(workspace, projectId)).toEqual(['The lake is vast.']);
   });
 
   it('finishes the project with the last decision', async () => {
     const { workspace, projectId, suggestions } = await runEditingPass([firstEdit]);
 
-    await acceptSuggestion(workspace, projectId, suggestions[0]);
+    await acceptSuggestions(workspace, projectId, [suggestions[0].id]);
 
     expect(await readProject(workspace, projectId)).toMatchObject({ stage: 'done' });
   });

@@ -4,9 +4,10 @@ import { buildContentChange } from '../../domain/blocks/buildContentChange';
 import { UserFacingError } from '../../domain/errors';
 import { getPageTitle } from '../../domain/pages/pageText';
 import { updateRecord, type RecordChange } from '../../domain/records/recordChanges';
+import type { Block } from '../../domain/records/recordTypes';
 import { applyTextEdit, readEditSuggestions, type EditSuggestion } from '../../domain/writing/editSuggestions';
 import type { Project } from '../../domain/writing/project';
-import { findRecord, findRecords } from '../../storage/replica/recordQueries';
+import { findRecords } from '../../storage/replica/recordQueries';
 import { findLivePages } from '../../storage/writing/projectRepository';
 import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
@@ -31,20 +32,16 @@ export function buildSuggestionsChange(project: Project, suggestions: EditSugges
   });
 }
 
+async function readBlocks({ database }: Workspace, suggestions: EditSuggestion[]): Promise<Record<string, Block>> {
+  const blockIds = suggestions.map(({ blockId }) => blockId);
+  return keyBy(await findRecords(database, 'block', blockIds), ({ id }) => id);
+}
+
 export async function listSuggestions(workspace: Workspace, projectId: string): Promise<LocatedSuggestion[]> {
-  const { database } = workspace;
   const suggestions = readEditSuggestions(await readProject(workspace, projectId));
-  const blocks = await findRecords(
-    database,
-    'block',
-    suggestions.map(({ blockId }) => blockId),
-  );
-  const pages = await findLivePages(
-    database,
-    blocks.map(({ pageId }) => pageId),
-  );
-  const blocksById = keyBy(blocks, ({ id }) => id);
-  const pagesById = keyBy(pages, ({ id }) => id);
+  const blocksById = await readBlocks(workspace, suggestions);
+  const pageIds = Object.values(blocksById).map(({ pageId }) => pageId);
+  const pagesById = keyBy(await findLivePages(workspace.database, pageIds), ({ id }) => id);
 
   return suggestions.map(suggestion => {
     const block = blocksById[suggestion.blockId];
@@ -61,26 +58,32 @@ async function buildRemovalChange(workspace: Workspace, projectId: string, ids: 
   return buildSuggestionsChange(project, undecidedSuggestions);
 }
 
-/** Replaces only the suggestion's words in the block's current text, so the user's other edits stay. */
-export function acceptSuggestion(
-  workspace: Workspace,
-  projectId: string,
-  suggestion: EditSuggestion,
-): Promise<UndoOperation> {
+/**
+ * Replaces only each suggestion's words in its block's current text, so the user's other edits stay. A suggestion that
+ * no longer applies stays undecided.
+ */
+export function acceptSuggestions(workspace: Workspace, projectId: string, ids: string[]): Promise<UndoOperation> {
   return getDecisionMutex(workspace).runExclusive(async () => {
-    const isUndecided = readEditSuggestions(await readProject(workspace, projectId)).some(
-      ({ id }) => id === suggestion.id,
+    const suggestions = (await listSuggestions(workspace, projectId)).filter(
+      ({ id, isOutdated }) => !isOutdated && ids.includes(id),
     );
-    const block = await findRecord(workspace.database, 'block', suggestion.blockId);
-    const text = block && applyTextEdit(block, suggestion);
-    if (!isUndecided || !block || text === null) {
-      throw new UserFacingError('This passage has changed, so the suggestion no longer applies.');
-    }
+    const blocksById = await readBlocks(workspace, suggestions);
+    const changesByBlockId = new Map<string, RecordChange>();
+    const acceptedIds: string[] = [];
 
-    return commitUndoable(workspace, 'suggestion.accept', [
-      buildContentChange(block, { text }),
-      await buildRemovalChange(workspace, projectId, [suggestion.id]),
-    ]);
+    for (const suggestion of suggestions) {
+      const block = blocksById[suggestion.blockId];
+      const text = block ? applyTextEdit(block, suggestion) : null;
+      if (!block || text === null) continue;
+      blocksById[block.id] = { ...block, content: { ...block.content, text } };
+      changesByBlockId.set(block.id, buildContentChange(block, { text }));
+      acceptedIds.push(suggestion.id);
+    }
+    if (acceptedIds.length === 0)
+      throw new UserFacingError('This passage has changed, so the suggestion no longer applies.');
+
+    const removalChange = await buildRemovalChange(workspace, projectId, acceptedIds);
+    return commitUndoable(workspace, 'suggestion.accept', [...changesByBlockId.values(), removalChange]);
   });
 }
 
