@@ -43,6 +43,8 @@ export async function openSyncedWorkspace(schedule = buildSchedule()) {
       workspace.store.commitAction('block.edit', [updateRecord('block', block.id, { content: { ...schedule, text } })]),
     renameEvent: (text: string) =>
       Promise.all(calendar.getEvents().map(({ id }) => calendar.updateEvent(id, { ...schedule, text }))),
+    setEventRecurring: (isRecurring: boolean) =>
+      calendar.setEvents(calendar.getEvents().map(event => ({ ...event, isRecurring }))),
     answerAll: (answer: CalendarAnswer) => sync.answerQuestions(sync.state.getState().questions, answer),
     readBothSides: async () => ({
       blocks: await listBlockTitles(),

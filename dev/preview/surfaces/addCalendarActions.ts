@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { FakeSurfacesPlatform } from '../../../test/fakes/surfaces/createFakeSurfacesPlatform';
-import { addDeviceAction } from '../deviceControls';
+import { addDeviceAction, addDeviceSwitch } from '../deviceControls';
 
 const STORAGE_KEY = 'deviceCalendarEvents';
 
@@ -13,6 +13,11 @@ function simulateForeground(): void {
 export function addCalendarActions({ calendar }: FakeSurfacesPlatform): void {
   calendar.setEvents(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '[]'));
   calendar.contents.subscribe(({ events }) => localStorage.setItem(STORAGE_KEY, JSON.stringify(events)));
+
+  addDeviceSwitch('Calendar accounts', true, { isPersisted: false }).subscribe(isOn => {
+    calendar.contents.setState({ calendars: isOn ? calendar.contents.getInitialState().calendars : [] });
+    simulateForeground();
+  });
 
   addDeviceAction('Calendar add', async (title = 'Dentist') => {
     const start = dayjs().startOf('day').hour(15);
@@ -29,6 +34,12 @@ export function addCalendarActions({ calendar }: FakeSurfacesPlatform): void {
   addDeviceAction('Calendar edit', async (title = `Renamed at ${dayjs().format('HH:mm:ss')}`) => {
     const event = calendar.getEvents().at(-1);
     if (event) await calendar.updateEvent(event.id, { ...event.schedule, text: String(title) });
+    simulateForeground();
+  });
+
+  addDeviceAction('Calendar repeat', () => {
+    const events = calendar.getEvents();
+    calendar.setEvents(events.map(event => (event === events.at(-1) ? { ...event, isRecurring: true } : event)));
     simulateForeground();
   });
 

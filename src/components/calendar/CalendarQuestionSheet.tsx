@@ -6,7 +6,7 @@ import { normalizeSchedule } from '../../domain/calendar/schedules';
 import { formatScheduleRange } from '../../domain/editor/scheduleEdits';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { getCalendarSync } from '../../services/calendar/CalendarSync';
-import { AppText, Button, ListGroup, ListRow, Sheet, useSheet, type ButtonProps } from '../common';
+import { AppText, Badge, Button, ListGroup, ListRow, Sheet, useSheet, type ButtonProps } from '../common';
 
 interface CalendarQuestionSheetProps {
   questions: CalendarQuestion[];
@@ -64,6 +64,9 @@ function ScheduleGroup({ side, questions }: { side: 'block' | 'event'; questions
           tone={side === 'block' ? 'primary' : 'blue'}
           title={normalizeSchedule(getSchedule(question)).text}
           subtitle={formatScheduleRange(getSchedule(question))}
+          trailing={
+            question.type === 'blockDeleted' && question.event.isRecurring && <Badge tone="amber" label="All repeats" />
+          }
         />
       ))}
     </ListGroup>

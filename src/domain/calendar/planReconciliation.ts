@@ -24,6 +24,8 @@ export interface ReconciliationInput {
 export interface ReconciliationPlan {
   operations: CalendarOperation[];
   questions: CalendarQuestion[];
+  /** A block has one time, so it exchanges no changes with an event that the user made recurring. */
+  recurringBlocks: ScheduleBlock[];
 }
 
 /** Compares both sides with the state on which they last agreed. */
@@ -35,12 +37,13 @@ function planPair(
 ): void {
   const blockKey = getScheduleKey(block.schedule);
   const eventKey = getScheduleKey(event.schedule);
+  const isLinked = link?.eventId === event.id && link.calendarId === event.calendarId;
 
-  // A block has one time, so it exchanges no changes with an event that the user made recurring.
-  if (blockKey === eventKey || event.isRecurring) {
-    const isLinkCurrent =
-      link?.syncedKey === blockKey && link.eventId === event.id && link.calendarId === event.calendarId;
-    if (!isLinkCurrent) plan.operations.push({ type: 'link', block, event });
+  if (event.isRecurring) {
+    plan.recurringBlocks.push(block);
+    if (!isLinked) plan.operations.push({ type: 'link', block, event });
+  } else if (blockKey === eventKey) {
+    if (!isLinked || link.syncedKey !== blockKey) plan.operations.push({ type: 'link', block, event });
   } else if (eventKey === link?.syncedKey) {
     plan.operations.push({ type: 'updateEvent', block, event });
   } else if (blockKey === link?.syncedKey) {
@@ -77,7 +80,7 @@ function groupEventsByBlockId(events: readonly CalendarEvent[]): Map<string, Cal
 /** Returns what makes the blocks and the events agree, in time linear in their number. */
 export function planReconciliation(input: ReconciliationInput): ReconciliationPlan {
   const { deviceId, blocks, deletedBlockIds, links, events, readableCalendarIds } = input;
-  const plan: ReconciliationPlan = { operations: [], questions: [] };
+  const plan: ReconciliationPlan = { operations: [], questions: [], recurringBlocks: [] };
   const linksByBlockId = new Map(links.map(link => [link.blockId, link]));
   const eventsById = new Map(events.map(event => [event.id, event]));
   const eventsByBlockId = groupEventsByBlockId(events);

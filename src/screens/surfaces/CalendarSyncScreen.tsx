@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { CalendarPickerSheet } from '../../components/calendar/CalendarPickerSheet';
 import { CalendarQuestionSheet } from '../../components/calendar/CalendarQuestionSheet';
 import { CalendarSyncRow } from '../../components/calendar/CalendarSyncRow';
+import { RecurringBlocksGroup } from '../../components/calendar/RecurringBlocksGroup';
 import { Badge, Banner, ListGroup, ListRow, Screen } from '../../components/common';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { formatCount } from '../../domain/text/formatCount';
@@ -13,7 +14,10 @@ export function CalendarSyncScreen(): ReactElement {
   const workspace = useWorkspace();
   const calendarSync = getCalendarSync(workspace);
   const calendar = useObservable(getSyncedCalendar(workspace), state => state);
-  const { problem, questions, linkedCount, unlinkedCount } = useObservable(calendarSync.state, state => state);
+  const { problem, questions, recurringBlocks, linkedCount, unlinkedCount } = useObservable(
+    calendarSync.state,
+    state => state,
+  );
   const runOperation = useRunOperation();
   const [openSheet, setOpenSheet] = useState<'picker' | 'questions' | null>(null);
 
@@ -67,6 +71,7 @@ export function CalendarSyncScreen(): ReactElement {
           />
         )}
       </ListGroup>
+      {recurringBlocks.length > 0 && <RecurringBlocksGroup blocks={recurringBlocks} />}
       <ListGroup label="How it works">
         <ListRow
           icon="calendar-clock-outline"

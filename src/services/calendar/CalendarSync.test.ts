@@ -56,15 +56,38 @@ describe('changes', () => {
 
     expect(await listBlockTitles()).toEqual(['']);
   });
+});
 
-  it('does not overwrite an event that the user made recurring', async () => {
-    const { sync, calendar, renameBlock, listEventTitles } = await openSyncedWorkspace();
-    calendar.setEvents(calendar.getEvents().map(event => ({ ...event, isRecurring: true })));
+describe('an event that the user made recurring', () => {
+  it('is not overwritten by a block edit', async () => {
+    const { sync, setEventRecurring, renameBlock, listEventTitles } = await openSyncedWorkspace();
+    setEventRecurring(true);
     await renameBlock('Supplier visit');
 
     await sync.reconcile();
 
     expect(listEventTitles()).toEqual(['Supplier call']);
+  });
+
+  it('is reported with its block', async () => {
+    const { sync, block, setEventRecurring } = await openSyncedWorkspace();
+    setEventRecurring(true);
+
+    await sync.reconcile();
+
+    expect(sync.state.getState().recurringBlocks).toMatchObject([{ id: block.id }]);
+  });
+
+  it('receives an earlier block edit once it no longer recurs', async () => {
+    const { sync, setEventRecurring, renameBlock, readBothSides } = await openSyncedWorkspace();
+    setEventRecurring(true);
+    await renameBlock('Supplier visit');
+    await sync.reconcile();
+    setEventRecurring(false);
+
+    await sync.reconcile();
+
+    expect(await readBothSides()).toEqual({ blocks: ['Supplier visit'], events: ['Supplier visit'], questions: [] });
   });
 });
 

@@ -21,11 +21,18 @@ import { readCalendarState } from './readCalendarState';
 export interface CalendarSyncState {
   problem: 'permissionDenied' | 'calendarMissing' | 'failed' | null;
   questions: CalendarQuestion[];
+  recurringBlocks: ScheduleBlock[];
   linkedCount: number;
   unlinkedCount: number;
 }
 
-const INITIAL_STATE: CalendarSyncState = { problem: null, questions: [], linkedCount: 0, unlinkedCount: 0 };
+const INITIAL_STATE: CalendarSyncState = {
+  problem: null,
+  questions: [],
+  recurringBlocks: [],
+  linkedCount: 0,
+  unlinkedCount: 0,
+};
 const EDIT_DEBOUNCE_MS = 1000;
 /** A block reaches this device sooner than the event that another device made for it. */
 const REMOTE_EVENT_GRACE_MS = 10 * 60_000;
@@ -124,8 +131,8 @@ class CalendarSync {
     const input = await readCalendarState(this.workspace);
     if (!input) return this.state.setState({ problem: 'permissionDenied', questions: [] });
 
-    const { operations, questions } = planReconciliation(input);
-    this.state.setState({ questions });
+    const { operations, questions, recurringBlocks } = planReconciliation(input);
+    this.state.setState({ questions, recurringBlocks });
     const isWritable = input.calendars.some(candidate => candidate.id === calendar.id && candidate.isWritable);
     const dueOperations = operations.filter(
       operation =>

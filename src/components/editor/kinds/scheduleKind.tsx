@@ -4,6 +4,7 @@ import { readSchedule } from '../../../domain/blocks/blockContent';
 import { createSchedule, formatScheduleRange } from '../../../domain/editor/scheduleEdits';
 import { getBlockText } from '../../../domain/pages/pageText';
 import { useIsJustAdded } from '../../../hooks/editor/useEditorState';
+import { RecurringEventNotice } from '../../calendar/RecurringEventNotice';
 import { BlockCard } from '../blocks/BlockCard';
 import { ScheduleSheet } from '../sheets/ScheduleSheet';
 import type { BlockKind, BlockViewProps } from './BlockKind';
@@ -22,13 +23,16 @@ function ScheduleBlock({ block }: BlockViewProps): ReactElement {
   }, [isJustAdded, editSchedule]);
 
   return (
-    <BlockCard
-      icon="calendar-clock-outline"
-      tone="blue"
-      title={getBlockText(block).trim() || 'Untitled event'}
-      subtitle={schedule ? formatScheduleRange(schedule) : 'No time set'}
-      onPress={isReadOnly ? undefined : editSchedule}
-    />
+    <>
+      <BlockCard
+        icon="calendar-clock-outline"
+        tone="blue"
+        title={getBlockText(block).trim() || 'Untitled event'}
+        subtitle={schedule ? formatScheduleRange(schedule) : 'No time set'}
+        onPress={isReadOnly ? undefined : editSchedule}
+      />
+      <RecurringEventNotice blockId={block.id} />
+    </>
   );
 }
 
