@@ -16,17 +16,17 @@ export interface ActiveRecorder {
   pause(): void;
   /** Returns false when the microphone is still unavailable. */
   resume(): boolean;
-  /** Closes the last segment and releases the microphone. */
+  /** Closes the last chunk and releases the microphone. */
   stop(): Promise<void>;
 }
 
 export interface AudioRecorder {
   /**
-   * Writes compressed segments whose names sort in recording order. `outputDirectory` is under
-   * `FileStore.persistentDirectory`. The segment that is open when the process dies is unreadable.
+   * Writes compressed chunks whose names sort in recording order. `outputDirectory` is under
+   * `FileStore.persistentDirectory`. The chunk that is open when the process dies is unreadable.
    */
   start(outputDirectory: string, listener: RecorderListener): Promise<ActiveRecorder>;
-  segmentMime: string;
+  chunkMime: string;
 }
 
 export interface AudioFiles {
@@ -34,6 +34,8 @@ export interface AudioFiles {
   getDurationSec(path: string): Promise<number | null>;
   /** Writes `range` of the audio to one file in `outputDirectory`, replacing the previous clip there. */
   exportClip(sourcePath: string, range: TimeRange, outputDirectory: string): Promise<LocalFile>;
+  /** Writes the recorder's chunks as one file in `outputDirectory`, replacing the previous one there. */
+  concatenateChunks(chunkPaths: string[], outputDirectory: string): Promise<LocalFile>;
 }
 
 export interface AudioPlatform {

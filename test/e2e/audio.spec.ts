@@ -34,7 +34,7 @@ test('a meeting is recovered after a kill, and its transcript seeks the audio', 
   await device.pressButton('Start recording');
   await device.getField('Title').fill('Lab meeting');
   await waitForMicrophoneInput(device);
-  await device.runDeviceAction('Close audio segment');
+  await device.runDeviceAction('Close audio chunk');
 
   await device.launch();
   await expect(device.getText('Sheaf closed while recording')).toBeVisible();

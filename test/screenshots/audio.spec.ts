@@ -84,7 +84,7 @@ test('recording a meeting', async ({ device }) => {
   await device.getField('Notes').fill('Ask about lead times for the separator.');
   await expect(device.page.getByRole('timer')).toHaveText(/[4-9]/);
   await captureScreenAtAllWidths(device, 'audio-recorder');
-  await device.runDeviceAction('Close audio segment');
+  await device.runDeviceAction('Close audio chunk');
   await device.launch();
   await captureState(device, 'Sheaf closed while recording', 'home-recovered');
   await device.pressButton(/^Open$/);

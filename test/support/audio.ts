@@ -4,12 +4,12 @@ import { getRecordingSession } from '../../src/services/audio/RecordingSession';
 import { waitForJob } from './ai';
 import type { TestWorkspace } from './openTestWorkspace';
 
-/** Starts a recording and writes a closed segment for each of `durationsSec`. */
+/** Starts a recording and writes a closed chunk for each of `durationsSec`. */
 export async function startTestRecording(workspace: TestWorkspace, kind: RecordingKind, durationsSec = [30]) {
   const session = getRecordingSession(workspace);
   const recordingId = await session.startRecording(kind);
   if (!recordingId) throw new Error('startRecording returned no recordingId');
-  for (const durationSec of durationsSec) await workspace.platform.audioRecorder.recordSegment(durationSec);
+  for (const durationSec of durationsSec) await workspace.platform.audioRecorder.recordChunk(durationSec);
   return { session, recordingId };
 }
 

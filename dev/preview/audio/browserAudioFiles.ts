@@ -1,4 +1,5 @@
 import type { AudioFiles } from '../../../src/platform/audioPlatform';
+import type { LocalFile } from '../../../src/platform/files';
 import { getPreviewFileStore } from '../media/getPreviewFileStore';
 import { encodeWav } from './encodeWav';
 
@@ -15,6 +16,12 @@ async function decodeFile(path: string): Promise<AudioBuffer> {
   return audio;
 }
 
+async function writeWav(outputDirectory: string, name: string, samples: Float32Array): Promise<LocalFile> {
+  const path = `${outputDirectory}/${name}`;
+  await getPreviewFileStore().writeBytes(path, encodeWav(samples, SAMPLE_RATE));
+  return { path, name, mime: 'audio/wav' };
+}
+
 export const browserAudioFiles: AudioFiles = {
   getDurationSec: path =>
     decodeFile(path).then(
@@ -23,10 +30,17 @@ export const browserAudioFiles: AudioFiles = {
     ),
 
   async exportClip(sourcePath, { startSec, durationSec }, outputDirectory) {
-    const allSamples = (await decodeFile(sourcePath)).getChannelData(0);
-    const samples = allSamples.subarray(startSec * SAMPLE_RATE, (startSec + durationSec) * SAMPLE_RATE);
-    const clip = { path: `${outputDirectory}/clip.wav`, name: 'clip.wav', mime: 'audio/wav' };
-    await getPreviewFileStore().writeBytes(clip.path, encodeWav(samples, SAMPLE_RATE));
-    return clip;
+    const samples = (await decodeFile(sourcePath)).getChannelData(0);
+    return writeWav(
+      outputDirectory,
+      'clip.wav',
+      samples.subarray(startSec * SAMPLE_RATE, (startSec + durationSec) * SAMPLE_RATE),
+    );
+  },
+
+  async concatenateChunks(chunkPaths, outputDirectory) {
+    const chunks = await Promise.all(chunkPaths.map(decodeFile));
+    const samples = Float32Array.from(chunks.flatMap(chunk => [...chunk.getChannelData(0)]));
+    return writeWav(outputDirectory, 'Recording.wav', samples);
   },
 };

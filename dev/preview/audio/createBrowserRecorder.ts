@@ -1,5 +1,5 @@
 import { measureLevel } from '../../../src/domain/audio/measureLevel';
-import { SEGMENT_DURATION_SEC } from '../../../src/domain/audio/recordingDraft';
+import { CHUNK_DURATION_SEC } from '../../../src/domain/audio/recordingDraft';
 import type {
   ActiveRecorder,
   AudioRecorder,
@@ -9,24 +9,24 @@ import type {
 import { addDeviceAction, addDeviceSwitch } from '../deviceControls';
 import { getPreviewFileStore } from '../media/getPreviewFileStore';
 
-const SEGMENT_MIME = 'audio/webm';
+const CHUNK_MIME = 'audio/webm';
 const BITS_PER_SECOND = 48_000;
 const PROGRESS_INTERVAL_MS = 100;
 
-interface OpenSegment {
+interface OpenChunk {
   recorder: MediaRecorder;
   startSec: number;
   /** Resolves once the recorder has stopped and the file is written. */
   written: Promise<void>;
 }
 
-/** As on a phone, only closed segments survive a reload. */
+/** As on a phone, only closed chunks survive a reload. */
 class BrowserRecorder implements ActiveRecorder {
   private readonly context = new AudioContext();
   private readonly analyser = new AnalyserNode(this.context, { fftSize: 4096 });
   private readonly timer = setInterval(() => this.reportProgress(), PROGRESS_INTERVAL_MS);
-  private readonly segments: OpenSegment[] = [];
-  private segment: OpenSegment;
+  private readonly chunks: OpenChunk[] = [];
+  private chunk: OpenChunk;
   private status: RecorderStatus = 'recording';
   private durationSec = 0;
   private lastProgressMs = performance.now();
@@ -38,7 +38,7 @@ class BrowserRecorder implements ActiveRecorder {
     private readonly isInCall: () => boolean,
   ) {
     this.context.createMediaStreamSource(stream).connect(this.analyser);
-    this.segment = this.openSegment();
+    this.chunk = this.openChunk();
   }
 
   pause(): void {
@@ -52,8 +52,8 @@ class BrowserRecorder implements ActiveRecorder {
 
   async stop(): Promise<void> {
     clearInterval(this.timer);
-    this.segment.recorder.stop();
-    await Promise.all(this.segments.map(({ written }) => written));
+    this.chunk.recorder.stop();
+    await Promise.all(this.chunks.map(({ written }) => written));
     this.stream.getTracks().forEach(track => track.stop());
     await this.context.close();
   }
@@ -62,29 +62,29 @@ class BrowserRecorder implements ActiveRecorder {
     if (this.stream.active && this.status !== 'paused') this.resume();
   }
 
-  async rotateSegment(): Promise<void> {
-    const { recorder, written } = this.segment;
+  async rotateChunk(): Promise<void> {
+    const { recorder, written } = this.chunk;
     if (recorder.state !== 'recording') return;
-    this.segment = this.openSegment();
+    this.chunk = this.openChunk();
     recorder.stop();
     await written;
   }
 
-  private openSegment(): OpenSegment {
-    const path = `${this.outputDirectory}/${String(this.segments.length).padStart(4, '0')}.webm`;
-    const recorder = new MediaRecorder(this.stream, { mimeType: SEGMENT_MIME, audioBitsPerSecond: BITS_PER_SECOND });
+  private openChunk(): OpenChunk {
+    const path = `${this.outputDirectory}/${String(this.chunks.length).padStart(4, '0')}.webm`;
+    const recorder = new MediaRecorder(this.stream, { mimeType: CHUNK_MIME, audioBitsPerSecond: BITS_PER_SECOND });
     const written = new Promise<BlobEvent>(resolve => recorder.addEventListener('dataavailable', resolve)).then(event =>
       getPreviewFileStore().writeBlob(path, event.data),
     );
     recorder.start();
-    const segment = { recorder, startSec: this.durationSec, written };
-    this.segments.push(segment);
-    return segment;
+    const chunk = { recorder, startSec: this.durationSec, written };
+    this.chunks.push(chunk);
+    return chunk;
   }
 
   private setStatus(status: RecorderStatus): void {
-    if (status === 'recording') this.segment.recorder.resume();
-    else this.segment.recorder.pause();
+    if (status === 'recording') this.chunk.recorder.resume();
+    else this.chunk.recorder.pause();
     this.status = status;
     this.listener.onStatusChange(status);
   }
@@ -98,8 +98,8 @@ class BrowserRecorder implements ActiveRecorder {
     const samples = new Float32Array(this.analyser.fftSize);
     this.analyser.getFloatTimeDomainData(samples);
     this.listener.onProgress(this.durationSec, measureLevel(samples));
-    if (this.durationSec - this.segment.startSec >= SEGMENT_DURATION_SEC) {
-      this.rotateSegment().catch(this.listener.onError);
+    if (this.durationSec - this.chunk.startSec >= CHUNK_DURATION_SEC) {
+      this.rotateChunk().catch(this.listener.onError);
     }
   }
 }
@@ -108,10 +108,10 @@ export function createBrowserRecorder(): AudioRecorder {
   let recorder: BrowserRecorder | null = null;
   const phoneCall = addDeviceSwitch('Phone call', false);
   phoneCall.subscribe(() => recorder?.handleCallChange());
-  addDeviceAction('Close audio segment', () => recorder?.rotateSegment());
+  addDeviceAction('Close audio chunk', () => recorder?.rotateChunk());
 
   return {
-    segmentMime: SEGMENT_MIME,
+    chunkMime: CHUNK_MIME,
     async start(outputDirectory, listener) {
       if (phoneCall.getState()) throw new Error('The microphone is held by the simulated phone call');
       const stream = await navigator.mediaDevices.getUserMedia({ audio: true });

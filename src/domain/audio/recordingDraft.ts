@@ -2,8 +2,11 @@ import dayjs from 'dayjs';
 import { z } from 'zod';
 
 export const MAX_RECORDING_DURATION_SEC = 2 * 60 * 60;
-/** An M4A file gets its index when it is closed, so a killed app loses up to this much audio. */
-export const SEGMENT_DURATION_SEC = 30;
+/**
+ * An M4A file gets its index when it is closed, so a killed app loses the open chunk. Each chunk starts a new encoder,
+ * which inserts a short silence, so shorter chunks would be audible.
+ */
+export const CHUNK_DURATION_SEC = 10;
 
 export const recordingDraftSchema = z.object({
   /** Becomes the id of the `recording` record. */

@@ -5,7 +5,7 @@ import { UserFacingError } from '../../domain/errors';
 import { createId } from '../../domain/records/recordIds';
 import type { ActiveRecorder, RecorderListener } from '../../platform/audioPlatform';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
-import { deleteDraft, getSegmentDirectory, readDraft, writeDraft } from './draftStorage';
+import { deleteDraft, getChunkDirectory, readDraft, writeDraft } from './draftStorage';
 import { LevelHistory } from './LevelHistory';
 import { notifyStop, publishStatus, type SessionStatus, type StopCause, type StopNotice } from './recordingStatus';
 import { saveRecording } from './saveRecording';
@@ -109,7 +109,7 @@ export class RecordingSession {
     this.levels.clearLevels();
     this.waveformSavedAtSec = 0;
     try {
-      this.recorder = await platform.audioRecorder.start(getSegmentDirectory(this.workspace, draft), listener);
+      this.recorder = await platform.audioRecorder.start(getChunkDirectory(this.workspace, draft), listener);
     } catch (error) {
       platform.logError('Start the recorder', error);
       await deleteDraft(this.workspace, draft);
@@ -132,7 +132,7 @@ export class RecordingSession {
     if (this.recorder) this.workspace.runInBackground('Save a stopped recording', () => this.finishRecording(cause));
   }
 
-  /** A failed stop loses at most the open segment, so it must not prevent saving the others. */
+  /** A failed stop loses at most the open chunk, so it must not prevent saving the others. */
   private async stopRecorder(): Promise<void> {
     const { recorder } = this;
     this.recorder = null;

@@ -9,7 +9,7 @@ const draftPreference: Preference<RecordingDraft | null> = {
   defaultValue: null,
 };
 
-export function getSegmentDirectory(workspace: Workspace, { id }: RecordingDraft): string {
+export function getChunkDirectory(workspace: Workspace, { id }: RecordingDraft): string {
   return `${getAccountDirectory(workspace)}/recordings/${id}`;
 }
 
@@ -22,6 +22,6 @@ export function writeDraft({ preferences }: Workspace, draft: RecordingDraft): P
 }
 
 export async function deleteDraft(workspace: Workspace, draft: RecordingDraft): Promise<void> {
-  await workspace.platform.files.deletePath(getSegmentDirectory(workspace, draft));
+  await workspace.platform.files.deletePath(getChunkDirectory(workspace, draft));
   await workspace.preferences.removeItem(draftPreference.key);
 }

@@ -4,7 +4,7 @@ import type { RecorderStatus } from '../../platform/audioPlatform';
 import { setLiveStatus } from '../surfaces/liveStatuses';
 import type { Workspace } from '../workspace/Workspace';
 
-/** `unsaved` follows a failed save. The segments and the draft are still on the device. */
+/** `unsaved` follows a failed save. The chunks and the draft are still on the device. */
 export type SessionStatus = RecorderStatus | 'idle' | 'saving' | 'unsaved';
 
 /** Why a recording ended without the user's request. */
@@ -28,7 +28,7 @@ export const statusLabels: Record<SessionStatus, string> = {
 const stopMessages: Record<StopCause, string> = {
   durationLimit: 'Your recording reached the 2-hour limit and was saved.',
   recorderError: 'The microphone stopped unexpectedly. Your recording was saved up to that point.',
-  appClosed: 'Sheaf closed while recording, and recovered it. Up to the last 30 seconds may be missing.',
+  appClosed: 'Sheaf closed while recording, and recovered it. The last few seconds may be missing.',
 };
 
 export function describeStop({ cause, recordingId }: StopNotice): string {

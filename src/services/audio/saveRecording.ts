@@ -1,48 +1,15 @@
-import { sortBy, sumBy } from 'es-toolkit';
-import {
-  getDraftTitle,
-  recordingKinds,
-  SEGMENT_DURATION_SEC,
-  type RecordingDraft,
-} from '../../domain/audio/recordingDraft';
+import { sumBy } from 'es-toolkit';
+import { getDraftTitle, recordingKinds, type RecordingDraft } from '../../domain/audio/recordingDraft';
 import { buildBlockChanges, type BlockDraft } from '../../domain/blocks/blockDrafts';
-import type { AudioSegment } from '../../domain/media/playback';
 import { createRecord, type RecordChange } from '../../domain/records/recordChanges';
 import { deriveId } from '../../domain/records/recordIds';
 import { findRecord } from '../../storage/replica/recordQueries';
-import { importMedia } from '../media/importMedia';
 import { buildNewPage } from '../pages/createPage';
 import { parseLinkedMarkdown } from '../pages/markdownPages';
 import type { Workspace } from '../workspace/Workspace';
-import { getSegmentDirectory } from './draftStorage';
+import { importSegments } from './importSegments';
 import { buildAudioDrafts } from './recordingBlocks';
 import { startTranscription } from './startTranscription';
-
-/** Copies the segments into media storage. The originals stay until the records are committed. */
-async function importSegments(
-  workspace: Workspace,
-  draft: RecordingDraft,
-  pageId: string | null,
-): Promise<{ segments: AudioSegment[]; mediaChanges: RecordChange[] }> {
-  const { audioFiles, audioRecorder, files } = workspace.platform;
-  const segments: AudioSegment[] = [];
-  const mediaChanges: RecordChange[] = [];
-  let startSec = 0;
-
-  const segmentFiles = sortBy(await files.listFiles(getSegmentDirectory(workspace, draft)), ['name']);
-  for (const [index, { path, name, byteCount }] of segmentFiles.entries()) {
-    // Only the last segment can be left open. An earlier one is kept even when its duration cannot be read.
-    const assumedDurationSec = index === segmentFiles.length - 1 ? 0 : SEGMENT_DURATION_SEC;
-    const durationSec = (await audioFiles.getDurationSec(path)) ?? assumedDurationSec;
-    if (durationSec === 0 || byteCount === 0) continue;
-    const options = { pageId, id: deriveId('recordingSegment', draft.id, name), keepsSource: true };
-    const { change } = await importMedia(workspace, { path, name, mime: audioRecorder.segmentMime }, options);
-    mediaChanges.push(change);
-    segments.push({ mediaId: change.id, startSec, durationSec });
-    startSec += durationSec;
-  }
-  return { segments, mediaChanges };
-}
 
 async function buildMeetingPage(
   workspace: Workspace,
@@ -74,7 +41,7 @@ async function commitRecording(workspace: Workspace, draft: RecordingDraft): Pro
 }
 
 /**
- * Turns `draft` and its segments into records, and starts their transcription. A call after a crash completes the
+ * Turns `draft` and its chunks into records, and starts their transcription. A call after a crash completes the
  * earlier one. Returns false when there was neither audio nor text to save.
  */
 export async function saveRecording(workspace: Workspace, draft: RecordingDraft): Promise<boolean> {

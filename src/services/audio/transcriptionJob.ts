@@ -12,12 +12,12 @@ import { saveVoiceNoteTranscript } from './voiceNotes';
 
 const progressShares = { voiceNote: 0.95, meeting: 0.7 };
 /** A stop just after a rotation leaves a segment too short to hold a word, and providers refuse such a file. */
-const MIN_SEGMENT_DURATION_SEC = 0.25;
+const MIN_CLIP_DURATION_SEC = 0.25;
 
 async function transcribeRecording(context: JobContext, { id, kind, segments }: Recording): Promise<void> {
   const { workspace } = context;
   const clips = segments
-    .filter(segment => segment.durationSec >= MIN_SEGMENT_DURATION_SEC)
+    .filter(segment => segment.durationSec >= MIN_CLIP_DURATION_SEC)
     .map(segment => ({ ...segment, getFile: () => getMediaFile(workspace, segment.mediaId) }));
   const lines = await transcribeClips(context, await getTranscriber(workspace), clips, progressShares[kind]);
 

@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit';
 import type { AudioFiles, AudioPlatform, AudioRecorder, RecorderListener } from '../../../src/platform/audioPlatform';
 import type { FileStore } from '../../../src/platform/files';
 
@@ -7,7 +8,7 @@ export function formatFakeAudio(durationSec: number) {
 }
 
 class FakeAudioRecorder implements AudioRecorder {
-  readonly segmentMime = 'audio/mp4';
+  readonly chunkMime = 'audio/mp4';
   private run: { directory: string; listener: RecorderListener; durationSec: number; fileCount: number } | null = null;
 
   constructor(private readonly files: FileStore) {}
@@ -32,8 +33,8 @@ class FakeAudioRecorder implements AudioRecorder {
     return this.getRun().listener;
   }
 
-  /** Writes one closed segment and reports the progress. */
-  async recordSegment(durationSec: number, level = 0.5) {
+  /** Writes one closed chunk and reports the progress. */
+  async recordChunk(durationSec: number, level = 0.5) {
     const run = this.getRun();
     await this.writeFile(formatFakeAudio(durationSec));
     run.durationSec += durationSec;
@@ -41,7 +42,7 @@ class FakeAudioRecorder implements AudioRecorder {
   }
 
   /** Writes the unreadable file that a killed process leaves. */
-  leaveOpenSegment() {
+  leaveOpenChunk() {
     return this.writeFile('no index');
   }
 
@@ -68,6 +69,13 @@ export function createFakeAudioPlatform(files: FileStore) {
       const path = `${outputDirectory}/clip.wav`;
       await files.writeBytes(path, new TextEncoder().encode(formatFakeAudio(durationSec)));
       return { path, name: `${startSec}-${startSec + durationSec}.wav`, mime: 'audio/wav' };
+    },
+    async concatenateChunks(chunkPaths, outputDirectory) {
+      const durationsSec = await Promise.all(chunkPaths.map(chunkPath => audioFiles.getDurationSec(chunkPath)));
+      if (durationsSec.includes(null)) throw new Error(`One of chunkPaths ${chunkPaths.join()} is unreadable`);
+      const path = `${outputDirectory}/Recording.m4a`;
+      await files.writeBytes(path, new TextEncoder().encode(formatFakeAudio(sum(durationsSec.map(Number)))));
+      return { path, name: 'Recording.m4a', mime: 'audio/mp4' };
     },
   };
   return { audioRecorder: new FakeAudioRecorder(files), audioFiles } satisfies AudioPlatform;

@@ -1,5 +1,5 @@
 import { Platform, TurboModuleRegistry, type TurboModule } from 'react-native';
-import { getAudioDuration } from 'react-native-audio-api';
+import { concatAudioFiles, getAudioDuration } from 'react-native-audio-api';
 import type { AudioFiles } from '../../audioPlatform';
 import { convertPathToUri } from '../media/fileUris';
 import { systemFileStore } from '../media/systemFileStore';
@@ -10,6 +10,7 @@ interface AudioClipModule extends TurboModule {
 
 const CLIP_FORMAT =
   Platform.OS === 'ios' ? { name: 'clip.m4a', mime: 'audio/mp4' } : { name: 'clip.wav', mime: 'audio/wav' };
+const SEGMENT_FORMAT = { name: 'Recording.m4a', mime: 'audio/mp4' };
 
 export const systemAudioFiles: AudioFiles = {
   // The library reads only the file's metadata, and rejects when there is none.
@@ -23,5 +24,13 @@ export const systemAudioFiles: AudioFiles = {
     const clipModule = TurboModuleRegistry.getEnforcing<AudioClipModule>('SheafAudioClip');
     await clipModule.exportClip(sourcePath, startSec, durationSec, path);
     return { path, ...CLIP_FORMAT };
+  },
+
+  // The library copies the AAC packets without encoding them again.
+  async concatenateChunks(chunkPaths, outputDirectory) {
+    const path = `${outputDirectory}/${SEGMENT_FORMAT.name}`;
+    await systemFileStore.createDirectory(outputDirectory);
+    await concatAudioFiles(chunkPaths.map(convertPathToUri), convertPathToUri(path));
+    return { path, ...SEGMENT_FORMAT };
   },
 };

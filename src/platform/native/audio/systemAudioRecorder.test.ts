@@ -11,6 +11,7 @@ function mockAddListener(eventName: string, handler: () => void) {
   return { remove: () => mockHandlers.delete(eventName) };
 }
 
+jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({ DocumentDirectoryPath: '/documents' }));
 jest.mock('react-native-audio-api', () => ({
   ...jest.requireActual('react-native-audio-api/lib/commonjs/types'),
@@ -68,7 +69,7 @@ it('rotates mono files in the output directory', async () => {
   await startRecorder();
 
   expect(mockRecorder.enableFileOutput).toHaveBeenCalledWith(
-    expect.objectContaining({ subDirectory: 'recordings/1', channelCount: 1, rotateIntervalBytes: 180_000 }),
+    expect.objectContaining({ subDirectory: 'recordings/1', channelCount: 1, rotateIntervalBytes: 60_000 }),
   );
 });
 

@@ -1,4 +1,5 @@
 import { DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 import {
   AudioManager,
   FileDirectory,
@@ -8,13 +9,18 @@ import {
   RecordingNotificationManager,
 } from 'react-native-audio-api';
 import { measureLevel } from '../../../domain/audio/measureLevel';
-import { SEGMENT_DURATION_SEC } from '../../../domain/audio/recordingDraft';
+import { CHUNK_DURATION_SEC } from '../../../domain/audio/recordingDraft';
 import type { ActiveRecorder, AudioRecorder, RecorderListener, RecorderStatus } from '../../audioPlatform';
 
 /** Ten buffers a second, used only for the level meter. */
 const METER_OPTIONS = { sampleRate: 16_000, bufferLength: 1600, channelCount: 1 };
 const AUDIO_FOCUS = 'gainTransientExclusive';
 const STALL_CHECK_INTERVAL_MS = 2000;
+/**
+ * iOS reserves space for the index at the start of a file, and the library counts it towards the rotation size. Without
+ * this margin, it could rotate twice in a second and overwrite a chunk, since file names have no finer timestamp.
+ */
+const HEADER_MARGIN_BYTES = Platform.OS === 'ios' ? 32 * 1024 : 0;
 
 /** The library returns its failures instead of throwing them. */
 function assertSuccess(operation: string, result: { status: 'success' } | { status: 'error'; message: string }): void {
@@ -46,7 +52,7 @@ class SystemRecorder implements ActiveRecorder {
       channelCount: 1,
       directory: FileDirectory.Document,
       subDirectory: outputDirectory.slice(DocumentDirectoryPath.length + 1),
-      rotateIntervalBytes: (FilePreset.Low.bitRate / 8) * SEGMENT_DURATION_SEC,
+      rotateIntervalBytes: (FilePreset.Low.bitRate / 8) * CHUNK_DURATION_SEC + HEADER_MARGIN_BYTES,
     });
     assertSuccess('enableFileOutput', fileResult);
     recorder.onError(({ message }) => listener.onError(new Error(message)));
@@ -126,7 +132,7 @@ class SystemRecorder implements ActiveRecorder {
 }
 
 export const systemAudioRecorder: AudioRecorder = {
-  segmentMime: 'audio/mp4',
+  chunkMime: 'audio/mp4',
   async start(outputDirectory, listener) {
     const recorder = new SystemRecorder(listener);
     try {
