@@ -1,5 +1,4 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { clamp } from 'es-toolkit';
 import { useEffect, useRef, type RefObject } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
@@ -10,6 +9,7 @@ import { moveBlocks, type DropTarget } from '../../domain/editor/outlineEdits';
 import { selectBlocks } from '../../services/editor/blockCommands';
 import { NO_IDS, type EditorRow } from '../../services/editor/editorState';
 import { findDropTarget } from '../../services/editor/findDropTarget';
+import { DRAG_FRAME_MS, findGapIndex, findRowIndex, getRowTop, MIN_DRAG_DISTANCE, scrollNearEdge } from '../core/listDrag';
 import { useEditorState } from './useEditorState';
 
 type BlockListRef = FlashListRef<EditorRow>;
@@ -23,31 +23,7 @@ export interface BlockDrag {
 }
 
 const LONG_PRESS_MS = 350;
-const FRAME_MS = 16;
-const MIN_DRAG_DISTANCE = 8;
 const DISTANCE_PER_INDENT_LEVEL = 40;
-const SCROLL_EDGE_HEIGHT = 80;
-const MAX_SCROLL_STEP = 18;
-
-/** Returns the viewport position of the top of the row at `index`, or of the end of the last row. */
-function getRowTop(list: BlockListRef, index: number): number {
-  const previous = index > 0 ? list.getLayout(index - 1) : undefined;
-  return (previous ? previous.y + previous.height : 0) + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-}
-
-/** Returns the index of the row at `y`: -1 above the rows, and `rowCount` below them. */
-function findRowIndex(list: BlockListRef, y: number, rowCount: number): number {
-  let index = Math.max(0, list.getFirstVisibleIndex());
-  while (index <= rowCount && getRowTop(list, index) <= y) index += 1;
-  return index - 1;
-}
-
-function scrollNearEdge(list: BlockListRef, y: number): void {
-  const overshoot = y - clamp(y, SCROLL_EDGE_HEIGHT, list.getWindowSize().height - SCROLL_EDGE_HEIGHT);
-  if (overshoot === 0) return;
-  const step = clamp(overshoot / SCROLL_EDGE_HEIGHT, -1, 1) * MAX_SCROLL_STEP;
-  list.scrollToOffset({ offset: Math.max(0, list.getAbsoluteLastScrollOffset() + step), animated: false });
-}
 
 /**
  * A long press lifts a block with its descendants; releasing it without a move selects it. The gesture belongs to the
@@ -96,8 +72,7 @@ export function useBlockDrag(listRef: RefObject<BlockListRef | null>): BlockDrag
       const { rows, draggedIds } = session.state.getState();
       const [firstId = ''] = draggedIds;
       const startLevel = session.document.getBlock(firstId)?.indentLevel ?? 0;
-      const rowIndex = clamp(findRowIndex(list, y, rows.length), 0, rows.length - 1);
-      const gapIndex = y < (getRowTop(list, rowIndex) + getRowTop(list, rowIndex + 1)) / 2 ? rowIndex : rowIndex + 1;
+      const gapIndex = findGapIndex(list, y, rows.length);
       const target = findDropTarget(
         session,
         gapIndex,
@@ -105,7 +80,7 @@ export function useBlockDrag(listRef: RefObject<BlockListRef | null>): BlockDrag
       );
       dropTargetRef.current = target;
       indicator.value = { y: getRowTop(list, gapIndex), indentLevel: target.indentLevel };
-    }, FRAME_MS);
+    }, DRAG_FRAME_MS);
     return () => clearInterval(timer);
   }, [isDragging, indicator, listRef, pointer, session]);
 
