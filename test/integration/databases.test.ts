@@ -53,16 +53,41 @@ it.each<[PropertyType, PropertyType, string]>([
   expect(await readColumnTexts(phone, databaseId, 'Value')).toEqual([lateText, '2']);
 });
 
-it('keeps an offline text edit that precedes a change to number', async () => {
+it.each<[PropertyType, PropertyType, string, string]>([
+  ['text', 'number', '1', '1234.5'],
+  ['text', 'number', 'unknown', '12'],
+  ['text', 'select', '1', 'Brand new'],
+  ['select', 'text', '1', '2'],
+  ['select', 'multiSelect', '1', '2'],
+])('keeps an offline edit that precedes a change from %s to %s of "%s"', async (oldType, type, oldText, editedText) => {
   const { phone, tablet } = await openDevicePair();
-  const { databaseId, rowIds, getProperty } = await addDatabase(phone, { Value: 'text' }, [['A', '1']]);
+  const { databaseId, rowIds, getProperty } = await addDatabase(phone, { Value: oldType }, [
+    ['A', oldText],
+    ['B', '2'],
+  ]);
+  const property = getProperty('Value');
   await synchronizeDevices(phone, tablet);
 
-  await setCellValue(tablet, rowIds[0], getProperty('Value'), '1,234.5');
-  await changePropertyType(phone, { databaseId, propertyId: getProperty('Value').id, type: 'number' });
+  await setCellValue(tablet, rowIds[0], property, parseCell(editedText, property));
+  await changePropertyType(phone, { databaseId, propertyId: property.id, type });
+  await synchronizeDevices(phone, tablet, phone);
+  await new DatabaseModel(phone, databaseId).refresh();
+
+  expect(await readColumnTexts(phone, databaseId, 'Value')).toEqual([editedText, '2']);
+});
+
+it('keeps an offline edit that precedes an undone type change', async () => {
+  const { phone, tablet } = await openDevicePair();
+  const { databaseId, rowIds, getProperty } = await addDatabase(phone, { Value: 'text' }, [['A', 'Old']]);
+  const property = getProperty('Value');
+  await synchronizeDevices(phone, tablet);
+
+  await setCellValue(tablet, rowIds[0], property, 'New');
+  const undoChange = await changePropertyType(phone, { databaseId, propertyId: property.id, type: 'select' });
+  await undoChange();
   await synchronizeDevices(phone, tablet, phone);
 
-  expect(await readColumnTexts(phone, databaseId, 'Value')).toEqual(['1234.5']);
+  expect(await readColumnTexts(phone, databaseId, 'Value')).toEqual(['New']);
 });
 
 it('changes nothing when a second device also adds the samples offline', async () => {

@@ -66,7 +66,7 @@ export function planTypeChange({ schema, property, cells, type, chosenNotation }
     cell => cell.newValue !== null && isShortened(cell.value, cell.text, newProperty),
   );
 
-  // A plain value that converts on read is not rewritten, so it cannot overwrite an edit that is still offline.
+  // A plain value that converts on read is not rewritten, so changing the type back restores its text.
   const shortenedCellSet = new Set(shortenedCells);
   const rewrittenCells = convertedCells.filter(
     cell =>
@@ -88,7 +88,11 @@ export function planTypeChange({ schema, property, cells, type, chosenNotation }
       ...schema.views.map(view =>
         updateRecord('view', view.id, repairViewAfterTypeChange(view, property.type, newProperty, notation)),
       ),
-      ...rewrittenCells.map(cell => buildCellChange(cell.rowPageId, newProperty, cell.newValue)),
+      // A conversion is not an edit: what an offline device typed in the meantime must win, and converts on read.
+      ...rewrittenCells.map(cell => ({
+        ...buildCellChange(cell.rowPageId, newProperty, cell.newValue),
+        isBackdated: true,
+      })),
     ],
   };
 }

@@ -11,6 +11,8 @@ export interface RecordChange {
   initialFields?: FieldValues;
   /** For a block, the `contentVersion` that the edited text came from. Defaults to the stored version. */
   baseContentVersion?: string | null;
+  /** Dates the change 1 ms after the stored record, so that any concurrent edit on another device wins over it. */
+  isBackdated?: boolean;
 }
 
 /** Creates a record. With the `id` of an existing record, it overwrites every field. */

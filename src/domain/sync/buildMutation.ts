@@ -41,7 +41,8 @@ export function buildMutation(
   let changedFields = Object.keys(changedValues);
   if (changedFields.length === 0) return storedRecord ? null : { entity, record: baseRecord };
 
-  const updatedAt = new Date(Math.max(nowMs, Date.parse(baseRecord.updatedAt) + 1)).toISOString();
+  const earliestMs = Date.parse(baseRecord.updatedAt) + 1;
+  const updatedAt = new Date(change.isBackdated ? earliestMs : Math.max(nowMs, earliestMs)).toISOString();
   const record: SyncedRecord = { ...baseRecord, ...changedValues, updatedAt };
   if (changedValues.deletedAt) record.deletedAt = updatedAt;
   const mutation: Mutation = { entity, record };

@@ -9,7 +9,14 @@ import { moveBlocks, type DropTarget } from '../../domain/editor/outlineEdits';
 import { selectBlocks } from '../../services/editor/blockCommands';
 import { NO_IDS, type EditorRow } from '../../services/editor/editorState';
 import { findDropTarget } from '../../services/editor/findDropTarget';
-import { DRAG_FRAME_MS, findGapIndex, findRowIndex, getRowTop, MIN_DRAG_DISTANCE, scrollNearEdge } from '../core/listDrag';
+import {
+  DRAG_FRAME_MS,
+  findGapIndex,
+  findRowIndex,
+  getRowTop,
+  MIN_DRAG_DISTANCE,
+  scrollNearEdge,
+} from '../core/listDrag';
 import { useEditorState } from './useEditorState';
 
 type BlockListRef = FlashListRef<EditorRow>;

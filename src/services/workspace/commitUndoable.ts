@@ -32,7 +32,7 @@ export async function commitUndoable(
 
   return async () => {
     const currentRecords = await readRecords(workspace, changes);
-    const revertingChanges = changes.flatMap(({ entity, id, fields }): RecordChange[] => {
+    const revertingChanges = changes.flatMap(({ entity, id, fields, isBackdated }): RecordChange[] => {
       const previousRecord = previousRecords.get(getRecordKey(entity, id));
       const currentRecord = currentRecords.get(getRecordKey(entity, id));
       if (!currentRecord) return [];
@@ -42,7 +42,8 @@ export async function commitUndoable(
       // A cell's `valueType` describes its `value`, so they are reverted together or not at all.
       if (entity === 'rowValue' && !isUnchanged('value')) return [];
       if (!previousRecord) return [deleteRecord(entity, id)];
-      return [{ entity, id, fields: pickBy(previousRecord, (_, field) => field in fields && isUnchanged(field)) }];
+      const previousFields = pickBy(previousRecord, (_, field) => field in fields && isUnchanged(field));
+      return [{ entity, id, fields: previousFields, isBackdated }];
     });
     await workspace.store.commitAction(`${kind}.undo`, revertingChanges);
   };

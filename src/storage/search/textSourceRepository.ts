@@ -1,6 +1,8 @@
 import type { TextSource } from '../../domain/search/passageTypes';
 import type { SqlDatabase } from '../../platform/storage';
 
+const UUID_PATTERN = '________-____-____-____-____________';
+
 /** Selects "Property: value" for each cell. Option ids become option names, and checkboxes have no text. */
 const CELL_TEXTS = `
   SELECT row_values.id, properties.name || ': ' || group_concat(coalesce(options.name, item.value), ', ') AS text
@@ -10,7 +12,8 @@ const CELL_TEXTS = `
   JOIN json_each(row_values.value) AS item ON item.type IN ('text', 'integer', 'real') AND item.value <> ''
   LEFT JOIN property_options AS options ON options.id = item.value AND options.deleted_at IS NULL
   WHERE row_page_id = (SELECT id FROM page) AND row_values.deleted_at IS NULL
-    AND (options.id IS NOT NULL OR coalesce(value_type, properties.type) NOT IN ('select', 'multiSelect'))
+    AND (options.id IS NOT NULL OR coalesce(value_type, properties.type) NOT IN ('select', 'multiSelect')
+      OR item.value NOT LIKE '${UUID_PATTERN}')
   GROUP BY row_values.id`;
 
 const TEXT_SOURCES = `
