@@ -185,12 +185,15 @@ paths:
     get:
       operationId: streamChanges
       tags: [replication]
-      summary: Open a WebSocket that signals new changes
+      summary: Open a WebSocket that pushes new changes
       responses:
         '101':
           description: >-
-            Each `{"type":"changes"}` message tells the device to pull. A client that cannot set the Authorization
+            A message follows each change that another session makes. A client that cannot set the Authorization
             header offers the subprotocols `sheaf.v1` and `bearer.<token>`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StreamMessage' }
         default: { $ref: '#/components/responses/Error' }
   /pages:
     get:
@@ -1120,6 +1123,14 @@ components:
         hasMore: { type: boolean }
         serverTime: { type: string, format: date-time }
         remainingCount: { type: integer, format: int64, description: An upper bound on the number of changes after `cursor`. }
+    StreamMessage:
+      type: object
+      description: A device whose cursor equals `since` stores `feed`. Any other device pulls.
+      required: [type, since, feed]
+      properties:
+        type: { type: string, enum: [changes] }
+        since: { type: string }
+        feed: { $ref: '#/components/schemas/ChangeFeed' }
     PageList:
       type: object
       required: [pages]

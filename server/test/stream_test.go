@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"sheaf/server/api"
 	"sheaf/server/internal/app"
 	"sheaf/server/internal/servertest"
 )
@@ -37,11 +38,11 @@ func openStream(t *testing.T, server *servertest.Server, client *servertest.Clie
 	return connection
 }
 
-func requireChangeSignal(t *testing.T, connection *websocket.Conn) {
+func requireChangeSignal(t *testing.T, connection *websocket.Conn) (message api.StreamMessage) {
 	t.Helper()
-	_, message, err := connection.ReadMessage()
-	require.NoError(t, err)
-	require.JSONEq(t, `{"type":"changes"}`, string(message))
+	require.NoError(t, connection.ReadJSON(&message))
+	require.Equal(t, api.StreamMessageTypeChanges, message.Type)
+	return message
 }
 
 // requireRevoked requires that the next frame closes the stream.
@@ -60,6 +61,48 @@ func TestStreamSignalsChangeMadeOnAnotherInstance(t *testing.T) {
 	phone.pushMutations(buildPage("Notes"))
 
 	requireChangeSignal(t, stream)
+}
+
+func TestStreamMessageHoldsTheChangesAfterTheLastCursor(t *testing.T) {
+	t.Parallel()
+	server, phone, _, _ := startWithBlock(t)
+	lastCursor := phone.pullChanges("").Cursor
+	stream := openStream(t, server, server.SignIn(ownerEmail))
+	page := buildPage("Notes")
+
+	phone.pushMutations(page)
+
+	message := requireChangeSignal(t, stream)
+	assert.Equal(t, lastCursor, message.Since)
+	assert.Equal(t, []string{page.getID()}, getRecordIDs(message.Feed))
+	assert.Equal(t, phone.pullChanges(lastCursor).Cursor, message.Feed.Cursor)
+}
+
+func TestStreamMessageLeavesMostOfALargeActionToThePull(t *testing.T) {
+	t.Parallel()
+	server, phone := startWithDevice(t)
+	stream := openStream(t, server, server.SignIn(ownerEmail))
+	pages := make([]mutation, 300)
+	for index := range pages {
+		pages[index] = buildPage("Notes")
+	}
+
+	phone.pushMutations(pages...)
+
+	assert.GreaterOrEqual(t, requireChangeSignal(t, stream).Feed.RemainingCount, int64(200))
+}
+
+func TestStreamOfExpiredSessionClosesWithoutSendingTheChange(t *testing.T) {
+	t.Parallel()
+	server, phone := startWithDevice(t)
+	stream := openStream(t, server, server.SignIn(ownerEmail))
+	phone.pushMutations(buildPage("Before the expiry"))
+	requireChangeSignal(t, stream)
+	server.ExecuteSQL(`UPDATE sessions SET expires_at = now()`)
+
+	device{server.SignIn(ownerEmail), t}.pushMutations(buildPage("After the expiry"))
+
+	requireRevoked(t, stream)
 }
 
 func TestStreamSignalsAPurge(t *testing.T) {

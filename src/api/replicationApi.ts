@@ -5,6 +5,12 @@ import { parseResponse, type ApiClient } from './createApiClient';
 
 export type ChangeFeed = Omit<Schemas['ChangeFeed'], 'changes'> & { changes: PulledChange[] };
 
+/** The changes that follow the cursor `since`. */
+export interface StreamMessage {
+  since: string;
+  feed: ChangeFeed;
+}
+
 /** A batch can be megabytes on a slow connection. */
 const TRANSFER_TIMEOUT_MS = 180_000;
 const CHANGES_PER_PAGE = 2000;
@@ -28,6 +34,8 @@ const changeFeedSchema = z.object({
   remainingCount: z.number(),
 });
 
+const streamMessageSchema = z.object({ since: z.string(), feed: changeFeedSchema });
+
 export async function replayActions(client: ApiClient, actions: readonly Action[]): Promise<Schemas['ActionResult'][]> {
   const body: Schemas['ReplayRequest'] = {
     actions: actions.map(({ id, kind, createdAt, payload }) => ({ id, kind, createdAt, payload })),
@@ -47,6 +55,10 @@ export async function fetchChanges(client: ApiClient, cursor: string | null): Pr
     timeout: TRANSFER_TIMEOUT_MS,
   });
   return parseResponse(changeFeedSchema, response.data);
+}
+
+export function parseStreamMessage(json: string): StreamMessage {
+  return parseResponse(streamMessageSchema, JSON.parse(json));
 }
 
 export async function requestPagePurge(client: ApiClient, pageId: string): Promise<void> {

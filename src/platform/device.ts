@@ -18,7 +18,7 @@ export type AppLifecycle = Observable<{ isForeground: boolean }>;
 
 export interface SocketListener {
   onOpen(): void;
-  onMessage(): void;
+  onMessage(text: string): void;
   /** Also called when the connection could not be opened. */
   onClose(): void;
 }

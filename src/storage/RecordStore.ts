@@ -23,7 +23,8 @@ export interface StoreEvent {
 export interface PulledPage {
   changes: readonly PulledChange[];
   cursor: string;
-  clockOffsetMs: number;
+  /** Omitted for a stream message, whose delay is unknown. */
+  clockOffsetMs?: number;
 }
 
 /** The single write path: appends to the queue, then applies to the replica, then notifies subscribers. */
@@ -94,7 +95,8 @@ export class RecordStore {
   applyPulledPage({ changes, cursor, clockOffsetMs }: PulledPage): Promise<void> {
     return this.runWrite(async () => {
       const failedCounters = new Set(this.queue.getFailedCounters());
-      const records = await this.replica.applyPulledChanges(changes, { cursor, clockOffsetMs }, failedCounters);
+      const position = { cursor, clockOffsetMs: clockOffsetMs ?? this.replica.getSyncState().clockOffsetMs };
+      const records = await this.replica.applyPulledChanges(changes, position, failedCounters);
       if (changes.length > 0)
         this.notify(
           'remote',

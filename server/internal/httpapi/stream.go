@@ -19,7 +19,7 @@ const (
 	streamBufferBytes = 512
 	pingInterval      = 30 * time.Second
 	pongTimeout       = 75 * time.Second
-	// streamOperationTimeout bounds one write or session check.
+	// streamOperationTimeout bounds one write or query.
 	streamOperationTimeout = 10 * time.Second
 )
 
@@ -73,8 +73,8 @@ func (h *Handlers) forwardSignals(ctx context.Context, connection *websocket.Con
 	for err == nil {
 		select {
 		case err = <-readErrors:
-		case <-subscription.RecordsChanged:
-			err = writeMessage(connection, websocket.TextMessage, []byte(`{"type":"changes"}`))
+		case afterSequence := <-subscription.RecordsChanged:
+			err = h.pushChanges(ctx, connection, session, afterSequence)
 		case <-pingTicker.C:
 			err = writeMessage(connection, websocket.PingMessage, nil)
 		case <-subscription.SessionDeleted:
@@ -84,6 +84,20 @@ func (h *Handlers) forwardSignals(ctx context.Context, connection *websocket.Con
 		}
 	}
 	return err
+}
+
+// pushChanges checks the session first, because no notification announces its expiry.
+func (h *Handlers) pushChanges(ctx context.Context, connection *websocket.Conn, session auth.Session, afterSequence int64) error {
+	if err := h.closeIfRevoked(ctx, connection, session); err != nil {
+		return err
+	}
+	ctx, cancel := context.WithTimeout(ctx, streamOperationTimeout)
+	defer cancel()
+	message, err := h.Replication.BuildStreamMessage(ctx, session.AccountID, afterSequence)
+	if err != nil {
+		return err
+	}
+	return writeMessage(connection, websocket.TextMessage, message)
 }
 
 func (h *Handlers) closeIfRevoked(ctx context.Context, connection *websocket.Conn, session auth.Session) error {

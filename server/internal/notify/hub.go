@@ -8,10 +8,10 @@ import (
 	"github.com/google/uuid"
 )
 
-// Subscription receives the events of one account. Signals that are not yet received coalesce.
+// Subscription receives the events of one account. A signal is dropped while an earlier one is not yet received.
 type Subscription struct {
-	// RecordsChanged signals that another session changed the account's records.
-	RecordsChanged chan struct{}
+	// RecordsChanged signals that another session changed the account's records after the given sequence number.
+	RecordsChanged chan int64
 	// SessionDeleted signals that one of the account's sessions, possibly the subscriber's, was deleted.
 	SessionDeleted chan struct{}
 	accountID      uuid.UUID
@@ -40,13 +40,13 @@ func (h *Hub) Done() <-chan struct{} {
 // Subscribe registers a subscriber, which must call Unsubscribe.
 func (h *Hub) Subscribe(accountID, sessionID uuid.UUID) *Subscription {
 	subscription := &Subscription{
-		RecordsChanged: make(chan struct{}, 1),
+		RecordsChanged: make(chan int64, 1),
 		SessionDeleted: make(chan struct{}, 1),
 		accountID:      accountID,
 		sessionID:      sessionID,
 	}
 	// The session can have been deleted between its authentication and this call.
-	sendSignal(subscription.SessionDeleted)
+	sendSignal(subscription.SessionDeleted, struct{}{})
 
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
@@ -70,9 +70,9 @@ func (h *Hub) dispatchEvent(channel string, event event) {
 	defer h.mutex.Unlock()
 	for _, subscription := range h.subscriptions[event.AccountID] {
 		if channel == sessionDeletedChannel {
-			sendSignal(subscription.SessionDeleted)
+			sendSignal(subscription.SessionDeleted, struct{}{})
 		} else if subscription.sessionID != event.SenderSessionID {
-			sendSignal(subscription.RecordsChanged)
+			sendSignal(subscription.RecordsChanged, event.AfterSequence)
 		}
 	}
 }
@@ -82,15 +82,15 @@ func (h *Hub) signalAllSubscribers() {
 	defer h.mutex.Unlock()
 	for _, subscriptions := range h.subscriptions {
 		for _, subscription := range subscriptions {
-			sendSignal(subscription.SessionDeleted)
-			sendSignal(subscription.RecordsChanged)
+			sendSignal(subscription.SessionDeleted, struct{}{})
+			sendSignal(subscription.RecordsChanged, 0)
 		}
 	}
 }
 
-func sendSignal(signals chan<- struct{}) {
+func sendSignal[Value any](signals chan<- Value, value Value) {
 	select {
-	case signals <- struct{}{}:
+	case signals <- value:
 	default:
 	}
 }

@@ -24,11 +24,11 @@ func startHub(t *testing.T) (*Hub, *pgxpool.Pool) {
 
 func publishChange(t *testing.T, pool *pgxpool.Pool, accountID, senderSessionID uuid.UUID) {
 	batch := &pgx.Batch{}
-	QueueRecordsChanged(batch, accountID, senderSessionID)
+	QueueRecordsChanged(batch, accountID, senderSessionID, 0)
 	require.NoError(t, pool.SendBatch(t.Context(), batch).Close())
 }
 
-func waitForSignal(t *testing.T, signals <-chan struct{}) {
+func waitForSignal[Value any](t *testing.T, signals <-chan Value) {
 	t.Helper()
 	select {
 	case <-signals:

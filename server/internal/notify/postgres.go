@@ -22,11 +22,14 @@ const (
 type event struct {
 	AccountID       uuid.UUID `json:"accountId"`
 	SenderSessionID uuid.UUID `json:"senderSessionId"`
+	AfterSequence   int64     `json:"afterSequence"`
 }
 
 // QueueRecordsChanged adds a statement to batch that, on commit, signals every session of accountID except senderSessionID.
-func QueueRecordsChanged(batch *pgx.Batch, accountID, senderSessionID uuid.UUID) {
-	batch.Queue(`SELECT pg_notify($1, $2::json::text)`, recordsChangedChannel, event{AccountID: accountID, SenderSessionID: senderSessionID})
+// afterSequence is the account's last sequence number before the change.
+func QueueRecordsChanged(batch *pgx.Batch, accountID, senderSessionID uuid.UUID, afterSequence int64) {
+	batch.Queue(`SELECT pg_notify($1, $2::json::text)`, recordsChangedChannel,
+		event{AccountID: accountID, SenderSessionID: senderSessionID, AfterSequence: afterSequence})
 }
 
 // Listen returns a Hub that receives notifications on a dedicated connection until its Close.

@@ -71,7 +71,7 @@ func (c *changeSet) saveChanges(ctx context.Context, batch *pgx.Batch, senderSes
 			displaced.reason, time.UnixMilli(displaced.editTime), c.now)
 	}
 	batch.Queue(`UPDATE account_sequences SET last_sequence = last_sequence + $2 WHERE owner_id = $1`, c.ownerID, len(changedRecords))
-	notify.QueueRecordsChanged(batch, c.ownerID, senderSessionID)
+	notify.QueueRecordsChanged(batch, c.ownerID, senderSessionID, c.lastSequence)
 	if err := c.tx.SendBatch(ctx, batch).Close(); err != nil {
 		return fmt.Errorf("write changes of ownerID %s: %w", c.ownerID, err)
 	}

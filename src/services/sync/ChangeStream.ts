@@ -7,7 +7,7 @@ interface ChangeStreamOptions {
   openSocket: OpenSocket;
   /** `isReconnection` is true when an earlier connection or attempt failed. */
   onOpen(isReconnection: boolean): void;
-  onChanges(): void;
+  onMessage(json: string): void;
   onDisconnect(): void;
 }
 
@@ -20,7 +20,7 @@ export class ChangeStream {
 
   connect(): void {
     this.disconnect();
-    const { serverUrl, token, openSocket, onOpen, onChanges, onDisconnect } = this.options;
+    const { serverUrl, token, openSocket, onOpen, onMessage, onDisconnect } = this.options;
     const url = `${serverUrl.replace(/^http/, 'ws')}/changes/stream`;
 
     const closeSocket = openSocket(url, ['sheaf.v1', `bearer.${token}`], {
@@ -28,7 +28,7 @@ export class ChangeStream {
         onOpen(this.backoff.hasFailed());
         this.backoff.resetFailures();
       },
-      onMessage: onChanges,
+      onMessage,
       onClose: () => {
         // A socket that `disconnect` closed also reports here.
         if (this.closeSocket !== closeSocket) return;

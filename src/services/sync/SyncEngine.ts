@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ServerUnreachableError } from '../../api/apiErrors';
+import type { StreamMessage } from '../../api/replicationApi';
 import { coalesceRuns } from '../../domain/async/coalesceRuns';
 import { getUserMessage, logUnexpectedError } from '../../domain/errors';
 import type { SyncStatus } from '../../domain/sync/summarizeSync';
@@ -15,6 +16,8 @@ export class SyncEngine {
   private readonly mutex = new Mutex();
   private readonly backoff = new BackoffTimer(() => void this.synchronize());
   private isStopped = false;
+  /** True after a complete cycle. Otherwise the replica may hold acknowledged edits that are ahead of its cursor. */
+  private isUpToDate = false;
 
   /** Runs a cycle that starts after this call. It never rejects: a failure is reported through `status`. */
   readonly synchronize = coalesceRuns(() => this.runCycle(), this.mutex);
@@ -27,6 +30,21 @@ export class SyncEngine {
   /** Starts a cycle unless a retry is already scheduled. */
   requestSync(): void {
     if (!this.backoff.isRetryScheduled()) void this.synchronize();
+  }
+
+  /** Stores the changes that the server pushed, which saves a request. A cycle pulls whatever is still missing. */
+  async receiveMessage({ since, feed }: StreamMessage): Promise<void> {
+    const { store } = this.dependencies;
+    let needsPull = true;
+    try {
+      await this.mutex.runExclusive(async () => {
+        if (this.isStopped || !this.isUpToDate || since !== store.getCursor()) return;
+        await store.applyPulledPage(feed);
+        needsPull = feed.hasMore;
+      });
+    } finally {
+      if (needsPull) this.requestSync();
+    }
   }
 
   /** Resets the attempts of the actions with `counters`, by default all failed ones, and runs a cycle. */
@@ -60,12 +78,14 @@ export class SyncEngine {
     if (!platform.network.getState().isConnected) return this.setPhase('offline');
 
     try {
+      this.isUpToDate = false;
       // Without a cursor, a device could not detect that a restore lost what it pushed.
       if (store.getCursor() === null) await this.pull();
       do {
         await this.push();
         await this.pull();
       } while (!this.isStopped && queue.entries.getState().some(entry => entry.failureMessage === null));
+      this.isUpToDate = true;
       this.backoff.resetFailures();
       this.setPhase('idle');
     } catch (error) {

@@ -1,8 +1,9 @@
+import { parseStreamMessage } from '../../api/replicationApi';
 import { isOnlineInForeground, subscribeToAvailability } from '../workspace/availability';
 import type { Workspace } from '../workspace/Workspace';
 import { ChangeStream } from './ChangeStream';
 
-/** Synchronizes at start-up, after each commit, on the server's signal, on reconnection and on foregrounding. */
+/** Synchronizes at start-up, after each commit, on the server's message, on reconnection and on foregrounding. */
 export function startAutomaticSync(workspace: Workspace): void {
   const { account, platform, store, sync } = workspace;
   const retryFailedActions = (): void => workspace.runInBackground('Retry failed actions', () => sync.retryActions());
@@ -12,7 +13,8 @@ export function startAutomaticSync(workspace: Workspace): void {
     token: workspace.sessionToken,
     openSocket: platform.openSocket,
     onOpen: isReconnection => (isReconnection ? retryFailedActions() : sync.requestSync()),
-    onChanges: () => sync.requestSync(),
+    onMessage: json =>
+      workspace.runInBackground('Receive stream message', async () => sync.receiveMessage(parseStreamMessage(json))),
     // The cycle detects a revoked session, and serves as polling where a proxy blocks WebSockets.
     onDisconnect: () => sync.requestSync(),
   });

@@ -1,6 +1,7 @@
 import axios, { AxiosError } from 'axios';
 import { logIn } from '../../../src/api/authApi';
 import { createApiClient } from '../../../src/api/createApiClient';
+import { fetchChanges, type StreamMessage } from '../../../src/api/replicationApi';
 import { entityNames } from '../../../src/domain/records/recordDefaults';
 import type { EntityName } from '../../../src/domain/records/recordTypes';
 import type { PasswordCredentials } from '../../../src/services/session/authenticate';
@@ -24,6 +25,7 @@ export class SimulatedDevice {
   /** The outcome of each next request. Null, like an empty list, lets the request through. */
   plannedFaults: ((typeof networkFaults)[number] | null)[] = [];
   private session;
+  private delayedMessage: StreamMessage | null = null;
 
   constructor(private readonly credentials: PasswordCredentials) {}
 
@@ -41,6 +43,18 @@ export class SimulatedDevice {
       onUnauthorized: () => (this.isSessionExpired = true),
     });
     this.workspace.api.defaults.adapter = config => this.sendWithFault(config);
+  }
+
+  /** Delivers the stream message of the previous call, which is stale by now, and builds the next one. */
+  async deliverDelayedMessage() {
+    const { api, store, sync } = this.workspace;
+    if (this.delayedMessage) {
+      // A later step runs the cycle that the engine requests, so that the seed alone fixes the order.
+      const requestSync = jest.spyOn(sync, 'requestSync').mockImplementation();
+      await sync.receiveMessage(this.delayedMessage).finally(() => requestSync.mockRestore());
+    }
+    const since = store.getCursor();
+    this.delayedMessage = since === null ? null : { since, feed: await fetchChanges(api, since) };
   }
 
   /** Records come in insertion order, which depends on the seed and not on random ids. */

@@ -11,7 +11,7 @@ import { findTexts, TextLedger } from './TextLedger';
 import { listUserSteps } from './userSteps';
 
 const DEVICE_COUNT = 3;
-const STEP_COUNT = 120;
+const STEP_COUNT = 150;
 const HOUR_MS = 3_600_000;
 const CLOCK_OFFSETS_MS = [0, HOUR_MS, -HOUR_MS, Date.UTC(2050, 0) - Date.now()];
 
@@ -60,11 +60,14 @@ export class Simulation {
   }
 
   private async runOrdinaryStep(device: SimulatedDevice) {
-    const isSyncStep = this.random.getFraction() < 0.3;
+    const isSyncStep = this.random.getFraction() < 0.45;
     await this.runStep(
       device,
       isSyncStep
-        ? [['synchronize', () => device.workspace.sync.synchronize()]]
+        ? [
+            ['synchronize', () => device.workspace.sync.synchronize()],
+            ['deliverDelayedMessage', () => device.deliverDelayedMessage()],
+          ]
         : await listUserSteps(device, this.random, this.ledger),
     );
   }
