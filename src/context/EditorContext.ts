@@ -11,7 +11,7 @@ export interface Editor {
   /** Runs `command` at once, and shows its failure in a toast. */
   runCommand(command: (session: EditorSession) => unknown): void;
   /** Shows a sheet over the editor. The caret is kept, and editing resumes when the sheet closes. */
-  openSheet(renderSheet: SheetRenderer, options?: { keepsKeyboard: boolean }): void;
+  openSheet(renderSheet: SheetRenderer): void;
 }
 
 export const EditorContext = createContext<Editor | null>(null);

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { radius, sizes, spacing, type Tone } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
@@ -14,21 +15,23 @@ export interface GridTile {
   detail?: string;
   icon: IconName;
   tone?: Tone;
+  isHighlighted?: boolean;
   onPress(): void;
 }
 
 const NARROW_WINDOW_WIDTH = 350;
 
-/** A labelled two-column grid of small cards. */
-export function TileGrid({ label, tiles }: { label: string; tiles: readonly GridTile[] }): ReactElement {
+/** A two-column grid of small cards. */
+export function TileGrid({ label, tiles }: { label?: string; tiles: readonly GridTile[] }): ReactElement {
+  const styles = useStyles();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View style={styles.group}>
-      <GroupLabel>{label}</GroupLabel>
+      {label ? <GroupLabel>{label}</GroupLabel> : null}
       <View style={styles.grid}>
         {tiles.map(tile => (
           <Touchable key={tile.label} onPress={() => tile.onPress()} style={styles.cell}>
-            <Card isPadded={false} style={styles.tile}>
+            <Card isPadded={false} style={[styles.tile, tile.isHighlighted && styles.highlighted]}>
               <IconTile icon={tile.icon} tone={tile.tone} />
               <View style={styles.texts}>
                 <AppText variant={isNarrow ? 'label' : 'secondaryStrong'}>{tile.label}</AppText>
@@ -46,7 +49,7 @@ export function TileGrid({ label, tiles }: { label: string; tiles: readonly Grid
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   group: { gap: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '50%', padding: spacing.xs },
@@ -59,5 +62,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.button,
   },
+  highlighted: { borderColor: colors.primary },
   texts: { flex: 1 },
-});
+}));

@@ -24,9 +24,9 @@ export function EditorProvider({ session, isReadOnly, children }: EditorProvider
       session,
       isReadOnly,
       runCommand: command => runOperation(async () => command(session)),
-      openSheet(render, options) {
+      openSheet(render) {
         session.state.setState({ isSheetOpen: true });
-        if (!options?.keepsKeyboard) Keyboard.dismiss();
+        Keyboard.dismiss();
         openedSheetCount.current += 1;
         setSheet({ key: openedSheetCount.current, render });
       },

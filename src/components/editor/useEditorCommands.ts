@@ -20,9 +20,11 @@ export const editorShortcuts = typingTools.filter(tool => tool.shortcut).map(des
 export function useEditorCommands(pageActions: readonly PageAction[]): void {
   const editor = useEditor();
   const hasCaret = useEditorState(({ caret }) => caret !== null);
+  const isInCaption = useEditorState(() => Boolean(editor.session.getActiveBlock()?.mediaId));
   // The title and the fields of a sheet keep the system's own undo.
   const isOtherFieldActive = useEditorState(({ isTitleFocused, isSheetOpen }) => isTitleFocused || isSheetOpen);
-  const toolCommands = (hasCaret ? typingTools : historyTools).map(tool => ({
+  const tools = hasCaret ? typingTools.filter(tool => tool !== convert || !isInCaption) : historyTools;
+  const toolCommands = tools.map(tool => ({
     ...describeTool(tool),
     run: () => tool.run(editor),
   }));

@@ -1,3 +1,4 @@
+import { contentFormats } from '../blocks/blockContent';
 import { TAG_CHARACTER } from '../inline/inlineLexer';
 import { parseInline } from '../inline/parseInline';
 import type { BlockType } from '../records/recordTypes';
@@ -22,6 +23,15 @@ const shortcuts: { marker: string; type: BlockType }[] = [
   { marker: '```', type: 'code' },
   { marker: '$$ ', type: 'math' },
 ];
+
+const straightQuotes = new Map([
+  ['‘', "'"],
+  ['’', "'"],
+  ['‚', "'"],
+  ['“', '"'],
+  ['”', '"'],
+  ['„', '"'],
+]);
 
 const PAGE_QUERY_PATTERN = /\[\[([^[\]|\n]*)$/;
 const TAG_QUERY_PATTERN = new RegExp(`(?:^|[\\s(])#((?:${TAG_CHARACTER}|/)*)$`);
@@ -54,6 +64,18 @@ function isInsideCodeOrUrl(text: string, offset: number): boolean {
 
 export function isSlashCommand(text: string, { start, insertedText }: TextChange): boolean {
   return insertedText === '/' && /^\s?$/.test(text.charAt(start - 1)) && !isInsideCodeOrUrl(text, start);
+}
+
+/**
+ * Reverts iOS's Smart Punctuation for one key typed into `source`, when that is code or math. TextInput has no prop that
+ * disables it. A paste is longer than one character, so it is not changed.
+ */
+export function revertSmartPunctuation(type: BlockType, source: string, change: TextChange): TextChange {
+  const isJoinedDash = change.insertedText === '—' && source.slice(change.start, change.end) === '-';
+  const insertedText = isJoinedDash ? '--' : straightQuotes.get(change.insertedText);
+  if (insertedText === undefined) return change;
+  const isCode = contentFormats[type] === 'verbatim' || isInsideCodeOrUrl(source, change.start);
+  return isCode ? { ...change, insertedText } : change;
 }
 
 /** Returns the unfinished `[[` link or `#` tag that ends at `offset`, with the range that a choice replaces. */

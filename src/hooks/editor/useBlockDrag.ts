@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
-import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+import { Keyboard } from 'react-native';
+import { GestureStateManager, usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useEditor } from '../../context/EditorContext';
@@ -34,20 +35,32 @@ const DISTANCE_PER_INDENT_LEVEL = 40;
 
 /**
  * A long press lifts a block with its descendants; releasing it without a move selects it. The gesture belongs to the
- * list, because a row is recycled when it scrolls away. It is off while typing, when a long press selects text.
+ * list, because a row is recycled when it scrolls away.
  */
 export function useBlockDrag(listRef: RefObject<BlockListRef | null>): BlockDrag {
   const { session, isReadOnly } = useEditor();
-  const isTyping = useEditorState(({ caret, isTitleFocused }) => caret !== null || isTitleFocused);
   const isDragging = useEditorState(({ draggedIds }) => draggedIds.size > 0);
   const pointer = useSharedValue({ y: 0, translationX: 0, translationY: 0 });
   const indicator = useSharedValue<{ y: number; indentLevel: number } | null>(null);
   const dropTargetRef = useRef<DropTarget | null>(null);
 
-  function liftBlocks(y: number): void {
-    const { rows, selectedIds } = session.state.getState();
+  function findDraggableRow(y: number): EditorRow | null {
+    const { rows, caret } = session.state.getState();
     const row = listRef.current && rows[findRowIndex(listRef.current, y, rows.length)];
+    return row && row.blockId !== caret?.blockId ? row : null;
+  }
+
+  /** On the title and on the block being edited, a long press belongs to the input, which selects text. */
+  function failOutsideDraggableRow(y: number, handlerTag: number): void {
+    if (!findDraggableRow(y)) GestureStateManager.fail(handlerTag);
+  }
+
+  function liftBlocks(y: number): void {
+    const row = findDraggableRow(y);
     if (!row) return;
+    Keyboard.dismiss();
+    session.setCaret(null);
+    const { selectedIds } = session.state.getState();
     const blocks = listSubtrees(
       session.document.listBlocks(),
       selectedIds.has(row.blockId) ? selectedIds : [row.blockId],
@@ -92,8 +105,12 @@ export function useBlockDrag(listRef: RefObject<BlockListRef | null>): BlockDrag
   }, [isDragging, indicator, listRef, pointer, session]);
 
   const gesture = usePanGesture({
-    enabled: !isReadOnly && !isTyping,
+    enabled: !isReadOnly,
     activateAfterLongPress: LONG_PRESS_MS,
+    onBegin: ({ y, handlerTag }) => {
+      'worklet';
+      scheduleOnRN(failOutsideDraggableRow, y, handlerTag);
+    },
     onActivate: ({ y }) => {
       'worklet';
       pointer.value = { y, translationX: 0, translationY: 0 };

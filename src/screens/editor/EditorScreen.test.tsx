@@ -1,5 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
+import { BackHandler } from 'react-native';
+import { formatOutline } from '../../../test/support/editor';
 import { openTestWorkspace } from '../../../test/support/openTestWorkspace';
 import { addPage, buildRecord, readBlockTexts } from '../../../test/support/records';
 import { renderInWorkspace } from '../../../test/support/renderInWorkspace';
@@ -8,6 +10,7 @@ import { TextBlockFrame } from '../../components/markdown/TextBlockFrame';
 import { createRecord } from '../../domain/records/recordChanges';
 import type { Page } from '../../domain/records/recordTypes';
 import { getWorkspaceQueryClient } from '../../services/workspace/queryClient';
+import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { EditorScreen } from './EditorScreen';
 
 // Counts renders. Every textual block renders one frame.
@@ -38,6 +41,14 @@ async function renderEditor(texts: string[], pageFields: Partial<Page> = {}) {
 
 function pressWord(word: string) {
   return act(async () => fireEvent.press(screen.getByText(word)));
+}
+
+/** Appends each character as a soft keyboard does: as changed text, without a key event. */
+async function typeText(text: string) {
+  for (const character of text) {
+    const input = screen.getByLabelText('Block text');
+    await act(async () => fireEvent.changeText(input, input.props.value + character));
+  }
 }
 
 it('puts the caret after the tapped word in the source', async () => {
@@ -76,6 +87,47 @@ it('unmounts the previous input only after the next one has the focus', async ()
   fireEvent(screen.getByDisplayValue('two'), 'focus');
 
   expect(screen.queryByDisplayValue('one')).toBeNull();
+});
+
+describe('slash menu', () => {
+  it('filters the kinds by the text that is typed into the block', async () => {
+    await renderEditor(['one']);
+    await pressWord('one');
+
+    await typeText(' /quo');
+
+    expect(within(screen.getByLabelText('Suggestions')).getByRole('button')).toHaveTextContent(/Quote$/);
+  });
+
+  it('adds the first match on Enter', async () => {
+    const { workspace, pageId } = await renderEditor(['one']);
+    await pressWord('one');
+
+    await typeText(' /quo\nsaid');
+
+    await waitFor(async () =>
+      expect(formatOutline(await listPageBlocks(workspace.database, pageId))).toEqual(['text: one ', 'quote: said']),
+    );
+  });
+
+  it('keeps a command without a match as text on Enter', async () => {
+    const { workspace, pageId } = await renderEditor(['one']);
+    await pressWord('one');
+
+    await typeText(' /usr\ntwo');
+
+    await waitFor(async () => expect(await readBlockTexts(workspace, pageId)).toEqual(['one /usr', 'two']));
+  });
+});
+
+it('ends editing on the hardware back button', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderEditor(['one']);
+  await pressWord('one');
+
+  await act(async () => addListener.mock.calls.findLast(([, handleBack]) => handleBack()));
+
+  expect(screen.queryByLabelText('Block text')).toBeNull();
 });
 
 it('saves on unmount', async () => {

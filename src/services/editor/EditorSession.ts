@@ -138,7 +138,7 @@ export class EditorSession {
     const focusRequestCount = previous.focusRequestCount + 1;
     this.state.setState(
       caret
-        ? { caret, isCaretRequested: true, focusRequestCount, selectedIds: NO_IDS }
+        ? { caret, isCaretRequested: true, focusRequestCount, slashOffset: null, selectedIds: NO_IDS }
         : { caret, focusedRowKey: null },
     );
     if (caret?.blockId !== previous.caret?.blockId) this.document.setTypingBlock(null);

@@ -3,8 +3,9 @@ import { mergeContent } from '../../domain/editor/contentEdits';
 import { countChangedCharacters, diffText, widenToSelection, type TextChange } from '../../domain/editor/diffText';
 import type { Caret, TextRange } from '../../domain/editor/editTypes';
 import { joinBackward } from '../../domain/editor/splitAndJoin';
+import { revertSmartPunctuation } from '../../domain/editor/typingRules';
 import { getBlockText } from '../../domain/pages/pageText';
-import { applyTextChange } from './applyTextChange';
+import { applyTextChange, type EnterHandler } from './applyTextChange';
 import type { EditorSession } from './EditorSession';
 
 /** Text that the native input held when the editor replaced it. */
@@ -25,26 +26,27 @@ export class InputController {
   private isDeletionExpected = false;
   private unmatchedDeletionTimeMs = -Infinity;
 
-  constructor(private readonly session: EditorSession) {}
+  constructor(
+    private readonly session: EditorSession,
+    private readonly handleEnter?: EnterHandler,
+  ) {}
 
-  /** Returns true when the change typed the "/" that opens the block menu. */
-  handleChangeText(rowKey: string, text: string): boolean {
+  handleChangeText(rowKey: string, text: string): void {
     const { session } = this;
     const caret = this.getCaret(rowKey);
     const block = session.getActiveBlock();
-    if (!caret || !block) {
-      this.applyLateText(rowKey, text);
-      return false;
-    }
+    if (!caret || !block) return this.applyLateText(rowKey, text);
 
-    const { change, inputCaretOffset } = this.resolveChange(getBlockText(block), text, caret);
+    const source = getBlockText(block);
+    const { change, inputCaretOffset } = this.resolveChange(source, text, caret);
     const isUnmatchedDeletion = change.insertedText === '' && !this.isDeletionExpected;
     this.unmatchedDeletionTimeMs = isUnmatchedDeletion ? this.getTime() : -Infinity;
     this.isDeletionExpected = false;
 
-    const opensMenu = countChangedCharacters(change) > 0 && applyTextChange(session, change);
+    if (countChangedCharacters(change) > 0) {
+      applyTextChange(session, revertSmartPunctuation(block.type, source, change), this.handleEnter);
+    }
     this.trackReplacement(text, inputCaretOffset);
-    return opensMenu;
   }
 
   handleSelectionChange(rowKey: string, { start, end }: TextRange): void {

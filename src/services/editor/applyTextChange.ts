@@ -15,6 +15,9 @@ import { getCopiedResolvers } from './copyBlocks';
 import type { EditorSession } from './EditorSession';
 import { bindLinksByTitle, restoreCopiedBindings } from './linkBinding';
 
+/** Returns true when it has handled Enter, which then does not split the block. */
+export type EnterHandler = (session: EditorSession) => boolean;
+
 /** Enter on a second empty line at the end of code or math leaves the block. */
 const VERBATIM_EXIT = '\n\n\n';
 /** iOS's Smart Punctuation turns the first two hyphens into an em dash. */
@@ -45,9 +48,10 @@ function insertText(session: EditorSession, block: Block, change: TextChange): v
   if (touchesLink) bindLinksByTitle(session, [typedBlock]);
 }
 
-function pressEnter(session: EditorSession, block: Block, change: TextChange): void {
+function pressEnter(session: EditorSession, block: Block, change: TextChange, handleEnter?: EnterHandler): void {
   const [textBefore = '', textAfter = ''] = change.insertedText.split('\n');
   insertText(session, block, { ...change, insertedText: textBefore });
+  if (textAfter === '' && handleEnter?.(session)) return;
   const { caret, foldedIds } = session.state.getState();
   if (caret) session.applyEdit(splitBlock(session.document.listBlocks(), caret, foldedIds));
   if (textAfter !== '') applyTextChange(session, { start: 0, end: 0, insertedText: textAfter });
@@ -61,13 +65,10 @@ function continueBelow(session: EditorSession, block: Block): void {
   session.applyEdit({ ...edit, blocks: [block, ...edit.blocks] });
 }
 
-/**
- * Applies a change of the active block's source: typing, Enter, a conversion shortcut or a paste.
- * Returns true when it typed the "/" that opens the block menu.
- */
-export function applyTextChange(session: EditorSession, change: TextChange): boolean {
+/** Applies a change of the active block's source: typing, Enter, a conversion shortcut or a paste. */
+export function applyTextChange(session: EditorSession, change: TextChange, handleEnter?: EnterHandler): void {
   const activeBlock = session.getActiveBlock();
-  if (!activeBlock) return false;
+  if (!activeBlock) return;
   const block = { ...activeBlock, deletedAt: null };
   // Another device may have deleted the block while this change was on its way from the keyboard.
   if (activeBlock.deletedAt !== null) session.applyTyping(block);
@@ -82,7 +83,7 @@ export function applyTextChange(session: EditorSession, change: TextChange): boo
     if (isExit) continueBelow(session, mergeContent(block, { text: text.slice(0, -VERBATIM_EXIT.length) }));
     else insertText(session, block, change);
   } else if (isEnterKey(insertedText)) {
-    pressEnter(session, block, change);
+    pressEnter(session, block, change, handleEnter);
   } else if (insertedText.includes('\n') && block.type !== 'quote') {
     pasteBlocks(session, block.id, change, parseMarkdown(insertedText, getCopiedResolvers(session.workspace)));
   } else if (block.type === 'text' && DIVIDER_SHORTCUTS.includes(text) && insertedText !== '') {
@@ -95,7 +96,6 @@ export function applyTextChange(session: EditorSession, change: TextChange): boo
     session.applyEdit({ blocks: [convertedBlock], caret: createCaret(block.id, caretOffset - markerLength) });
   } else {
     insertText(session, block, change);
-    return isSlashCommand(text, change);
+    if (isSlashCommand(text, change)) session.state.setState({ slashOffset: change.start });
   }
-  return false;
 }

@@ -11,7 +11,7 @@ import {
   outdentBlocks,
 } from '../../domain/editor/outlineEdits';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
-import { addBlock, convertTargets, deleteTargets } from './blockCommands';
+import { addBlock, convertTargets, deleteTargets, selectBlocks } from './blockCommands';
 import { EditorSession } from './EditorSession';
 
 const child = { content: { text: 'child' }, indentLevel: 1 };
@@ -41,15 +41,29 @@ it('deletes an empty block from the toolbar, without a key event, and continues 
 });
 
 it.each([
-  ['/h', 0, ['h1: ']],
-  ['/htitle', 0, ['h1: title']],
-  ['a /h', 2, ['text: a ', 'h1: ']],
-])('removes the slash command in "%s" when a kind is chosen', async (text, start, expectedOutline) => {
-  const editor = await openTestEditor([text]);
+  ['', 0, ['h1: ']],
+  ['title', 0, ['h1: title']],
+  ['a ', 2, ['text: a ', 'h1: ']],
+])(
+  'removes a slash command typed into "%s" at offset %d when a kind is chosen',
+  async (text, offset, expectedOutline) => {
+    const editor = await openTestEditor([text]);
+    editor.selectRange(offset);
+    editor.typeText('/h');
 
-  addBlock(editor.session, { type: 'h1', content: { text: '' } }, { start, end: start + 2 });
+    addBlock(editor.session, { type: 'h1', content: { text: '' } });
 
-  expect(editor.getOutline()).toEqual(expectedOutline);
+    expect(editor.getOutline()).toEqual(expectedOutline);
+  },
+);
+
+it('leaves a block with a file unchanged when a selection is converted', async () => {
+  const editor = await openTestEditor([{ type: 'image', mediaId: 'photo', content: { text: 'caption' } }, 'a']);
+  selectBlocks(editor.session, [editor.getBlock(0).id, editor.getBlock(1).id]);
+
+  convertTargets(editor.session, 'quote');
+
+  expect(editor.getOutline()).toEqual(['image: caption', 'quote: a']);
 });
 
 it('keeps the cells of a table that is converted to text', async () => {

@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import { isTextual, type BlockBody } from '../../domain/blocks/blockContent';
 import { convertBlock, mergeContent, replaceRange } from '../../domain/editor/contentEdits';
-import { createCaret, type TextRange } from '../../domain/editor/editTypes';
+import { createCaret } from '../../domain/editor/editTypes';
 import { flattenContent } from '../../domain/editor/flattenContent';
 import { createBlock, insertBlock, positionBlocks } from '../../domain/editor/insertBlocks';
 import { findBlockIndex, getSubtreeEndIndex, listAncestorIds, listSubtrees } from '../../domain/editor/outline';
@@ -11,6 +11,7 @@ import type { Block, BlockType } from '../../domain/records/recordTypes';
 import type { ImportedMedia } from '../media/importMedia';
 import type { EditorSession } from './EditorSession';
 import { NO_IDS } from './editorState';
+import { findSlashCommand } from './findSlashCommand';
 
 /** Returns the blocks that a command acts on: the selected ones, or else the active one. */
 export function getTargetIds({ state }: EditorSession): string[] {
@@ -40,21 +41,22 @@ export function startParagraph(session: EditorSession, edge: 'start' | 'end'): v
 }
 
 /**
- * Adds a block from the block menu, and removes the typed `commandRange`. An empty block becomes the new one, a command
+ * Adds a block from the block menu, and removes the typed slash command. An empty block becomes the new one, a command
  * at the start converts its block, and otherwise the new block goes below.
  */
-export function addBlock(session: EditorSession, body: BlockBody, commandRange?: TextRange): void {
+export function addBlock(session: EditorSession, body: BlockBody): void {
   const activeBlock = session.getActiveBlock();
   if (!activeBlock) return;
   const blocks = session.document.listBlocks();
   const { id, pageId, indentLevel } = activeBlock;
-  let block = commandRange
-    ? mergeContent(activeBlock, { text: replaceRange(getBlockText(activeBlock), commandRange, '') })
+  const command = findSlashCommand(session);
+  let block = command
+    ? mergeContent(activeBlock, { text: replaceRange(getBlockText(activeBlock), command, '') })
     : activeBlock;
 
   const addedBlocks: Block[] = [];
   if (isTextual(block.type) && getBlockText(block) === '') block = { ...convertBlock(block, body.type), ...body };
-  else if (commandRange?.start === 0 && isTextual(body.type)) block = convertBlock(block, body.type);
+  else if (command?.start === 0 && isTextual(body.type)) block = convertBlock(block, body.type);
   else addedBlocks.push(createBlock(pageId, { ...body, indentLevel }));
   if (body.type === 'divider') addedBlocks.push(createBlock(pageId, { indentLevel }));
 
@@ -67,12 +69,18 @@ export function addBlock(session: EditorSession, body: BlockBody, commandRange?:
   });
 }
 
-/** A table, event, embed or summary converts through its text. A block with a file stays as it is. */
+/** Returns the target blocks that convert to another kind. A block with a file does not, because the file would be lost. */
+export function listConvertibleTargets(session: EditorSession): Block[] {
+  return getTargetIds(session)
+    .flatMap(id => session.document.getBlock(id) ?? [])
+    .filter(block => block.mediaId === null);
+}
+
+/** A table, event, embed or summary converts through its text. */
 export function convertTargets(session: EditorSession, type: BlockType): void {
-  const blocks = getTargetIds(session).flatMap(id => session.document.getBlock(id) ?? []);
-  const textBlocks = blocks
-    .filter(block => block.mediaId === null)
-    .map(block => (isTextual(block.type) ? block : { ...block, content: flattenContent(block) }));
+  const textBlocks = listConvertibleTargets(session).map(block =>
+    isTextual(block.type) ? block : { ...block, content: flattenContent(block) },
+  );
   session.applyEdit({ blocks: textBlocks.map(block => convertBlock(block, type)) });
 }
 

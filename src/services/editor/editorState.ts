@@ -25,6 +25,8 @@ export interface EditorState {
   focusRequestCount: number;
   /** The row whose input last took the focus. That input stays mounted until the next one has it. */
   focusedRowKey: string | null;
+  /** The offset of the typed "/" that opened the block menu in the active block. */
+  slashOffset: number | null;
   selectedIds: ReadonlySet<string>;
   draggedIds: ReadonlySet<string>;
   highlightedBlockId: string | null;
@@ -48,6 +50,7 @@ export const initialEditorState: EditorState = {
   isCaretRequested: false,
   focusRequestCount: 0,
   focusedRowKey: null,
+  slashOffset: null,
   selectedIds: NO_IDS,
   draggedIds: NO_IDS,
   highlightedBlockId: null,

@@ -1,5 +1,6 @@
 import { openTestEditor } from '../../../test/support/editor';
 import { readBlockTexts } from '../../../test/support/records';
+import { findSlashCommand } from './findSlashCommand';
 
 describe('Enter', () => {
   it('splits the block when it arrives only as "\\n" in the text', async () => {
@@ -151,16 +152,68 @@ describe('shortcuts', () => {
 
     expect(editor.getOutline()).toEqual(['text: - ']);
   });
+});
 
+describe('slash command', () => {
   it.each([
-    ['', true],
-    ['a ', true],
-    ['and', false],
-    ['`a ', false],
-  ])('"/" after "%s" opens the block menu: %s', async (text, expected) => {
-    const editor = await openTestEditor([text]);
+    ['/', ''],
+    ['a /heading 2', 'heading 2'],
+  ])('has the text after the slash in "%s" as its query', async (text, expectedQuery) => {
+    const editor = await openTestEditor();
 
-    expect(editor.insertText('/')).toBe(expected);
+    editor.typeText(text);
+
+    expect(findSlashCommand(editor.session)?.query).toBe(expectedQuery);
+  });
+
+  it.each(['and/or', '`a /b', '1 / 2', '/quote\n'])('is not open after "%s"', async text => {
+    const editor = await openTestEditor();
+
+    editor.typeText(text);
+
+    expect(findSlashCommand(editor.session)).toBeUndefined();
+  });
+
+  it('does not open for a slash that the block already had', async () => {
+    const editor = await openTestEditor(['see /cod']);
+
+    editor.typeText('e');
+
+    expect(findSlashCommand(editor.session)).toBeUndefined();
+  });
+});
+
+describe('Smart Punctuation', () => {
+  it.each(['code', 'math'] as const)('types straight quotes in %s', async type => {
+    const editor = await openTestEditor([{ type }]);
+
+    editor.typeText('“a” ‘b’');
+
+    expect(editor.getOutline()).toEqual([`${type}: "a" 'b'`]);
+  });
+
+  it('keeps two hyphens in code, also when the next key arrives before the input was updated', async () => {
+    const editor = await openTestEditor([{ type: 'code' }]);
+
+    ['-', '—', '—v'].forEach(editor.reportText);
+
+    expect(editor.getOutline()).toEqual(['code: --v']);
+  });
+
+  it('is reverted only inside the inline code of a paragraph', async () => {
+    const editor = await openTestEditor();
+
+    editor.typeText('“a” `“b”`');
+
+    expect(editor.getOutline()).toEqual(['text: “a” `"b"`']);
+  });
+
+  it('keeps the curly quotes of pasted code', async () => {
+    const editor = await openTestEditor([{ type: 'code' }]);
+
+    editor.insertText('“a”');
+
+    expect(editor.getOutline()).toEqual(['code: “a”']);
   });
 });
 

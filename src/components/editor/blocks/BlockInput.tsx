@@ -7,7 +7,7 @@ import { useEditorState, useIsActive } from '../../../hooks/editor/useEditorStat
 import { useInputFocus } from '../../../hooks/editor/useInputFocus';
 import { InputController } from '../../../services/editor/InputController';
 import { EditorInput } from '../EditorInput';
-import { SlashMenuSheet } from '../sheets/BlockMenuSheet';
+import { submitSlashCommand } from '../kinds/addBlockOfKind';
 
 interface BlockInputProps {
   rowKey: string;
@@ -16,8 +16,8 @@ interface BlockInputProps {
 }
 
 export function BlockInput({ rowKey, block, placeholder }: BlockInputProps): ReactElement {
-  const { session, runCommand, openSheet } = useEditor();
-  const controller = useMemo(() => new InputController(session), [session]);
+  const { session, runCommand } = useEditor();
+  const controller = useMemo(() => new InputController(session, submitSlashCommand), [session]);
   const isActive = useIsActive(block.id);
   const focusProps = useInputFocus(block.id, isActive);
   // A permanently controlled selection would fight the keyboard, so it is passed only after the editor has moved it.
@@ -27,16 +27,6 @@ export function BlockInput({ rowKey, block, placeholder }: BlockInputProps): Rea
     [requestedCaret],
   );
   const isProse = contentFormats[block.type] === 'inline';
-
-  function changeText(text: string): void {
-    if (!controller.handleChangeText(rowKey, text)) return;
-    const slashOffset = (session.state.getState().caret?.start ?? 1) - 1;
-    const activeBlock = session.getActiveBlock() ?? block;
-    const suffixLength = getBlockText(activeBlock).length - slashOffset - 1;
-    openSheet(onClose => <SlashMenuSheet slashOffset={slashOffset} suffixLength={suffixLength} onClose={onClose} />, {
-      keepsKeyboard: true,
-    });
-  }
 
   return (
     <EditorInput
@@ -49,7 +39,8 @@ export function BlockInput({ rowKey, block, placeholder }: BlockInputProps): Rea
       autoCapitalize={isProse ? 'sentences' : 'none'}
       autoCorrect={isProse}
       spellCheck={isProse}
-      onChangeText={text => runCommand(() => changeText(text))}
+      smartInsertDelete={isProse}
+      onChangeText={text => runCommand(() => controller.handleChangeText(rowKey, text))}
       onSelectionChange={({ nativeEvent }) => controller.handleSelectionChange(rowKey, nativeEvent.selection)}
       onKeyPress={event =>
         runCommand(() => {

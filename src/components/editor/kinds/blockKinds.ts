@@ -2,7 +2,7 @@ import type { BlockBody } from '../../../domain/blocks/blockContent';
 import { getBlockPlainText } from '../../../domain/blocks/blockText';
 import type { BlockType } from '../../../domain/records/recordTypes';
 import { aiSummaryKind } from './aiSummaryKind';
-import type { BlockKind } from './BlockKind';
+import { groupTones, type BlockKind } from './BlockKind';
 import { calloutKind } from './calloutKind';
 import { codeKind } from './codeKind';
 import { dividerKind } from './dividerKind';
@@ -67,6 +67,12 @@ export function filterBlockTypes(query: string): BlockType[] {
   return blockTypes.filter(type =>
     ` ${blockKinds[type].label} ${blockKinds[type].keywords}`.toLowerCase().includes(prefix),
   );
+}
+
+/** Returns what a menu shows for the kind. */
+export function getKindTile(type: BlockType): Required<Pick<BlockKind, 'label' | 'icon' | 'tone'>> {
+  const { label, icon, group, tone = groupTones[group] } = blockKinds[type];
+  return { label, icon, tone };
 }
 
 /** Returns the start of the block's text, or the name of its kind. */

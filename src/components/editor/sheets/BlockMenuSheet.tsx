@@ -1,17 +1,13 @@
 import { groupBy } from 'es-toolkit';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useEditor } from '../../../context/EditorContext';
 import { isTextual } from '../../../domain/blocks/blockContent';
-import { mergeContent, replaceRange } from '../../../domain/editor/contentEdits';
-import { createCaret, type TextRange } from '../../../domain/editor/editTypes';
-import { getBlockText } from '../../../domain/pages/pageText';
 import type { BlockType } from '../../../domain/records/recordTypes';
 import { useListKeys } from '../../../hooks/commands/useListKeys';
-import { useActiveBlock } from '../../../hooks/editor/useEditorState';
-import { addBlock, convertTargets } from '../../../services/editor/blockCommands';
-import { EmptyState, SearchField, Sheet, TileGrid, useSheet, type SheetController } from '../../common';
-import { groupTones } from '../kinds/BlockKind';
-import { blockKinds, blockTypes, filterBlockTypes } from '../kinds/blockKinds';
+import { convertTargets, getTargetIds, listConvertibleTargets } from '../../../services/editor/blockCommands';
+import { Banner, EmptyState, SearchField, Sheet, TileGrid, useSheet } from '../../common';
+import { addBlockOfKind } from '../kinds/addBlockOfKind';
+import { blockKinds, blockTypes, filterBlockTypes, getKindTile } from '../kinds/blockKinds';
 
 interface KindGridsProps {
   types: readonly BlockType[];
@@ -24,35 +20,23 @@ function KindGrids({ types, highlightedType, onSelect }: KindGridsProps): ReactE
     <TileGrid
       key={groupName}
       label={groupName}
-      tiles={groupTypes.map(type => {
-        const { label, icon, group, tone = groupTones[group] } = blockKinds[type];
-        return {
-          label,
-          icon,
-          tone,
-          detail: type === highlightedType ? 'Press Enter' : undefined,
-          onPress: () => onSelect(type),
-        };
-      })}
+      tiles={groupTypes.map(type => ({
+        ...getKindTile(type),
+        isHighlighted: type === highlightedType,
+        onPress: () => onSelect(type),
+      }))}
     />
   ));
 }
 
-interface BlockMenuProps {
-  sheet: SheetController;
-  query: string;
-  onChangeQuery(query: string): void;
-  commandRange?: TextRange;
-}
-
-function BlockMenu({ sheet, query, onChangeQuery, commandRange }: BlockMenuProps): ReactElement {
+export function BlockMenuSheet({ onClose }: { onClose(): void }): ReactElement {
   const { session } = useEditor();
+  const sheet = useSheet(onClose);
+  const [query, setQuery] = useState('');
   const types = filterBlockTypes(query);
 
   function selectType(type: BlockType | undefined): void {
-    if (!type) return;
-    const content = blockKinds[type].createContent?.() ?? { text: '' };
-    sheet.close(() => addBlock(session, { type, content }, commandRange));
+    if (type) sheet.close(() => addBlockOfKind(session, type));
   }
 
   const selectedIndex = useListKeys({
@@ -64,11 +48,10 @@ function BlockMenu({ sheet, query, onChangeQuery, commandRange }: BlockMenuProps
   const searchField = (
     <SearchField
       placeholder="Search blocks"
-      autoFocus={commandRange !== undefined}
       returnKeyType="done"
       submitBehavior="submit"
       value={query}
-      onChangeText={onChangeQuery}
+      onChangeText={setQuery}
       onSubmitEditing={() => selectType(types[0])}
     />
   );
@@ -87,55 +70,16 @@ function BlockMenu({ sheet, query, onChangeQuery, commandRange }: BlockMenuProps
   );
 }
 
-export function BlockMenuSheet({ onClose }: { onClose(): void }): ReactElement {
-  const [query, setQuery] = useState('');
-  return <BlockMenu sheet={useSheet(onClose)} query={query} onChangeQuery={setQuery} />;
-}
-
-interface SlashMenuSheetProps {
-  slashOffset: number;
-  /** The length of the text that followed the slash. The caret cannot bound the query, as its events arrive late. */
-  suffixLength: number;
-  onClose(): void;
-}
-
-/**
- * The menu that a typed "/" opens. Its query is the block's text after the slash, so keys typed while it opens count,
- * and closing it leaves what was typed.
- */
-export function SlashMenuSheet({ slashOffset, suffixLength, onClose }: SlashMenuSheetProps): ReactElement {
-  const { session } = useEditor();
-  const sheet = useSheet(onClose);
-  const block = useActiveBlock();
-  const blockText = block ? getBlockText(block) : '';
-  const start = slashOffset + 1;
-  const end = blockText.length - suffixLength;
-  const query = blockText.slice(start, end);
-  const isProse = query.startsWith(' ');
-  const sheetRef = sheet.ref;
-
-  useEffect(() => {
-    if (isProse) sheetRef.current?.hide();
-  }, [isProse, sheetRef]);
-
-  function changeQuery(newQuery: string): void {
-    if (!block) return;
-    const text = replaceRange(blockText, { start, end }, newQuery);
-    session.applyTyping(mergeContent(block, { text }), createCaret(block.id, start + newQuery.length));
-  }
-
-  return (
-    <BlockMenu sheet={sheet} query={query} onChangeQuery={changeQuery} commandRange={{ start: slashOffset, end }} />
-  );
-}
-
 export function ConvertSheet({ onClose }: { onClose(): void }): ReactElement {
   const { session } = useEditor();
   const sheet = useSheet(onClose);
+  const hasFiles = listConvertibleTargets(session).length < getTargetIds(session).length;
   return (
     <Sheet sheet={sheet} title="Turn into">
+      {hasFiles && <Banner tone="primary" icon="paperclip" message="Images, PDFs, audio and video stay as they are." />}
       <KindGrids
         types={blockTypes.filter(isTextual)}
+        highlightedType={session.getActiveBlock()?.type}
         onSelect={type => sheet.close(() => convertTargets(session, type))}
       />
     </Sheet>

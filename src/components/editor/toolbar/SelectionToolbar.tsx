@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useEditor } from '../../../context/EditorContext';
 import { useEditorState } from '../../../hooks/editor/useEditorState';
 import { selectBlocks } from '../../../services/editor/blockCommands';
@@ -8,21 +7,11 @@ import { AppText } from '../../common';
 import { editorTools } from './editorTools';
 import { defineMenuTool, ToolbarButton } from './ToolbarButton';
 
-/** The tools for selected blocks. Android's back button clears the selection before it leaves the page. */
+/** The tools for selected blocks. */
 export function SelectionToolbar(): ReactElement {
   const { session } = useEditor();
   const selectedCount = useEditorState(({ selectedIds }) => selectedIds.size);
   const { convert, indent, outdent, moveUp, moveDown, selectAll } = editorTools;
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        selectBlocks(session, []);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [session]),
-  );
 
   return (
     <>

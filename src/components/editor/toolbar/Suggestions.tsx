@@ -1,44 +1,33 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { radius, shadows, spacing } from '../../../constants/theme';
 import { useEditor } from '../../../context/EditorContext';
-import { createThemedStyles } from '../../../context/ThemeContext';
 import { contentFormats } from '../../../domain/blocks/blockContent';
 import { findSuggestion, type Suggestion } from '../../../domain/editor/typingRules';
 import { getBlockText, getPageTitle } from '../../../domain/pages/pageText';
-import { useListKeys } from '../../../hooks/commands/useListKeys';
 import { useActiveBlock, useEditorState } from '../../../hooks/editor/useEditorState';
 import { useMatchingTags } from '../../../hooks/editor/useMatchingTags';
 import { usePageSuggestions } from '../../../hooks/search/useIndexQueries';
+import { findSlashCommand } from '../../../services/editor/findSlashCommand';
 import { insertLinkToNewPage, insertPageLink, replaceText } from '../../../services/editor/inlineCommands';
 import { ListRow, type MenuItem } from '../../common';
 import { PageIconTile } from '../../pages/PageIconTile';
+import { filterBlockTypes } from '../kinds/blockKinds';
+import { SlashMenu } from './SlashMenu';
+import { SuggestionPanel } from './SuggestionPanel';
 
 interface SuggestionsProps {
   suggestion: Suggestion;
   onDismiss(): void;
 }
 
-/** The list's share of the window, which leaves the edited line visible above it and the keyboard. */
-const MAX_HEIGHT_FRACTION = 0.22;
-
 function SuggestionList({ items, suggestion, onDismiss }: SuggestionsProps & { items: MenuItem[] }): ReactElement {
-  const styles = useStyles();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
-  const selectedIndex = useListKeys({
-    itemCount: items.length,
-    resetKey: suggestion.query,
-    onSelect: index => items[index]?.onPress(),
-    onCancel: onDismiss,
-  });
   return (
-    <View role="group" aria-label="Suggestions" style={styles.card}>
-      <ScrollView keyboardShouldPersistTaps="always" style={{ maxHeight }}>
-        {items.map((item, index) => (
+    <SuggestionPanel query={suggestion.query} items={items} onDismiss={onDismiss}>
+      {selectedIndex =>
+        items.map((item, index) => (
           <ListRow key={index} {...item} lineCount={1} hasChevron={false} isHighlighted={index === selectedIndex} />
-        ))}
-      </ScrollView>
-    </View>
+        ))
+      }
+    </SuggestionPanel>
   );
 }
 
@@ -75,28 +64,20 @@ function TagSuggestions({ suggestion, onDismiss }: SuggestionsProps): ReactEleme
   return items.length > 0 ? <SuggestionList items={items} suggestion={suggestion} onDismiss={onDismiss} /> : null;
 }
 
-/** Offers pages after `[[` and tags after `#`. */
+/** Offers block kinds after `/`, pages after `[[` and tags after `#`. */
 export function Suggestions(): ReactElement | null {
+  const { session } = useEditor();
   const block = useActiveBlock();
+  const slashQuery = useEditorState(() => findSlashCommand(session)?.query);
   const caretOffset = useEditorState(({ caret }) => (caret && caret.start === caret.end ? caret.end : null));
   const [isDismissed, setIsDismissed] = useState(false);
   const isInline = block && contentFormats[block.type] === 'inline';
   const suggestion = isInline && caretOffset !== null ? findSuggestion(getBlockText(block), caretOffset) : null;
   if (isDismissed && !suggestion) setIsDismissed(false);
 
+  const types = slashQuery === undefined ? [] : filterBlockTypes(slashQuery);
+  if (types.length > 0) return <SlashMenu query={slashQuery ?? ''} types={types} />;
   if (!suggestion || isDismissed) return null;
   const KindSuggestions = suggestion.kind === 'page' ? PageSuggestions : TagSuggestions;
   return <KindSuggestions suggestion={suggestion} onDismiss={() => setIsDismissed(true)} />;
 }
-
-const useStyles = createThemedStyles(colors => ({
-  card: {
-    overflow: 'hidden',
-    margin: spacing.sm,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
-  },
-}));

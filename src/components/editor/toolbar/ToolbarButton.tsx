@@ -23,18 +23,20 @@ export function ToolbarButton({ tool, color = 'textSecondary', disabled }: Toolb
   );
 }
 
-/** Returns a tool that opens a menu of `tools`. */
+/** Returns a tool that opens a menu of those `tools` that can run. */
 export function defineMenuTool(title: string, tools: readonly EditorTool[]): EditorTool {
   return {
     title,
     icon: 'dots-horizontal',
     run(editor) {
-      const items = tools.map(tool => ({
-        title: tool.title,
-        icon: tool.icon,
-        isDestructive: tool === editorTools.delete,
-        onPress: () => editor.runCommand(() => tool.run(editor)),
-      }));
+      const items = tools
+        .filter(tool => tool.canRun?.(editor) ?? true)
+        .map(tool => ({
+          title: tool.title,
+          icon: tool.icon,
+          isDestructive: tool === editorTools.delete,
+          onPress: () => editor.runCommand(() => tool.run(editor)),
+        }));
       editor.openSheet(onClose => <MenuSheet title={title} items={items} onClose={onClose} />);
     },
   };

@@ -33,6 +33,7 @@ function runSelectionAction(action: SelectionAction, editor: Editor): void {
 
 function BlockTools({ onShowFormats }: { onShowFormats(): void }): ReactElement {
   const { session } = useEditor();
+  const isFirstBlock = useEditorState(({ rows, caret }) => rows[0]?.blockId === caret?.blockId);
   const type = useEditorState(() => session.getActiveBlock()?.type ?? 'text');
   const isIndented = useEditorState(() => Boolean(session.getActiveBlock()?.indentLevel));
   const canUndo = useEditorState(state => state.canUndo);
@@ -46,7 +47,7 @@ function BlockTools({ onShowFormats }: { onShowFormats(): void }): ReactElement 
       {isInline && <ToolbarButton tool={{ title: 'Formatting', icon: 'format-bold', run: onShowFormats }} />}
       {isInline && <ToolbarButton tool={type === 'todo' ? editorTools.dueDate : editorTools.todo} />}
       {isInline && <ToolbarButton tool={editorTools.pageLink} />}
-      <ToolbarButton tool={editorTools.indent} />
+      <ToolbarButton tool={editorTools.indent} disabled={isFirstBlock} />
       {isIndented && <ToolbarButton tool={editorTools.outdent} />}
       <ToolbarButton tool={editorTools.undo} disabled={!canUndo} />
       {canRedo && <ToolbarButton tool={editorTools.redo} />}

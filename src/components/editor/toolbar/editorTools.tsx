@@ -12,7 +12,13 @@ import type { InlineFormat } from '../../../domain/editor/toggleFormat';
 import type { Block } from '../../../domain/records/recordTypes';
 import { showToast, showUndoToast } from '../../../hooks/core/toasts';
 import type { Shortcut } from '../../../navigation/commands/commandTypes';
-import { convertTargets, deleteTargets, getTargetIds, selectBlocks } from '../../../services/editor/blockCommands';
+import {
+  convertTargets,
+  deleteTargets,
+  getTargetIds,
+  listConvertibleTargets,
+  selectBlocks,
+} from '../../../services/editor/blockCommands';
 import { copyBlocks } from '../../../services/editor/copyBlocks';
 import { formatSelection, insertWebLink, startSuggestion } from '../../../services/editor/inlineCommands';
 import { AddressSheet } from '../sheets/AddressSheet';
@@ -25,6 +31,8 @@ export interface EditorTool {
   title: string;
   icon: IconName;
   shortcut?: Shortcut;
+  /** False when the tool would change nothing. It may read every block, so it is not called for each keystroke. */
+  canRun?(editor: Editor): boolean;
   run(editor: Editor): unknown;
 }
 
@@ -38,11 +46,13 @@ function defineOutlineTool(
   edit: (blocks: Block[], blockIds: string[]) => Edit | null,
   shortcut?: Shortcut,
 ): EditorTool {
+  const buildEdit = ({ session }: Editor): Edit | null => edit(session.document.listBlocks(), getTargetIds(session));
   return {
     title,
     icon,
     shortcut,
-    run: ({ session }) => session.applyEdit(edit(session.document.listBlocks(), getTargetIds(session))),
+    canRun: editor => Boolean(buildEdit(editor)?.blocks.length),
+    run: editor => editor.session.applyEdit(buildEdit(editor)),
   };
 }
 
@@ -77,6 +87,7 @@ export const editorTools = {
   convert: {
     title: 'Turn into',
     icon: 'format-size',
+    canRun: ({ session }) => listConvertibleTargets(session).length > 0,
     run: ({ openSheet }) => openSheet(onClose => <ConvertSheet onClose={onClose} />),
   },
   todo: {
