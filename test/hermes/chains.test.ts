@@ -24,15 +24,16 @@ const reactNativeModule = {
 };
 
 /** Creates a context with the globals of Hermes and of react-native/Libraries/Core/InitializeCore.js. */
-function createPhoneContext(fetch: jest.Mock, environment: Record<string, string>) {
+function createPhoneContext(fetch: jest.Mock, overrides: object) {
   const context = createContext({
     ...{ console, setTimeout, clearTimeout, setInterval, clearInterval, setImmediate, queueMicrotask },
     ...{ TextEncoder, atob, btoa, fetch, Headers, Request, Response, Blob, FormData, AbortController, AbortSignal },
     navigator: { product: 'ReactNative' },
     performance: { now: () => performance.now() },
-    process: { env: { NODE_ENV: 'production', ...environment } },
+    process: { env: { NODE_ENV: 'production' } },
     RN$Bridgeless: true,
     __DEV__: false,
+    ...overrides,
   });
   runInContext('globalThis.global = globalThis.window = globalThis.self = globalThis', context);
   for (const builtIn of V8_ONLY_BUILT_INS) runInContext(`delete ${builtIn}`, context);
@@ -40,7 +41,7 @@ function createPhoneContext(fetch: jest.Mock, environment: Record<string, string
 }
 
 /** Bundles `entryName` with Metro's main fields and export condition, and calls its `runChains` in a phone context. */
-async function runOnPhoneGlobals(entryName: string, fetch = jest.fn(), environment = {}): Promise<unknown> {
+async function runOnPhoneGlobals(entryName: string, fetch = jest.fn(), overrides = {}): Promise<unknown> {
   const { outputFiles } = await build({
     entryPoints: [path.join(__dirname, entryName)],
     bundle: true,
@@ -53,7 +54,7 @@ async function runOnPhoneGlobals(entryName: string, fetch = jest.fn(), environme
     external: ['react-native'],
   });
   const source = `require => { ${outputFiles[0]?.text}; return entry.runChains(); }`;
-  return runInContext(source, createPhoneContext(fetch, environment))(() => reactNativeModule);
+  return runInContext(source, createPhoneContext(fetch, overrides))(() => reactNativeModule);
 }
 
 it('runs LangChain chains offline with only the phone’s globals and the polyfills', async () => {
@@ -65,15 +66,17 @@ it('runs LangChain chains offline with only the phone’s globals and the polyfi
 
 it('makes no request from a chain when the environment enables LangSmith tracing', async () => {
   const fetch = jest.fn(async () => new Response('{}'));
-
-  await runOnPhoneGlobals('chainEntry.ts', fetch, {
+  const env = {
     LANGSMITH_TRACING: 'true',
     LANGSMITH_TRACING_V2: 'true',
     LANGCHAIN_TRACING: 'true',
     LANGCHAIN_TRACING_V2: 'true',
     // A tracer would then send its requests before the chain resolves.
     LANGCHAIN_CALLBACKS_BACKGROUND: 'false',
-  });
+  };
+
+  // A tracer needs `AbortSignal.timeout` to reach `fetch`, and the phone's class lacks it.
+  await runOnPhoneGlobals('chainEntry.ts', fetch, { process: { env }, AbortSignal: globalThis.AbortSignal });
 
   expect(fetch).not.toHaveBeenCalled();
 });
