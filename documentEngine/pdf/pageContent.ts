@@ -1,9 +1,12 @@
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { groupParagraphs, type TextLine } from '../../src/domain/documents/paragraphs';
+import { PDF_THUMBNAIL_ASPECT_RATIO } from '../../src/domain/documents/pdfProtocol';
 import { MAX_SCAN_DIMENSION } from '../../src/domain/documents/scannerProtocol';
 import { convertToJpeg, createCanvasContext } from '../canvases';
 
 type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
+
+const THUMBNAIL_WIDTH = 960;
 
 /** `getTextContent` iterates a stream with `for await`, which WKWebView does not support. */
 async function readTextItems(page: PDFPageProxy): Promise<TextContent['items']> {
@@ -29,11 +32,21 @@ export async function readParagraphs(page: PDFPageProxy): Promise<string[]> {
   return groupParagraphs(lines.filter(({ text }) => text.trim() !== ''));
 }
 
-export async function renderPageImage(page: PDFPageProxy): Promise<string> {
-  const { width, height } = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: MAX_SCAN_DIMENSION / Math.max(width, height) });
-  const { canvas } = createCanvasContext(viewport.width, viewport.height);
+/** Returns a JPEG of `page`, cut off below `imageHeight` if that is given. */
+async function renderJpeg(page: PDFPageProxy, scale: number, imageHeight?: number): Promise<string> {
+  const viewport = page.getViewport({ scale });
+  const { canvas } = createCanvasContext(viewport.width, imageHeight ?? viewport.height);
   // The print intent does not wait for animation frames, which stop while the view is covered.
   await page.render({ canvas, viewport, intent: 'print' }).promise;
   return convertToJpeg(canvas);
+}
+
+export function renderPageImage(page: PDFPageProxy): Promise<string> {
+  const { width, height } = page.getViewport({ scale: 1 });
+  return renderJpeg(page, MAX_SCAN_DIMENSION / Math.max(width, height));
+}
+
+export function renderThumbnail(page: PDFPageProxy): Promise<string> {
+  const { width } = page.getViewport({ scale: 1 });
+  return renderJpeg(page, THUMBNAIL_WIDTH / width, THUMBNAIL_WIDTH / PDF_THUMBNAIL_ASPECT_RATIO);
 }

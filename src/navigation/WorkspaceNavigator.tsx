@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { PdfIndexerHost } from '../components/documents/PdfIndexerHost';
 import { SidebarContainer } from '../components/shell/SidebarContainer';
 import { SurfacesHost } from '../components/surfaces/SurfacesHost';
 import { destinationNames, type DestinationName } from '../constants/destinations';
@@ -22,6 +23,7 @@ export function WorkspaceNavigator(): ReactElement {
         ))}
       </Tabs.Navigator>
       <SurfacesHost />
+      <PdfIndexerHost />
     </NavigationRoot>
   );
 }

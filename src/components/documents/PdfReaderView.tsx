@@ -98,7 +98,7 @@ export function PdfReaderView({ pdf, file }: { pdf: PdfReference; file: LocalFil
             items={[
               {
                 title: 'Extract all text',
-                subtitle: 'Makes this PDF available to search and chat',
+                subtitle: 'A page of its text that you can edit',
                 icon: 'text-box-search-outline',
                 disabled: runningTask !== null,
                 onPress: extractText,

@@ -7,6 +7,7 @@ import type { PdfSummary } from '../../storage/media/pdfRepository';
 import { IconTile, ListRow } from '../common';
 
 interface PdfRowProps extends Omit<PdfSummary, 'blockId'> {
+  pageCount?: number;
   onLongPress?(): void;
 }
 
@@ -15,11 +16,12 @@ export function PdfRow({
   pageId,
   fileName,
   byteCount,
+  pageCount = 0,
   highlightCount,
   onLongPress,
 }: PdfRowProps): ReactElement {
   const details = [
-    'PDF',
+    pageCount > 0 ? formatCount(pageCount, 'page') : 'PDF',
     byteCount > 0 && formatByteCount(byteCount),
     highlightCount > 0 && formatCount(highlightCount, 'highlight'),
   ];

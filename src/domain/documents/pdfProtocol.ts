@@ -5,6 +5,8 @@ import type { Highlight } from '../records/recordTypes';
 /** The most that one `readDocument` call returns. */
 export const PDF_CHUNK_BYTES = 1024 * 1024;
 
+export const PDF_THUMBNAIL_ASPECT_RATIO = 16 / 9;
+
 export type PageRectangle = Highlight['rectangles'][number];
 
 /** The part of a text selection that lies on one page. */
@@ -18,6 +20,8 @@ export interface PdfPosition {
 export type PdfOpenResult = { status: 'opened'; pageCount: number } | { status: 'encrypted' | 'damaged' };
 
 export type PdfEngineMethods = {
+  /** Loads the PDF without showing it, for a hidden view. */
+  loadDocument(request: { byteCount: number; password?: string }): Promise<PdfOpenResult>;
   /** Resolves once page `pageNumber` is on screen. */
   openDocument(request: { byteCount: number; pageNumber: number; password?: string }): Promise<PdfOpenResult>;
   scrollToPage(position: PdfPosition): void;
@@ -25,10 +29,12 @@ export type PdfEngineMethods = {
   setBackgroundColor(color: string): void;
   setHighlights(highlights: Highlight[]): void;
   clearSelection(): void;
-  /** Returns no paragraphs for a page that has only images. */
+  /** Returns no paragraphs for a page that has only images or is damaged. */
   readParagraphs(pageNumber: number): Promise<string[]>;
   /** Returns a JPEG at a resolution that suits OCR. */
   renderPageImage(pageNumber: number): Promise<string>;
+  /** Returns a JPEG of the top of the first page. */
+  renderThumbnail(): Promise<string>;
 };
 
 export type PdfHostMethods = {

@@ -5,6 +5,7 @@ import type { Highlight } from '../../domain/records/recordTypes';
 import type { LocalFile } from '../../platform/files';
 import { PdfReader } from '../../services/documents/PdfReader';
 import { useObservable } from '../core/useObservable';
+import { usePdfIndexing } from './usePdfPreview';
 
 /** Opens `file`, and keeps the engine's highlights and background up to date. */
 export function usePdfReader(mediaId: string, file: LocalFile, highlights: Highlight[]): PdfReader {
@@ -13,6 +14,7 @@ export function usePdfReader(mediaId: string, file: LocalFile, highlights: Highl
   const isOpened = useObservable(reader.state, state => state.status === 'opened');
   const backgroundColor = useColors().surfaceMuted;
 
+  usePdfIndexing(isOpened ? file.path : undefined);
   useEffect(() => void reader.open(), [reader]);
   useEffect(() => {
     if (isOpened) reader.runCommand(engine => engine.call('setHighlights', highlights));

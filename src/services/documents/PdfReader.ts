@@ -1,4 +1,3 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -7,7 +6,8 @@ import { isOpenableUrl } from '../../domain/text/isOpenableUrl';
 import type { LocalFile } from '../../platform/files';
 import { readPreference, writePreference, type Preference } from '../../storage/preferences';
 import type { Workspace } from '../workspace/Workspace';
-import { ENGINE_ASSET_DIRECTORY, EngineConnection, EngineStoppedError } from './EngineConnection';
+import { EngineConnection, EngineStoppedError } from './EngineConnection';
+import { createPdfFileMethods } from './pdfFileMethods';
 
 export interface PdfReaderState {
   status: 'opening' | 'opened' | 'encrypted' | 'damaged' | 'failed';
@@ -92,9 +92,7 @@ export class PdfReader {
   private createHostMethods(): PdfHostMethods {
     const { platform, preferences, runInBackground } = this.workspace;
     return {
-      readDocument: range => platform.files.readBase64(this.file.path, range),
-      readAsset: async assetPath =>
-        toBase64(await platform.files.readAssetBytes(`${ENGINE_ASSET_DIRECTORY}/${assetPath}`)),
+      ...createPdfFileMethods(platform.files, () => this.file.path),
       async openLink(url) {
         if (isOpenableUrl(url)) await platform.openUrl(url);
       },

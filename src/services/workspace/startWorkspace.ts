@@ -1,5 +1,6 @@
 import { startAi } from '../ai/startAi';
 import { startAudio } from '../audio/startAudio';
+import { startPdfIndexing } from '../documents/PdfIndexer';
 import { startMedia } from '../media/startMedia';
 import { startSearch } from '../search/startSearch';
 import { startSurfaces } from '../surfaces/startSurfaces';
@@ -13,6 +14,7 @@ export function startWorkspace(workspace: Workspace): void {
   startAi(workspace);
   startAudio(workspace);
   startMedia(workspace);
+  startPdfIndexing(workspace);
   startSearch(workspace);
   startSurfaces(workspace);
   startWriting(workspace);

@@ -1,4 +1,5 @@
 import type { Migration } from './runMigrations';
+import { buildQueueTriggers } from './searchMigrations';
 
 export const mediaMigrations: Migration[] = [
   {
@@ -25,6 +26,34 @@ export const mediaMigrations: Migration[] = [
       `CREATE TRIGGER cursor_reset_media_files AFTER UPDATE ON sync_state
       WHEN NEW.cursor IS NULL AND OLD.cursor IS NOT NULL BEGIN
         UPDATE media_files SET upload_state = 'unverified' WHERE upload_state = 'sent';
+      END`,
+    ],
+  },
+  {
+    name: 'media-2',
+    statements: [
+      `CREATE TABLE indexed_pdfs (
+        media_id TEXT PRIMARY KEY NOT NULL,
+        page_count INTEGER NOT NULL,
+        is_complete INTEGER NOT NULL DEFAULT 0,
+        updated_at TEXT NOT NULL,
+        thumbnail_base64 TEXT
+      )`,
+      `CREATE TABLE pdf_page_texts (
+        media_id TEXT NOT NULL,
+        page_number INTEGER NOT NULL,
+        text TEXT NOT NULL,
+        PRIMARY KEY (media_id, page_number)
+      )`,
+      "CREATE INDEX pdf_blocks_by_media ON blocks (media_id) WHERE type = 'pdf'",
+      ...buildQueueTriggers(
+        'indexed_pdfs',
+        ['is_complete'],
+        "SELECT page_id FROM blocks WHERE type = 'pdf' AND media_id = ROW.media_id",
+      ),
+      `CREATE TRIGGER media_delete_indexed_pdf AFTER DELETE ON media BEGIN
+        DELETE FROM indexed_pdfs WHERE media_id = OLD.id;
+        DELETE FROM pdf_page_texts WHERE media_id = OLD.id;
       END`,
     ],
   },

@@ -1,7 +1,7 @@
 import type { Migration } from './runMigrations';
 
 /** `selectPageIds` selects the pages that show a row's text, and refers to the row as `ROW`. */
-function buildQueueTriggers(table: string, indexedColumns: string[], selectPageIds: string): string[] {
+export function buildQueueTriggers(table: string, indexedColumns: string[], selectPageIds: string): string[] {
   const hasChanged = indexedColumns.map(column => `NEW."${column}" IS NOT OLD."${column}"`).join(' OR ');
   const enqueue = (row: 'OLD' | 'NEW'): string =>
     `INSERT INTO index_queue (page_id, changed_at)

@@ -41,6 +41,9 @@ const TEXT_SOURCES = `
     UNION ALL SELECT 7, id, 'pdf', 'plain', text, id || updated_at,
         (SELECT id FROM page_blocks WHERE media_id = highlights.media_id), NULL, page_number
       FROM highlights WHERE page_id = (SELECT id FROM page) AND deleted_at IS NULL
+    UNION ALL SELECT 8, format('%s %06d', id, page_number), 'pdf', 'plain', text, concat(id, media_id, page_number),
+        id, NULL, page_number
+      FROM page_blocks CROSS JOIN pdf_page_texts USING (media_id) WHERE type = 'pdf'
   )
   SELECT kind, format, content, version, blockId, position, pdfPageNumber FROM sources ORDER BY section, position, id`;
 
