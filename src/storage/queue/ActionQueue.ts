@@ -7,9 +7,9 @@ import { describeAction, type ActionDescription } from '../../domain/sync/descri
 import { getBlockEditKey, mergeBlockEdits } from '../../domain/sync/mergeBlockEdits';
 import type { KeyValueStore } from '../../platform/storage';
 
-/** The in-memory summary of a queued action. Payloads stay on disk, so a long queue costs little memory. */
+/** A queued action without its payload. Start-up reads only these, so a large queue opens quickly. */
 export interface QueueEntry extends Omit<QueuedAction, 'payload'>, ActionDescription {
-  /** The length of the stored JSON in UTF-16 code units. */
+  /** The length of the payload's JSON in UTF-16 code units. */
   jsonLength: number;
   blockEditKey: string | null;
 }
@@ -19,14 +19,18 @@ export type DeliveryState = Pick<QueuedAction, 'attempts' | 'failureMessage'>;
 const MAX_BATCH_ACTIONS = 200;
 /** A code unit is at most 3 bytes of UTF-8, which keeps a batch under the server's 10 MB limit. */
 const MAX_BATCH_JSON_LENGTH = 2_000_000;
-const ACTIONS_PER_READ = 20;
+const ENTRIES_PER_BATCH = 900;
+const ENTRY_KEY_PREFIX = 'entry:';
 
-function buildEntry(action: QueuedAction, json: string): QueueEntry {
+const getEntryKey = (counter: number): string => `${ENTRY_KEY_PREFIX}${counter}`;
+const getPayloadKey = (counter: number): string => `payload:${counter}`;
+
+function buildEntry(action: QueuedAction, jsonLength: number): QueueEntry {
   const { payload: _payload, ...fields } = action;
-  return { ...fields, ...describeAction(action), jsonLength: json.length, blockEditKey: getBlockEditKey(action) };
+  return { ...fields, ...describeAction(action), jsonLength, blockEditKey: getBlockEditKey(action) };
 }
 
-/** The durable queue of unsent actions: one key an action, named by its counter. */
+/** The durable queue of unsent actions: an entry and a payload for each, which are written in one transaction. */
 export class ActionQueue {
   /** Entries in counter order. */
   readonly entries: StoreApi<readonly QueueEntry[]>;
@@ -45,9 +49,10 @@ export class ActionQueue {
   /** `appliedCounter` is the last counter that the replica has seen; new counters follow it. */
   static async open(storage: KeyValueStore, appliedCounter: number): Promise<ActionQueue> {
     const entries: QueueEntry[] = [];
-    for (const keys of chunk(await storage.getAllKeys(), ACTIONS_PER_READ)) {
+    const entryKeys = (await storage.getAllKeys()).filter(key => key.startsWith(ENTRY_KEY_PREFIX));
+    for (const keys of chunk(entryKeys, ENTRIES_PER_BATCH)) {
       for (const json of Object.values(await storage.getMany(keys))) {
-        if (json !== null) entries.push(buildEntry(JSON.parse(json) as QueuedAction, json));
+        if (json !== null) entries.push(JSON.parse(json) as QueueEntry);
       }
     }
     entries.sort((left, right) => left.counter - right.counter);
@@ -72,7 +77,13 @@ export class ActionQueue {
         attempts: 0,
         failureMessage: null,
       }));
-      await this.write(queuedActions);
+      const payloads: Record<string, string> = {};
+      const entries = queuedActions.map(action => {
+        const json = JSON.stringify(action.payload);
+        payloads[getPayloadKey(action.counter)] = json;
+        return buildEntry(action, json.length);
+      });
+      await this.write(entries, payloads);
       this.lastCounter = firstCounter + queuedActions.length - 1;
       this.mergeableCounter = this.lastCounter;
       return queuedActions;
@@ -98,27 +109,34 @@ export class ActionQueue {
 
   async read(counters: readonly number[]): Promise<QueuedAction[]> {
     if (counters.length === 0) return [];
-    const values = await this.storage.getMany(counters.map(String));
-    return counters.flatMap(counter => {
-      const json = values[counter];
-      return json ? [JSON.parse(json) as QueuedAction] : [];
+    const payloads = await this.storage.getMany(counters.map(getPayloadKey));
+    return this.findEntries(counters).flatMap(({ id, kind, createdAt, counter, attempts, failureMessage }) => {
+      const json = payloads[getPayloadKey(counter)];
+      if (!json) return [];
+      return { id, kind, createdAt, counter, attempts, failureMessage, payload: JSON.parse(json) as Action['payload'] };
     });
   }
 
-  updateDeliveryState(counters: readonly number[], getState: (action: QueuedAction) => DeliveryState): Promise<void> {
+  updateDeliveryState(counters: readonly number[], getState: (entry: QueueEntry) => DeliveryState): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      for (const chunkCounters of chunk(counters, ACTIONS_PER_READ)) {
-        const actions = await this.read(chunkCounters);
-        await this.write(actions.map(action => ({ ...action, ...getState(action) })));
-      }
+      for (const entries of chunk(this.findEntries(counters), ENTRIES_PER_BATCH))
+        await this.write(entries.map(entry => ({ ...entry, ...getState(entry) })));
     });
   }
 
   remove(counters: readonly number[]): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      await this.storage.removeMany(counters.map(String));
+      await this.storage.removeMany([...counters.map(getEntryKey), ...counters.map(getPayloadKey)]);
       const removedCounters = new Set(counters);
       this.entries.setState(entries => entries.filter(entry => !removedCounters.has(entry.counter)), true);
+    });
+  }
+
+  private findEntries(counters: readonly number[]): QueueEntry[] {
+    const entries = this.entries.getState();
+    return counters.flatMap(counter => {
+      const entry = entries[sortedIndexBy<{ counter: number }>(entries, { counter }, 'counter')];
+      return entry?.counter === counter ? [entry] : [];
     });
   }
 
@@ -130,14 +148,12 @@ export class ActionQueue {
     return lastAction ? mergeBlockEdits(lastAction, action) : null;
   }
 
-  /** `actions` are in counter order. Each replaces the entry with its counter, or follows all entries. */
-  private async write(actions: readonly QueuedAction[]): Promise<void> {
-    const values: Record<string, string> = {};
+  /** `changedEntries` are in counter order. Each replaces the entry with its counter, or follows all entries. */
+  private async write(changedEntries: readonly QueueEntry[], payloads: Record<string, string> = {}): Promise<void> {
+    const values = { ...payloads };
     const entries = this.entries.getState().slice();
-    for (const action of actions) {
-      const json = JSON.stringify(action);
-      const entry = buildEntry(action, json);
-      values[action.counter] = json;
+    for (const entry of changedEntries) {
+      values[getEntryKey(entry.counter)] = JSON.stringify(entry);
       entries[sortedIndexBy(entries, entry, 'counter')] = entry;
     }
     await this.storage.setMany(values);
