@@ -1,12 +1,17 @@
 import type { BlockFields } from './blockDrafts';
 
-/** Returns each block's number in its numbered list, or 0. Any other block at the same level restarts the list. */
-export function numberListItems(blocks: readonly Pick<BlockFields, 'type' | 'indentLevel'>[]): number[] {
-  const numbersByLevel: number[] = [];
-  return blocks.map(({ type, indentLevel = 0 }) => {
-    const number = type === 'numbered' ? (numbersByLevel[indentLevel] ?? 0) + 1 : 0;
-    numbersByLevel.length = indentLevel;
-    numbersByLevel[indentLevel] = number;
+/**
+ * Returns each block's number in its numbered list, or 0 for another kind. Any other block at the same level ends the
+ * list. A list starts at the `listStart` in its first item's content, or else at 1.
+ */
+export function numberListItems(blocks: readonly Pick<BlockFields, 'type' | 'content' | 'indentLevel'>[]): number[] {
+  const nextNumbersByLevel: number[] = [];
+  return blocks.map(({ type, content, indentLevel = 0 }) => {
+    const nextNumber = nextNumbersByLevel[indentLevel];
+    nextNumbersByLevel.length = indentLevel;
+    if (type !== 'numbered') return 0;
+    const number = nextNumber ?? (typeof content.listStart === 'number' ? content.listStart : 1);
+    nextNumbersByLevel[indentLevel] = number + 1;
     return number;
   });
 }

@@ -38,6 +38,7 @@ export function markDeleted(block: Block): Block {
 export function sliceContent(content: BlockContent, start: number, end?: number): BlockContent {
   const text = getBlockText({ content }).slice(start, end);
   const slice: BlockContent = { ...omit(content, BINDING_KINDS), text };
+  if (start > 0) delete slice.listStart;
   for (const kind of BINDING_KINDS) {
     const bindings = readBindings(content, kind);
     const keys = Object.keys(bindings).filter(key => text.includes(kind === 'links' ? key : `[^${key}]`));

@@ -60,16 +60,10 @@ function getRowLength(row: readonly string[]): number {
   return sumBy(row, cell => cell.length + 1);
 }
 
-/** marked drops the cells of a row that are beyond the header's. */
+/** marked drops the cells of a row that is wider than the header, as it is when a `[[Page|label]]` is not escaped. */
 function hasExcessCells({ raw, header }: Tokens.Table): boolean {
   const lines = raw.replace(/\\./g, 'x').split('\n');
   return lines.some(line => line.replace(/^\s*\||[\s|]+$/g, '').split('|').length > header.length);
-}
-
-/** marked drops the cells of a row that is wider than the header, as it is when a `[[Page|label]]` is not escaped. */
-function hasExtraCells({ raw, header }: Tokens.Table): boolean {
-  const rows = raw.split('\n').map(line => line.replace(/^\s*\||\\./g, '').split('|'));
-  return rows.some(cells => cells.slice(header.length).join('').trim() !== '');
 }
 
 /** A long table continues in further blocks under the same header. A table with a row that does not fit stays text. */
@@ -78,12 +72,7 @@ export function buildTableDrafts(table: Tokens.Table, resolvers: MarkdownResolve
     row.map(cell => cell.text.replaceAll('<br>', '\n')),
   );
   const capacity = MAX_TABLE_LENGTH - getRowLength(header);
-  if (
-    hasExtraCells(table) ||
-    capacity < 0 ||
-    hasExcessCells(table) ||
-    bodyRows.some(row => getRowLength(row) > capacity)
-  ) {
+  if (capacity < 0 || hasExcessCells(table) || bodyRows.some(row => getRowLength(row) > capacity)) {
     return buildTextDrafts('text', table.raw.trim(), resolvers);
   }
 

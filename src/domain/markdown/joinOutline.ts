@@ -1,9 +1,8 @@
 import { isListItem } from '../blocks/blockContent';
-import type { BlockType } from '../records/recordTypes';
+import type { BlockFields } from '../blocks/blockDrafts';
+import { numberListItems } from '../blocks/numberListItems';
 
-interface FormattedBlock {
-  type: BlockType;
-  indentLevel?: number;
+interface FormattedBlock extends BlockFields {
   /** The block's Markdown without its indentation or list marker. */
   body: string;
 }
@@ -12,8 +11,6 @@ interface FormattedBlock {
 interface OpenItem {
   indentLevel: number;
   childPrefix: string;
-  /** The item's number, or 0 when it is not numbered. */
-  number: number;
 }
 
 export function prefixLines(text: string, prefix: string): string {
@@ -22,11 +19,12 @@ export function prefixLines(text: string, prefix: string): string {
 
 /** Joins blocks with their list markers and nesting. Markdown nests only in lists, so a comment carries other levels. */
 export function joinOutline(blocks: readonly FormattedBlock[]): string {
+  const listNumbers = numberListItems(blocks);
   let markdown = '';
   let openItems: OpenItem[] = [];
   let previousItemBody: string | null = null;
 
-  for (const { type, indentLevel = 0, body } of blocks) {
+  for (const [index, { type, indentLevel = 0, body }] of blocks.entries()) {
     const isItem = isListItem(type);
     if (body === '' && !isItem) continue;
 
@@ -38,19 +36,19 @@ export function joinOutline(blocks: readonly FormattedBlock[]): string {
 
     const isLevelImplied = indentLevel === (parent ? parent.indentLevel + 1 : 0);
     const wouldJoinDeeperList = isItem && closedItem !== sibling;
-    // An empty item cannot interrupt its parent's text, and a blank line would end an empty parent.
-    const continuesList = previousItemBody !== null && isItem && (body !== '' || sibling !== undefined);
+    const marker = type === 'numbered' ? `${listNumbers[index]}. ` : '- ';
+    const canInterruptParentText = body !== '' && (type !== 'numbered' || listNumbers[index] === 1);
+    const continuesList = previousItemBody !== null && isItem && (canInterruptParentText || sibling !== undefined);
+    // A blank line would end an empty parent.
     const followsEmptyParent = previousItemBody === '' && closedItem === undefined;
     const hasComment = !isLevelImplied || wouldJoinDeeperList;
     markdown += followsEmptyParent || (continuesList && !hasComment) ? '\n' : '\n\n';
     if (hasComment) markdown += `${prefix}<!-- indent ${indentLevel} -->\n`;
 
     if (isItem) {
-      const number = type === 'numbered' ? (sibling?.number ?? 0) + 1 : 0;
-      const marker = number > 0 ? `${number}. ` : '- ';
       const childPrefix = prefix + ' '.repeat(marker.length);
       markdown += (prefix + marker + prefixLines(body, childPrefix).trimStart()).trimEnd();
-      openItems.push({ indentLevel, childPrefix, number });
+      openItems.push({ indentLevel, childPrefix });
     } else {
       markdown += prefixLines(body, prefix);
     }

@@ -118,11 +118,22 @@ class DraftCollector {
     else this.definitionsByLabel.set(token.text, token);
   }
 
-  /** Blocks number from 1, so a list that starts at a number such as a year stays text, which keeps that number. */
   private addList({ items, ordered, start }: Tokens.List, indentLevel: number): void {
-    for (const item of items) {
-      if (Number(start) > MAX_LIST_START) this.addParts(splitAtEmbeds(item.raw.trim(), this.resolvers), indentLevel);
-      else this.addListItem(item, ordered, indentLevel);
+    // Lines that start with a number such as a year need not be consecutive, so they stay text.
+    if (Number(start) > MAX_LIST_START) {
+      for (const item of items) this.addParts(splitAtEmbeds(item.raw.trim(), this.resolvers), indentLevel);
+      return;
+    }
+
+    let impliedNumber = 1;
+    for (const [index, item] of items.entries()) {
+      const number = Number(start) + index;
+      const draftIndex = this.drafts.length;
+      this.addListItem(item, ordered, indentLevel);
+      // A task among the items is another kind of block, after which the numbering would restart.
+      const draft = this.drafts[draftIndex];
+      if (draft?.type === 'numbered' && number !== impliedNumber) draft.content.listStart = number;
+      impliedNumber = draft?.type === 'numbered' ? number + 1 : 1;
     }
   }
 
