@@ -39,8 +39,8 @@ export function getFilledWidth(row: readonly string[]): number {
 }
 
 /**
- * Returns the delimiter that gives the most rows of equal width. Papa Parse's own guess picks the comma for a
- * semicolon file that has both a title and decimal commas.
+ * Returns the delimiter that gives the most rows of equal width. Papa Parse's own guess misreads, without an error, a
+ * two-column file with a title or a short row, and a semicolon file with a title and decimal commas in two columns.
  */
 function chooseDelimiter(text: string): string {
   const candidates = DELIMITERS.map(delimiter => {

@@ -33,6 +33,16 @@ it.each([
   expect(readValues(text)).toEqual({ rowTitles: ['Ink', 'Pen'], Cost: [8.5, 2.25], Due: ['2027-01-15', '2027-02-03'] });
 });
 
+it('splits two columns under a title at semicolons', () => {
+  expect(readValues('Costs\nName;Cost\nInk;8\nPen;2')).toEqual({ rowTitles: ['Ink', 'Pen'], Cost: [8, 2] });
+});
+
+it('does not split a titled table at the decimal commas of two columns', () => {
+  const text = 'Costs\nName;Cost;Tax;Stock\nInk;8,5;1,2;3\nPen;2,25;0,4;7\nNib;1,5;0,3;9';
+
+  expect(readValues(text)).toMatchObject({ Cost: [8.5, 2.25, 1.5], Tax: [1.2, 0.4, 0.3] });
+});
+
 it('keeps the lines around the table', () => {
   expect(parseText('Costs\nName,Cost\nInk,8\nTotal,8').annotations).toEqual(['Costs', 'Total 8']);
 });
