@@ -56,6 +56,8 @@ const MAX_REFERENCE_LENGTH = 2000;
 /** Relocated pages that follow one of the last items are parsed as part of it. */
 const TRAILING_ITEMS = ['14', '15', '16'];
 const MIN_ANNEX_LENGTH = 50_000;
+/** A report with headings of its own can have dozens of sections. */
+const MAX_LISTED_LABEL_COUNT = 8;
 
 function getItemKey({ part, item }: FilingSection): string {
   return `${part}.${item}`;
@@ -101,4 +103,10 @@ export function resolveCitedLabels(sections: readonly FilingSection[], citations
     ),
   );
   return citedLabels.length > 0 ? citedLabels : labels;
+}
+
+export function formatLabelList(labels: readonly string[]): string {
+  const omittedCount = labels.length - MAX_LISTED_LABEL_COUNT;
+  const list = labels.slice(0, MAX_LISTED_LABEL_COUNT).join('; ');
+  return omittedCount > 0 ? `${list}; and ${omittedCount} more` : list;
 }

@@ -8,6 +8,7 @@ import { deriveResultPageId } from '../../domain/jobs/deriveResultPageId';
 import { buildAnalysisBlocks, type AnalysisSection } from '../../domain/trackers/analysisBlocks';
 import {
   filingOutline,
+  formatLabelList,
   resolveCitedLabels,
   selectSourceSections,
   type OutlineSection,
@@ -72,7 +73,7 @@ async function writeSection(
     title,
     points: points.map(point => point.text),
     emptyMessage: EMPTY_MESSAGE,
-    sourceNote: `${points.length > 0 ? 'Drawn from' : 'Checked'}: ${labels.join('; ')}`,
+    sourceNote: `${points.length > 0 ? 'Drawn from' : 'Checked'}: ${formatLabelList(labels)}`,
   };
 }
 

@@ -45,9 +45,9 @@ func ParseDocument(body []byte, filing api.Filing) (Document, error) {
 	document := Document{LinkedFileNames: getLinkedFileNames(content.Links, filing.URL)}
 	// Some annual and quarterly reports use headings of their own, and name the items only in an index at the end.
 	if len(headings) == 0 {
-		document.addUnnumberedSection("Main text", lines)
+		document.addOwnSections(lines)
 	} else if preamble := lines[:headings[0].lineIndex]; countBytes(preamble) > maxCoverBytes {
-		document.addUnnumberedSection("Main text", preamble)
+		document.addOwnSections(preamble)
 	}
 	for index, itemHeading := range headings {
 		itemLines := getBody(headings, index, lines)
@@ -71,6 +71,25 @@ func (d *Document) addItemSection(definition itemDefinition, title string, lines
 	d.Sections = append(d.Sections, api.FilingSection{
 		Part: definition.part, Item: definition.item, Label: label, Title: cmp.Or(title, definition.title), Text: joinBodyLines(lines),
 	})
+}
+
+// addOwnSections splits lines at the titles that their contents table lists. Without such a table, they are one section.
+func (d *Document) addOwnSections(lines []string) {
+	headings := findOwnHeadings(lines)
+	if len(headings) == 0 {
+		d.addUnnumberedSection("Main text", lines)
+		return
+	}
+	label, startIndex := "Opening pages", 0
+	for _, nextHeading := range headings {
+		// A heading with no text of its own also covers its first subheading.
+		if nextHeading.lineIndex == startIndex {
+			continue
+		}
+		d.addUnnumberedSection(label, lines[startIndex:nextHeading.lineIndex])
+		label, startIndex = nextHeading.title, nextHeading.bodyLineIndex
+	}
+	d.addUnnumberedSection(label, lines[startIndex:])
 }
 
 func (d *Document) addUnnumberedSection(label string, lines []string) {

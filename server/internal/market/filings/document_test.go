@@ -76,6 +76,37 @@ func TestAReportWithoutItemHeadingsIsOneSection(t *testing.T) {
 	require.Equal(t, map[string]string{"Main text": text}, parseParagraphs(t, "10-K", text))
 }
 
+// parseOwnHeadings parses a report that has a contents table and a long cover, followed by paragraphs.
+func parseOwnHeadings(t *testing.T, paragraphs ...string) map[string]string {
+	t.Helper()
+	contents := "<table><tr><td>About us<td>4<tr><td>Our year<td>9<tr><td>What could go wrong<td>21</table>"
+	texts := parseParagraphs(t, "10-K", append([]string{contents, strings.Repeat("x", minUnstructuredBytes)}, paragraphs...)...)
+	delete(texts, "Opening pages")
+	return texts
+}
+
+func TestOwnHeadingsFromTheContentsTableStartSections(t *testing.T) {
+	texts := parseOwnHeadings(t, "ABOUT US", "We make tiles.", "Our year", "Sales rose.", "What could go wrong", "Kilns fail.")
+
+	require.Equal(t, map[string]string{"About us": "We make tiles.", "Our year": "Sales rose.", "What could go wrong": "Kilns fail."}, texts)
+}
+
+func TestARunInOwnHeadingKeepsItsParagraph(t *testing.T) {
+	texts := parseOwnHeadings(t, "About us", "We make tiles.", "OUR YEAR. Sales rose.", "What could go wrong", "Kilns fail.")
+
+	require.Equal(t, "OUR YEAR. Sales rose.", texts["Our year"])
+}
+
+func TestAnOwnHeadingOutOfOrderDoesNotStartASection(t *testing.T) {
+	texts := parseOwnHeadings(t, "About us", "What could go wrong", "See below.", "Our year", "Sales rose.", "What could go wrong", "Kilns fail.")
+
+	require.Equal(t, "Kilns fail.", texts["What could go wrong"])
+}
+
+func TestARomanItemNumberIsItemOne(t *testing.T) {
+	require.Equal(t, map[string]string{"Part I, Item 1": "Body."}, parseParagraphs(t, "10-K", "ITEM I. BUSINESS", "Body."))
+}
+
 func TestAnErrorPageIsNotAFiling(t *testing.T) {
 	_, err := ParseDocument([]byte("<h1>Request rate exceeded</h1>"), api.Filing{Form: "10-K"})
 
@@ -104,6 +135,7 @@ func FuzzParseDocument(f *testing.F) {
 	f.Add([]byte("<p>Item 1.</p><p>Business</p><p>Item 1.</p><p>Item 1A</p><p>SIGNATURES"), "10-K")
 	f.Add([]byte("<p>Part II Item 1. Legal. None.</p><a href=''>"), "10-Q/A")
 	f.Add([]byte("<DOCUMENT><TYPE><TEXT>Items 2.02 and 7.01"), "8-K")
+	f.Add([]byte("<p>One | 1<p>Two | 2<p>Three | 3<p>One<p>TWO. Text<p>Three<p>"+strings.Repeat("x", minUnstructuredBytes)), "10-K")
 	f.Fuzz(func(t *testing.T, body []byte, form string) {
 		require.NotEmpty(t, ParseExhibit(body, "a.htm").Label)
 		// A document that fails to parse has no sections.

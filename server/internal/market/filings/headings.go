@@ -18,7 +18,7 @@ const (
 var (
 	partPattern = regexp.MustCompile(`(?i)^part (IV|I{1,3})\b(?:[ .,:|–—-]*(?:(?:financial|other) information)?[ .,:|–—-]*)`)
 	// The groups are the item number and its letter. The rest covers "9.01(d)", "9A(T)" and "Items 1 and 2".
-	itemPattern       = regexp.MustCompile(`(?i)^items?[ .|]*(\d\.\d\d|\d{1,2})(?:\.?([A-C])\b| ?\(([A-C])\)| ([A-C])\.)?(?: ?\([a-z]\))*(?:\.?(?:,| and| &) \d{1,2}(?:\.\d\d|[A-C])?\b)*`)
+	itemPattern       = regexp.MustCompile(`(?i)^items?[ .|]*(\d\.\d\d|\d{1,2}|I\b)(?:\.?([A-C])\b| ?\(([A-C])\)| ([A-C])\.)?(?: ?\([a-z]\))*(?:\.?(?:,| and| &) \d{1,2}(?:\.\d\d|[A-C])?\b)*`)
 	sentenceRemainder = regexp.MustCompile(`^[\p{Ll}\d,;)"“”]`)
 	pageNumberSuffix  = regexp.MustCompile(`(?i)[ .|](?:F-)?\d{1,3}(?: ?[-–] ?\d{1,3})?$`)
 )
@@ -55,7 +55,8 @@ func findCandidates(lines []string, definitions []itemDefinition) (candidates []
 		if match == nil {
 			continue
 		}
-		item := match[1]
+		// Some filers write "Item I" for "Item 1".
+		item := strings.Replace(strings.ToUpper(match[1]), "I", "1", 1)
 		if !strings.Contains(item, ".") {
 			item += strings.ToUpper(match[2] + match[3] + match[4])
 		}
