@@ -26,7 +26,7 @@ it('leaves code in an unknown language plain', () => {
 
 it('numbers each level of a list separately, and restarts after other text', () => {
   const blocks = [0, 1, 0, 1, null, 0].map(
-    level => ({ type: level === null ? 'text' : 'numbered', indentLevel: level ?? 0 }) as const,
+    level => ({ type: level === null ? 'text' : 'numbered', content: {}, indentLevel: level ?? 0 }) as const,
   );
 
   expect(numberListItems(blocks)).toEqual([1, 1, 2, 1, 0, 1]);
