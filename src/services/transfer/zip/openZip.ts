@@ -1,4 +1,11 @@
-import { Reader, Uint8ArrayWriter, ZipReader, type FileEntry, type ZipReaderConstructorOptions } from '@zip.js/zip.js';
+// This is the build that the package gives React Native. Naming it keeps tests off the WebAssembly build too.
+import {
+  Reader,
+  Uint8ArrayWriter,
+  ZipReader,
+  type FileEntry,
+  type ZipReaderConstructorOptions,
+} from '@zip.js/zip.js/index-native.cjs';
 import { throwIfAborted } from '../../../domain/async/abortSignals';
 import { UserFacingError } from '../../../domain/errors';
 import { normalizePath } from '../../../domain/transfer/archivePaths';

@@ -1,4 +1,4 @@
-import { ERR_ENCRYPTED, ERR_UNSUPPORTED_COMPRESSION } from '@zip.js/zip.js';
+import { ERR_ENCRYPTED, ERR_UNSUPPORTED_COMPRESSION } from '@zip.js/zip.js/index-native.cjs';
 import { UserFacingError } from '../../../domain/errors';
 import { formatCount } from '../../../domain/text/formatCount';
 import { MAX_ENTRY_COUNT } from '../../../domain/transfer/importLimits';
