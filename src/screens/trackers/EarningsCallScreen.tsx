@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { AppText, EmptyState, IconButton, QueryBoundary, Screen, SegmentedControl } from '../../components/common';
+import { AppText, EmptyState, IconButton, ListSkeleton, Screen, SegmentedControl } from '../../components/common';
 import { BadgeRow } from '../../components/trackers/BadgeRow';
 import { AnalysisCard } from '../../components/trackers/documents/AnalysisCard';
 import { ReadingList } from '../../components/trackers/documents/ReadingList';
 import { SpeakerTurnView } from '../../components/trackers/documents/SpeakerTurnView';
+import { MarketErrorState } from '../../components/trackers/MarketBoundary';
 import { SampleDataBadge } from '../../components/trackers/SampleDataBadge';
 import type { Transcript } from '../../domain/trackers/marketTypes';
 import { useTranscript } from '../../hooks/trackers/useTrackerQueries';
@@ -18,7 +19,7 @@ const partOptions: { value: keyof Transcript; label: string }[] = [
 
 export function EarningsCallScreen({ route: { params: call } }: RouteProps<'EarningsCall'>): ReactElement {
   const { security, documentId, title, isPasted } = call;
-  const transcriptQuery = useTranscript(call);
+  const { data: transcript, error, refetch } = useTranscript(call);
   const [part, setPart] = useState<keyof Transcript>('presentation');
   const emptyMessage = isPasted
     ? 'To mark where the questions start, edit the transcript and add a line that says “Q&A”.'
@@ -33,29 +34,28 @@ export function EarningsCallScreen({ route: { params: call } }: RouteProps<'Earn
         isPasted && <IconButton icon="pencil-outline" label="Edit transcript" onPress={() => openPage(documentId)} />
       }
     >
-      <QueryBoundary query={transcriptQuery}>
-        {transcript => (
-          <ReadingList items={transcript[part]} renderItem={turn => <SpeakerTurnView turn={turn} />}>
-            <BadgeRow>
-              <AppText role="heading" variant="sheetTitle">
-                {title}
-              </AppText>
-              {!isPasted && <SampleDataBadge />}
-            </BadgeRow>
-            <AnalysisCard
-              security={security}
-              documentId={documentId}
-              label="Analyze call"
-              description="AI reads the presentation, then the Q&A, then weighs guidance and tone."
-              startAnalysis={workspace => startEarningsAnalysis(workspace, call)}
-            />
-            <SegmentedControl<keyof Transcript> options={partOptions} value={part} onChange={setPart} />
-            {transcript[part].length === 0 && (
-              <EmptyState icon="comment-question-outline" tone="neutral" title="Nothing here" message={emptyMessage} />
-            )}
-          </ReadingList>
-        )}
-      </QueryBoundary>
+      {!transcript && (error ? <MarketErrorState error={error} onRetry={() => void refetch()} /> : <ListSkeleton />)}
+      {transcript && (
+        <ReadingList items={transcript[part]} renderItem={turn => <SpeakerTurnView turn={turn} />}>
+          <BadgeRow>
+            <AppText role="heading" variant="sheetTitle">
+              {title}
+            </AppText>
+            {!isPasted && <SampleDataBadge />}
+          </BadgeRow>
+          <AnalysisCard
+            security={security}
+            documentId={documentId}
+            label="Analyze call"
+            description="AI reads the presentation, then the Q&A, then weighs guidance and tone."
+            startAnalysis={workspace => startEarningsAnalysis(workspace, call)}
+          />
+          <SegmentedControl<keyof Transcript> options={partOptions} value={part} onChange={setPart} />
+          {transcript[part].length === 0 && (
+            <EmptyState icon="comment-question-outline" tone="neutral" title="Nothing here" message={emptyMessage} />
+          )}
+        </ReadingList>
+      )}
     </Screen>
   );
 }
