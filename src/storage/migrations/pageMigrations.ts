@@ -1,3 +1,4 @@
+import { pageTreeMigration } from './pageTreeMigration';
 import type { Migration } from './runMigrations';
 
 function buildActivityTrigger(
@@ -49,4 +50,5 @@ export const pageMigrations: Migration[] = [
       'CREATE INDEX blocks_by_due_date ON blocks (due_date, checked, updated_at) WHERE due_date IS NOT NULL',
     ],
   },
+  pageTreeMigration,
 ];

@@ -19,17 +19,16 @@ export async function queryPageSummaries(
   return rows.map(row => ({ ...row, isDatabase: row.isDatabase === 1, isPinned: row.isPinned === 1 }));
 }
 
-/** A page in a cycle is its own ancestor. Only a page with grandchildren can be, which keeps the search small. */
+/** A page in a cycle is its own ancestor, and its other ancestors are the rest of that cycle. */
 const ROOT_PAGE_IDS = `
-  WITH RECURSIVE parent_ids (id) AS MATERIALIZED (SELECT DISTINCT parent_id FROM pages),
+  WITH RECURSIVE candidates AS (SELECT id, parent_id FROM detached_page_candidates CROSS JOIN pages USING (id)),
   ancestry (page_id, ancestor_id) AS (
-    SELECT id, parent_id FROM pages WHERE id IN (SELECT parent_id FROM parent_ids CROSS JOIN pages USING (id))
+    SELECT id, parent_id FROM candidates
     UNION SELECT page_id, pages.parent_id FROM ancestry JOIN pages ON pages.id = ancestor_id
   )
-  SELECT id FROM pages WHERE parent_id IS NULL
-  UNION ALL SELECT id FROM pages
-    WHERE parent_id IN (SELECT id FROM parent_ids WHERE id = ? OR id NOT IN (SELECT id FROM pages))
-  UNION ALL SELECT page_id FROM ancestry WHERE page_id = ancestor_id`;
+  SELECT id FROM pages WHERE parent_id IS NULL OR parent_id = ?
+  UNION ALL SELECT id FROM candidates WHERE parent_id NOT IN (SELECT id FROM pages)
+  UNION ALL SELECT ancestor_id FROM ancestry WHERE page_id IN (SELECT page_id FROM ancestry WHERE page_id = ancestor_id)`;
 
 /** Includes pages whose ancestors do not reach the root: the parent is missing, or concurrent moves formed a cycle. */
 export function listRootPages(database: SqlDatabase): Promise<PageSummary[]> {
