@@ -8,3 +8,6 @@ export interface ListPane {
 
 /** Null unless the destination shows its list beside the detail. */
 export const ListPaneContext = createContext<ListPane | null>(null);
+
+/** True inside the pane that shows the list. */
+export const IsInListPaneContext = createContext(false);

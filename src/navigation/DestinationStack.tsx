@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { EmptyState } from '../components/common';
 import { destinations, type DestinationName } from '../constants/destinations';
 import { sizes } from '../constants/theme';
-import { ListPaneContext } from '../context/ListPaneContext';
+import { IsInListPaneContext, ListPaneContext } from '../context/ListPaneContext';
 import { createThemedStyles } from '../context/ThemeContext';
 import { useDetailRoute } from '../hooks/core/useDetailRoute';
 import { useLayout } from '../hooks/core/useLayout';
@@ -33,7 +33,9 @@ export function DestinationStack({ route }: { route: { name: DestinationName } }
     <View style={styles.panes}>
       {hasListPane && (
         <View style={[styles.listPane, isDetailExpanded && hasDetail && styles.hidden]}>
-          <RootScreen />
+          <IsInListPaneContext value>
+            <RootScreen />
+          </IsInListPaneContext>
         </View>
       )}
       <View style={styles.detailPane}>

@@ -15,6 +15,8 @@ interface CardListProps<Item> extends PassedListProps<Item> {
   /** Rows are recycled, so they must keep no state of their own. */
   renderRow(item: Item, index: number): ReactElement;
   dividerInset?: number | null;
+  /** False draws the rows directly on the screen's background. */
+  hasCard?: boolean;
 }
 
 /** A virtualized `ListGroup`, for a `Screen` that is not scrollable. */
@@ -23,6 +25,7 @@ export function CardList<Item>({
   getKey,
   renderRow,
   dividerInset,
+  hasCard = true,
   ...listProps
 }: CardListProps<Item>): ReactElement {
   return (
@@ -35,11 +38,15 @@ export function CardList<Item>({
         showsVerticalScrollIndicator={false}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        renderItem={({ item, index }) => (
-          <CardListItem index={index} itemCount={items.length} dividerInset={dividerInset}>
-            {renderRow(item, index)}
-          </CardListItem>
-        )}
+        renderItem={({ item, index }) =>
+          hasCard ? (
+            <CardListItem index={index} itemCount={items.length} dividerInset={dividerInset}>
+              {renderRow(item, index)}
+            </CardListItem>
+          ) : (
+            renderRow(item, index)
+          )
+        }
       />
     </View>
   );

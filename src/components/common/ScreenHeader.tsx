@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../constants/theme';
+import { useLayout } from '../../hooks/core/useLayout';
 import { goBack } from '../../navigation/navigator';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -23,8 +24,9 @@ export function BackButton({ onPress = goBack }: { onPress?(): void }): ReactEle
 /** The bar under the status bar. It includes the top safe-area inset. */
 export function ScreenHeader({ title, subtitle, leading, center, actions }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const paneMargin = useLayout().hasThreePanes ? spacing.md : 0;
   return (
-    <View style={[styles.header, { marginTop: insets.top }]}>
+    <View style={[styles.header, { marginTop: insets.top + paneMargin, marginBottom: paneMargin / 2 }]}>
       {leading === undefined ? <BackButton /> : leading}
       <View style={styles.center}>
         {center}

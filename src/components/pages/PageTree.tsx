@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
+import { IsInListPaneContext } from '../../context/ListPaneContext';
 import type { PageTreeRow } from '../../domain/pages/flattenPageTree';
 import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
 import { useDetailRoute } from '../../hooks/core/useDetailRoute';
@@ -39,17 +40,19 @@ export function PageTree({ rows, isFiltered, footer }: PageTreeProps): ReactElem
   const setPageExpanded = useSetPageExpanded();
   const inboxCount = useInboxCount();
   const openInbox = useOpenInbox();
+  const isInListPane = useContext(IsInListPaneContext);
   const detailRoute = useDetailRoute();
   const openPageId = detailRoute?.name === 'Page' ? detailRoute.params.pageId : null;
 
-  function getReorderItems(page: MenuPage): MenuItem[] {
+  function getReorderItems(page: MenuPage): (MenuItem | false)[] {
+    const siblingIds = rows.filter(row => row.page.parentId === page.parentId).map(row => row.page.id);
     return [
-      {
+      page.id !== siblingIds[0] && {
         title: 'Move up',
         icon: 'arrow-up',
         onPress: () => runOperation(workspace => reorderPage(workspace, page, -1)),
       },
-      {
+      page.id !== siblingIds.at(-1) && {
         title: 'Move down',
         icon: 'arrow-down',
         onPress: () => runOperation(workspace => reorderPage(workspace, page, 1)),
@@ -82,6 +85,7 @@ export function PageTree({ rows, isFiltered, footer }: PageTreeProps): ReactElem
         getKey={row => row.page.id}
         renderRow={renderRow}
         dividerInset={null}
+        hasCard={!isInListPane}
         ListFooterComponent={footer}
       />
       {menuSheet}

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getPageIcon } from '../../constants/icons';
-import { sizes, spacing } from '../../constants/theme';
+import { radius, sizes, spacing } from '../../constants/theme';
+import { IsInListPaneContext } from '../../context/ListPaneContext';
 import { usePlatform } from '../../context/ServicesContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { PageTreeRow } from '../../domain/pages/flattenPageTree';
@@ -34,6 +35,8 @@ export function PageTreeItem({
   const { playHaptic } = usePlatform();
   const { page, depth, isExpanded } = row;
   const title = getPageTitle(page);
+  const isInListPane = useContext(IsInListPaneContext);
+  const hasMenuSlot = !isInListPane || (isHighlighted && onOpenMenu !== undefined);
 
   function handleLongPress(): void {
     playHaptic('lift');
@@ -45,6 +48,7 @@ export function PageTreeItem({
       style={[
         styles.row,
         { paddingLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH },
+        isInListPane && styles.paneRow,
         isHighlighted && styles.highlighted,
       ]}
     >
@@ -71,12 +75,12 @@ export function PageTreeItem({
         </AppText>
         {itemCount > 0 && (
           <AppText variant="caption" color="textSecondary" isNumeric>
-            {itemCount}
+            {itemCount.toLocaleString('en-US')}
           </AppText>
         )}
       </Touchable>
-      <View style={styles.buttonSlot}>
-        {onOpenMenu && (
+      <View style={hasMenuSlot ? styles.buttonSlot : styles.endPadding}>
+        {hasMenuSlot && onOpenMenu && (
           <IconButton
             icon="dots-horizontal"
             label={`Actions for ${title}`}
@@ -92,8 +96,10 @@ export function PageTreeItem({
 
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center' },
+  paneRow: { borderRadius: radius.field },
   highlighted: { backgroundColor: colors.primaryTint },
   buttonSlot: { width: sizes.touchTarget },
+  endPadding: { width: spacing.md },
   link: { flex: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
 }));

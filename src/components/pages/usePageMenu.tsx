@@ -3,12 +3,12 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
 import { getPageTitle } from '../../domain/pages/pageText';
 import type { Page } from '../../domain/records/recordTypes';
-import { showUndoToast } from '../../hooks/core/toasts';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { useCreatePage } from '../../hooks/pages/useCreatePage';
 import { useSetPageExpanded } from '../../hooks/pages/usePageTree';
 import { movePage } from '../../services/pages/movePage';
-import { restorePage, trashPage } from '../../services/pages/trash';
+import { trashPage } from '../../services/pages/trash';
 import { updatePage } from '../../services/pages/updatePage';
 import { MenuSheet, TextPromptSheet, type MenuItem } from '../common';
 import { PageIconSheet } from './PageIconSheet';
@@ -35,24 +35,25 @@ type SheetName = 'menu' | 'rename' | 'icon' | 'move';
 export function usePageMenu({ getExtraItems, footnote, onTrashed }: PageMenuOptions = {}): PageMenu {
   const workspace = useWorkspace();
   const runOperation = useRunOperation();
+  const runUndoable = useRunUndoable();
   const createPage = useCreatePage();
   const setPageExpanded = useSetPageExpanded();
   const [openSheet, setOpenSheet] = useState<{ name: SheetName; page: MenuPage } | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   function moveToParent(page: MenuPage, parentId: string | null): void {
-    runOperation(async () => {
+    runUndoable('Page moved', async () => {
       await movePage(workspace, page.id, parentId);
       if (parentId) setPageExpanded(parentId, true);
-      showUndoToast('Page moved', () => runOperation(() => movePage(workspace, page.id, page.parentId)));
+      return () => movePage(workspace, page.id, page.parentId);
     });
   }
 
   function moveToTrash(page: MenuPage): void {
-    runOperation(async () => {
-      await trashPage(workspace, page.id);
+    runUndoable('Moved to the trash', async () => {
+      const undoTrashing = await trashPage(workspace, page.id);
       onTrashed?.();
-      showUndoToast('Moved to the trash', () => runOperation(() => restorePage(workspace, page.id)));
+      return undoTrashing;
     });
   }
 

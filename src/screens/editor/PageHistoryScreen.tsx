@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, EmptyState, ListSkeleton, MenuSheet, Screen } from '../../components/common';
 import { RevisionCard } from '../../components/editor/page/RevisionCard';
 import type { Block } from '../../domain/records/recordTypes';
-import { showToast, showUndoToast } from '../../hooks/core/toasts';
+import { showToast } from '../../hooks/core/toasts';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { useDeletedBlocks, useRevisions } from '../../hooks/editor/useEditorQueries';
 import type { RouteProps } from '../../navigation/routeTypes';
 import { mergeHistory, restoreVersion, type Revision } from '../../services/editor/blockVersions';
@@ -14,6 +15,7 @@ export function PageHistoryScreen({ route }: RouteProps<'PageHistory'>): ReactEl
   const { pageId } = route.params;
   const insets = useSafeAreaInsets();
   const runOperation = useRunOperation();
+  const runUndoable = useRunUndoable();
   const revisionsQuery = useRevisions(pageId);
   const { data: deletedBlocks = [] } = useDeletedBlocks(pageId);
   const [choice, setChoice] = useState<{ revision: Revision; block: Block } | null>(null);
@@ -27,11 +29,9 @@ export function PageHistoryScreen({ route }: RouteProps<'PageHistory'>): ReactEl
   }
 
   function replaceContent(revision: Revision, block: Block): void {
-    runOperation(async workspace => {
+    runUndoable('Earlier version restored', async workspace => {
       await restoreVersion(workspace, pageId, revision, 'replace');
-      showUndoToast('Earlier version restored', () =>
-        runOperation(() => restoreVersion(workspace, pageId, { ...block, blockId: block.id }, 'replace')),
-      );
+      return () => restoreVersion(workspace, pageId, { ...block, blockId: block.id }, 'replace');
     });
   }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmptyState, QueryBoundary, Screen } from '../../components/common';
+import { PageSkeleton } from '../../components/editor/page/PageSkeleton';
 import { usePage } from '../../hooks/pages/usePageQueries';
 import { goBack } from '../../navigation/navigator';
 import type { RouteProps } from '../../navigation/routeTypes';
@@ -15,7 +16,7 @@ export function PageScreen({ route }: RouteProps<'Page'>): ReactElement {
   if (!page) {
     return (
       <Screen background="surface">
-        <QueryBoundary query={pageQuery} loadingState={null}>
+        <QueryBoundary query={pageQuery} loadingState={<PageSkeleton hasHeader />}>
           {() => (
             <EmptyState
               icon="file-hidden"

@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
+import { useContext, useEffect, type ReactElement } from 'react';
 import { DestinationScreen, EmptyState, IconButton, QueryBoundary } from '../../components/common';
 import { PageTree } from '../../components/pages/PageTree';
 import { SearchButton } from '../../components/search/SearchButton';
 import { TagFilterChips } from '../../components/search/TagFilterChips';
 import { TaggedPageList } from '../../components/search/TaggedPageList';
 import { SyncBanner } from '../../components/sync/SyncBanner';
+import { IsInListPaneContext } from '../../context/ListPaneContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useObservable } from '../../hooks/core/useObservable';
 import { useCreatePage } from '../../hooks/pages/useCreatePage';
@@ -19,6 +20,7 @@ function clearTagFilter(): void {
 export function PagesScreen(): ReactElement {
   const treeQuery = usePageTree();
   const createPage = useCreatePage();
+  const isInListPane = useContext(IsInListPaneContext);
   const selectedTag = useObservable(pageTagFilter, ({ tag }) => tag);
   // The filter must not outlive the account's session.
   const workspace = useWorkspace();
@@ -36,13 +38,14 @@ export function PagesScreen(): ReactElement {
     <DestinationScreen
       title="Pages"
       isScrollable={false}
+      background={isInListPane ? 'surface' : 'background'}
       actions={
         <>
           <IconButton icon="trash-can-outline" label="Trash" onPress={() => openDetail('Trash')} />
-          <SearchButton />
+          {!isInListPane && <SearchButton />}
         </>
       }
-      floatingButton={{ label: 'New page', onPress: createPage }}
+      floatingButton={{ label: 'New page', icon: isInListPane ? 'square-edit-outline' : 'plus', onPress: createPage }}
     >
       <SyncBanner />
       <TagFilterChips selectedTag={selectedTag} onSelect={setPageTagFilter} />

@@ -4,11 +4,13 @@ import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
 import { deleteRecord, updateRecord } from '../../domain/records/recordChanges';
 import { listPagePath } from '../../storage/pages/pageRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
+import type { UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
 
-export async function trashPage({ store }: Workspace, pageId: string): Promise<void> {
+export async function trashPage(workspace: Workspace, pageId: string): Promise<UndoOperation> {
   if (pageId === INBOX_PAGE_ID) throw new UserFacingError('The Inbox can’t be deleted.');
-  await store.commitAction('page.trash', [deleteRecord('page', pageId)]);
+  await workspace.store.commitAction('page.trash', [deleteRecord('page', pageId)]);
+  return () => restorePage(workspace, pageId);
 }
 
 /** Takes the page out of the trash. When an ancestor is still trashed, the page moves to the root. */

@@ -7,11 +7,12 @@ import { useColors } from '../../../context/ThemeContext';
 import type { Page } from '../../../domain/records/recordTypes';
 import { useEditorState } from '../../../hooks/editor/useEditorState';
 import { startParagraph } from '../../../services/editor/blockCommands';
-import { ErrorState, Skeleton } from '../../common';
+import { ErrorState } from '../../common';
 import { useBlockTypography } from '../../markdown/blockTypography';
 import { BacklinksSection } from '../../search/BacklinksSection';
 import { pageColumnStyle } from '../pageColumnStyle';
 import { FootnoteList } from './FootnoteList';
+import { PageSkeleton } from './PageSkeleton';
 import { SubPageList } from './SubPageList';
 
 const END_SPACE_HEIGHT = 220;
@@ -29,10 +30,8 @@ export function PageFooter({ page }: { page: Page }): ReactElement {
   if (loadStatus === 'failed') return <ErrorState error={null} onRetry={() => runCommand(() => session.loadPage())} />;
   if (loadStatus !== 'complete') {
     return (
-      <View accessible role="progressbar" aria-label="Loading" style={[pageColumnStyle, styles.skeleton]}>
-        <Skeleton />
-        <Skeleton />
-        <Skeleton width="60%" />
+      <View style={pageColumnStyle}>
+        <PageSkeleton />
       </View>
     );
   }
@@ -68,7 +67,6 @@ export function PageFooter({ page }: { page: Page }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md, paddingVertical: spacing.md },
   writingArea: { minHeight: sizes.touchTarget, paddingTop: 5 },
   sections: { gap: spacing.lg },
 });
