@@ -913,6 +913,19 @@ components:
         sourceTags: { type: array, items: { type: string }, default: [] }
         jobId: { type: string, format: uuid, nullable: true, default: null }
         editSuggestions: { nullable: true, default: null }
+    OutlineEdit:
+      type: object
+      description: A chapter of a writing project's outline as the user typed it. It outlives a concurrent edit of the outline.
+      additionalProperties: false
+      required: [id, updatedAt, deletedAt, pageId, chapterId, title, plan]
+      properties:
+        id: { type: string, format: uuid }
+        updatedAt: { type: string, format: date-time }
+        deletedAt: { type: string, format: date-time, nullable: true }
+        pageId: { type: string, format: uuid }
+        chapterId: { type: string, format: uuid }
+        title: { type: string }
+        plan: { type: string }
     Tracked:
       type: object
       additionalProperties: false
@@ -1064,7 +1077,7 @@ components:
     # Replication
     EntityName:
       type: string
-      enum: [settings, page, block, blockConflict, footnote, media, property, propertyOption, rowValue, view, job, jobCheckpoint, writingProject, tracked, topic, recording, flashcard, role, highlight, chatThread, chatMessage]
+      enum: [settings, page, block, blockConflict, footnote, media, property, propertyOption, rowValue, view, job, jobCheckpoint, writingProject, outlineEdit, tracked, topic, recording, flashcard, role, highlight, chatThread, chatMessage]
     Mutation:
       type: object
       description: "`record` is complete and matches the schema of `entity`. Without `changedFields`, all fields changed."

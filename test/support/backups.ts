@@ -1,4 +1,5 @@
 import { createRecord } from '../../src/domain/records/recordChanges';
+import { createId } from '../../src/domain/records/recordIds';
 import { captureToInbox } from '../../src/services/pages/captureToInbox';
 import { trashPage } from '../../src/services/pages/trash';
 import { updateSettings } from '../../src/services/settings/accountSettings';
@@ -54,6 +55,7 @@ export async function addEveryEntity(workspace: TestWorkspace) {
     job,
     createRecord('jobCheckpoint', { jobId: job.id, stepKey: 'read', output: { text: 'Summary' } }),
     createRecord('writingProject', { brief: 'A primer', mode: 'quick', stage: 'brief', pageId }),
+    createRecord('outlineEdit', { pageId, chapterId: createId(), title: 'Cells', plan: 'How they work' }),
     createRecord('tracked', { symbol: 'AAPL', assetClass: 'stock', addedAt: TIME }),
     createRecord('topic', { keywords: ['batteries'], sources: [] }),
     createRecord('recording', { durationSec: 61.5, transcript: 'Hello', pageId }),

@@ -60,6 +60,7 @@ export const recordDefaults = {
     jobId: null,
     editSuggestions: null,
   },
+  outlineEdit: {},
   tracked: { name: '', order: 0, notesPageId: null },
   topic: { name: '', lastReadAt: null, readItemIds: [] },
   recording: {

@@ -33,6 +33,7 @@ export type DatabaseView = RecordOf<'view'>;
 export type Job = RecordOf<'job'>;
 export type JobCheckpoint = RecordOf<'jobCheckpoint'>;
 export type WritingProject = RecordOf<'writingProject'>;
+export type OutlineEdit = RecordOf<'outlineEdit'>;
 export type Tracked = RecordOf<'tracked'>;
 export type Topic = RecordOf<'topic'>;
 export type Recording = RecordOf<'recording'>;

@@ -26,6 +26,7 @@ const entityLabels: Record<EntityName, string> = {
   job: 'AI job',
   jobCheckpoint: 'AI job step',
   writingProject: 'Writing project',
+  outlineEdit: 'Outline edit',
   tracked: 'Watchlist item',
   topic: 'Topic',
   recording: 'Recording',

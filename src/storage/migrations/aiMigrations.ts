@@ -10,4 +10,19 @@ export const aiMigrations: Migration[] = [
       'CREATE INDEX chat_messages_by_thread ON chat_messages (thread_id, "order")',
     ],
   },
+  {
+    name: 'ai-2',
+    statements: [
+      `CREATE TABLE outline_edits (
+        id TEXT PRIMARY KEY NOT NULL,
+        updated_at TEXT NOT NULL,
+        deleted_at TEXT,
+        page_id TEXT NOT NULL,
+        chapter_id TEXT NOT NULL,
+        title TEXT NOT NULL,
+        "plan" TEXT NOT NULL
+      )`,
+      'CREATE INDEX outline_edits_by_page ON outline_edits (page_id)',
+    ],
+  },
 ];

@@ -151,6 +151,12 @@ export const recordTables: Record<EntityName, RecordTable> = {
     jobId: 'scalar',
     editSuggestions: 'json',
   }),
+  outlineEdit: defineTable<'outlineEdit'>('outline_edits', {
+    pageId: 'scalar',
+    chapterId: 'scalar',
+    title: 'scalar',
+    plan: 'scalar',
+  }),
   tracked: defineTable<'tracked'>('tracked_securities', {
     symbol: 'scalar',
     assetClass: 'scalar',
