@@ -17,7 +17,7 @@ import type { LocalFile } from '../../../platform/files';
 import type { Workspace } from '../../workspace/Workspace';
 import { getTransferDirectory, runOrSkip } from '../TransferContext';
 import { openZip } from '../zip/openZip';
-import { TooManyEntriesError } from '../zip/zipErrors';
+import { TooManyEntriesError } from '../zip/readZipDirectory';
 
 function isZip(path: string): boolean {
   return getFileExtension(path) === 'zip';

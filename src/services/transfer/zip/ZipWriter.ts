@@ -3,8 +3,8 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { deflateSync, Zip, ZipPassThrough, type ZipInputFile } from 'fflate';
 import { throwIfAborted } from '../../../domain/async/abortSignals';
 import type { FileStore } from '../../../platform/files';
+import { DEFLATE_METHOD } from './openZip';
 
-const DEFLATE_METHOD = 8;
 const CHUNK_BYTES = 256 * 1024;
 
 /** Appends a zip to the new file at `path`, holding about one chunk in memory. Await each call before the next. */
