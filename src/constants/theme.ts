@@ -111,6 +111,9 @@ export const spacing = {
 
 export const radius = { badge: 6, tile: 10, field: 12, button: 14, card: 16, sheet: 24, round: 999 } as const;
 
+/** React Native aligns `Text` by the app's direction, whatever its script. */
+export const rightToLeftText = { writingDirection: 'rtl', textAlign: 'right' } as const;
+
 export const sizes = {
   touchTarget: 44,
   row: 52,

@@ -4,7 +4,7 @@ import { formatCalendarDay } from '../../domain/dates/formatDates';
 import { useTodosForDay } from '../../hooks/pages/usePageQueries';
 import { useDayEvents } from '../../hooks/surfaces/useDayEvents';
 import { DayEventRow } from '../calendar/DayEventRow';
-import { Button, ListGroup, ListRow, ListSkeleton, QueryBoundary, SectionHeader } from '../common';
+import { ListGroup, ListRow, ListSkeleton, QueryBoundary, SectionHeader, ShowMoreButton } from '../common';
 import { TodayTodoRow } from './TodayTodoRow';
 
 const TODOS_PER_STEP = 12;
@@ -34,12 +34,7 @@ export function TodaySection({ nowMs }: { nowMs: number }): ReactElement {
               <TodayTodoRow key={todo.id} todo={todo} today={today} />
             ))}
             {todos.length > visibleCount && (
-              <Button
-                variant="plain"
-                isCompact
-                label="Show more"
-                onPress={() => setVisibleCount(visibleCount + TODOS_PER_STEP)}
-              />
+              <ShowMoreButton onPress={() => setVisibleCount(visibleCount + TODOS_PER_STEP)} />
             )}
             {todos.length + events.length === 0 && (
               <ListRow

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { rightToLeftText } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { readString } from '../../domain/blocks/blockContent';
 import type { BlockFields } from '../../domain/blocks/blockDrafts';
+import { isRightToLeftBlock } from '../../domain/blocks/textDirection';
 import { getBlockText } from '../../domain/pages/pageText';
 import { CodeText } from './CodeText';
 import { InlineText, type InlineHandlers } from './InlineText';
@@ -16,7 +18,10 @@ export function BlockText({ block, ...handlers }: InlineHandlers & { block: Bloc
   if (type === 'code') {
     return <CodeText code={source} language={readString(content, 'language')} onPressOffset={handlers.onPressOffset} />;
   }
-  const style = type === 'todo' && block.checked === true && styles.checked;
+  const style = [
+    type === 'todo' && block.checked === true && styles.checked,
+    isRightToLeftBlock(block) && rightToLeftText,
+  ];
   return <InlineText {...handlers} source={source} bindings={content} textRole={type} style={style} />;
 }
 

@@ -3,6 +3,7 @@ import { Text, useWindowDimensions, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { createThemedStyles, useColors } from '../../context/ThemeContext';
 import type { BlockFields } from '../../domain/blocks/blockDrafts';
+import { isRightToLeftBlock } from '../../domain/blocks/textDirection';
 import { Icon } from '../common';
 import { useBlockTypography } from './blockTypography';
 import { getCalloutVariant } from './calloutVariants';
@@ -42,6 +43,7 @@ export function TextBlockFrame({
   const textStyle = useBlockTypography(block.type).style;
   const { fontScale } = useWindowDimensions();
   const { type } = block;
+  const isRightToLeft = isRightToLeftBlock(block);
   const callout = type === 'callout' ? getCalloutVariant(block.content) : null;
 
   function renderStaticMarker(): ReactNode {
@@ -58,13 +60,13 @@ export function TextBlockFrame({
       collapsable={false}
       style={[
         (type === 'h1' || type === 'h2' || type === 'h3') && styles.heading,
-        type === 'quote' && styles.quote,
+        type === 'quote' && [styles.quote, isRightToLeft ? styles.rightBar : styles.leftBar],
         type === 'code' && styles.box,
         callout && [styles.box, { backgroundColor: colors[`${callout.tone}Tint`] }],
       ]}
     >
       {header}
-      <View style={styles.line}>
+      <View style={[styles.line, isRightToLeft && styles.reversed]}>
         {shownMarker ? (
           <View style={[styles.marker, { height: textStyle.lineHeight * fontScale }]}>{shownMarker}</View>
         ) : null}
@@ -79,7 +81,9 @@ export function TextBlockFrame({
 
 const useStyles = createThemedStyles(colors => ({
   heading: { marginTop: spacing.md },
-  quote: { marginVertical: spacing.xs, paddingLeft: 14, borderLeftWidth: 3, borderColor: colors.primary },
+  quote: { marginVertical: spacing.xs, borderColor: colors.primary },
+  leftBar: { paddingLeft: 14, borderLeftWidth: 3 },
+  rightBar: { paddingRight: 14, borderRightWidth: 3 },
   box: {
     marginVertical: 2,
     paddingHorizontal: 14,
@@ -88,6 +92,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceMuted,
   },
   line: { flexDirection: 'row', gap: MARKER_GAP },
+  reversed: { flexDirection: 'row-reverse' },
   marker: { minWidth: MARKER_WIDTH, alignItems: 'center', justifyContent: 'center' },
   bullet: { width: 6, height: 6, borderRadius: radius.round, backgroundColor: colors.text },
   text: { flex: 1 },

@@ -38,7 +38,7 @@ export function PageTreeItem({
   const isInListPane = useContext(IsInListPaneContext);
   const hasMenuSlot = !isInListPane || (isHighlighted && onOpenMenu !== undefined);
 
-  function handleLongPress(): void {
+  function openMenuWithHaptic(): void {
     playHaptic('lift');
     onOpenMenu?.();
   }
@@ -63,7 +63,7 @@ export function PageTreeItem({
           />
         )}
       </View>
-      <Touchable aria-label={title} onPress={onOpen} onLongPress={onOpenMenu && handleLongPress} style={styles.link}>
+      <Touchable aria-label={title} onPress={onOpen} onLongPress={onOpenMenu && openMenuWithHaptic} style={styles.link}>
         <Icon name={getPageIcon(page).name} size={20} color={depth === 0 ? 'primary' : 'textSecondary'} />
         <AppText
           variant={depth === 0 ? 'rowTitle' : 'body'}

@@ -5,8 +5,8 @@ import { formatCalendarDay } from '../dates/formatDates';
 const DEFAULT_START_HOUR = 9;
 
 function buildSchedule(text: string, isAllDay: boolean, start: Dayjs, end: Dayjs): Schedule {
-  const formatTime = (time: Dayjs): string => (isAllDay ? formatCalendarDay(time) : time.toISOString());
-  return { text, isAllDay, start: formatTime(start), end: formatTime(end) };
+  const formatBoundary = (time: Dayjs): string => (isAllDay ? formatCalendarDay(time) : time.toISOString());
+  return { text, isAllDay, start: formatBoundary(start), end: formatBoundary(end) };
 }
 
 /** Returns an untitled event of one hour that starts at the next full hour. */

@@ -22,7 +22,7 @@ export type SessionState =
 const TOKEN_KEY = 'session-token';
 
 /** The token is stored with its account, so that a crash during sign-in cannot pair it with another one. */
-const storedTokenSchema = z.object({ token: z.string(), serverUrl: z.string(), userId: z.string() });
+const keychainEntrySchema = z.object({ token: z.string(), serverUrl: z.string(), userId: z.string() });
 
 function isSameAccount(left: Omit<Account, 'email'>, right: Account): boolean {
   return left.serverUrl === right.serverUrl && left.userId === right.userId;
@@ -147,8 +147,8 @@ export class SessionManager {
   private async readToken(account: Account): Promise<string | null> {
     const json = await this.platform.secureStore.getSecret(TOKEN_KEY);
     if (json === null) return null;
-    const storedToken = storedTokenSchema.parse(JSON.parse(json));
-    return isSameAccount(storedToken, account) ? storedToken.token : null;
+    const keychainEntry = keychainEntrySchema.parse(JSON.parse(json));
+    return isSameAccount(keychainEntry, account) ? keychainEntry.token : null;
   }
 
   private async getDeviceId(): Promise<string> {

@@ -4,7 +4,7 @@ import { getPageTitle } from '../../../domain/pages/pageText';
 import { useSubPages } from '../../../hooks/editor/useEditorQueries';
 import { useCreatePage } from '../../../hooks/pages/useCreatePage';
 import { openPage } from '../../../navigation/navigator';
-import { ListGroup, ListRow } from '../../common';
+import { ListGroup, ListRow, ShowMoreButton } from '../../common';
 import { PageIconTile } from '../../pages/PageIconTile';
 
 const PAGE_BATCH_SIZE = 20;
@@ -26,15 +26,7 @@ export function SubPageList({ pageId }: { pageId: string }): ReactElement | null
           onPress={() => openPage(page.id)}
         />
       ))}
-      {pages.length > limit && (
-        <ListRow
-          icon="chevron-down"
-          tone="neutral"
-          title="Show more"
-          hasChevron={false}
-          onPress={() => setLimit(limit + PAGE_BATCH_SIZE)}
-        />
-      )}
+      {pages.length > limit && <ShowMoreButton onPress={() => setLimit(limit + PAGE_BATCH_SIZE)} />}
       {!isReadOnly && (
         <ListRow
           icon="plus"
