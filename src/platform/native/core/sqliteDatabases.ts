@@ -1,4 +1,5 @@
 import { open, type Scalar, type SQLBatchTuple } from '@op-engineering/op-sqlite';
+import { CONNECTION_PRAGMAS } from '../../connectionPragmas';
 import type { SqlDatabase, SqlDatabaseFactory, SqlValue } from '../../storage';
 
 /** op-sqlite returns a BLOB as an ArrayBuffer; `SqlValue` uses Uint8Array. */
@@ -14,11 +15,7 @@ function convertBlobs(rows: Record<string, Scalar>[]): void {
 export const sqliteDatabases: SqlDatabaseFactory = {
   async open(name): Promise<SqlDatabase> {
     const connection = open({ name: `${name}.sqlite` });
-    await connection.execute('PRAGMA journal_mode = WAL');
-    // A power loss can drop the last transactions. The queue and the change feed restore them.
-    await connection.execute('PRAGMA synchronous = NORMAL');
-    // Android 12 and earlier give SQLite no temporary directory, so a large batch or sort would fail with an I/O error.
-    await connection.execute('PRAGMA temp_store = MEMORY');
+    for (const pragma of CONNECTION_PRAGMAS) await connection.execute(pragma);
 
     return {
       async query<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
