@@ -9,9 +9,10 @@ import type { CardText } from '../../domain/flashcards/cardFields';
 import { listDecks } from '../../storage/flashcards/flashcardRepository';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { restorePage, trashPage } from '../pages/trash';
-import { addCards } from './cards';
+import { addCards, editCard } from './cards';
 import { createQuiz, deleteDeck, renameDeck, saveDeckAsPage } from './decks';
 import { generateCards } from './generateCards';
+import { gradeCard, startReview } from './reviewSession';
 
 let workspace: TestWorkspace;
 
@@ -31,6 +32,14 @@ describe('decks', () => {
       { name: 'Batteries', cardCount: 2, dueCount: 1, firstDue: '2027-01-09' },
       { name: '', cardCount: 1, dueCount: 0, firstDue: '2027-02-01' },
     ]);
+  });
+
+  it('stops counting a graded card as due', async () => {
+    await storeCards(workspace, [{ interval: 10_000, repetitions: 2 }, {}]);
+
+    await gradeCard(workspace, await startReview(workspace, null), 4);
+
+    expect(await readDecks()).toMatchObject([{ cardCount: 2, dueCount: 1 }]);
   });
 
   it('renames a deck that is larger than one action', async () => {
@@ -103,6 +112,10 @@ describe('card search', () => {
     ['привет hello', ['Привет']],
     ['a*b[0]?', ['a*b[0]?']],
     ["100% '_", []],
+    ['"hello OR', []],
+    ['РИВЕ', ['Привет']],
+    ['éL', ['Élan']],
+    ['answer 0!', ['axb0!']],
   ])('for %s finds %j', async (searchText, expectedFronts) => {
     await storeCards(workspace, [
       { front: 'Élan' },
@@ -112,6 +125,18 @@ describe('card search', () => {
     ]);
 
     expect((await readCards(workspace, searchText)).map(({ front }) => front)).toEqual(expectedFronts);
+  });
+
+  it('matches only the current text of an edited card', async () => {
+    await storeCards(workspace, [{ front: 'Anode' }]);
+    const [card] = await readCards(workspace);
+
+    await editCard(workspace, card.id, { front: 'Cathode' });
+
+    expect([await readCards(workspace, 'anode'), await readCards(workspace, 'cathode')]).toMatchObject([
+      [],
+      [{ id: card.id }],
+    ]);
   });
 });
 
@@ -128,6 +153,12 @@ describe('cards of a trashed page', () => {
     await trashImport();
 
     expect(await readCards(workspace)).toMatchObject([{ front: 'Typed' }]);
+  });
+
+  it('are not counted', async () => {
+    await trashImport();
+
+    expect(await readDecks()).toMatchObject([{ cardCount: 1 }]);
   });
 
   it('return with the page after the rest of their deck was deleted', async () => {

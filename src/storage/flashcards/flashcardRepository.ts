@@ -1,8 +1,11 @@
+import { partition } from 'es-toolkit';
 import type { DeckScope } from '../../domain/flashcards/cardFields';
 import type { Deck } from '../../domain/flashcards/describeCards';
 import type { Flashcard } from '../../domain/records/recordTypes';
 import type { SqlDatabase, SqlValue } from '../../platform/storage';
 import { queryRecords } from '../replica/recordQueries';
+
+const TRIGRAM_LENGTH = 3;
 
 /** Returns a condition that takes `deckName` as its parameter. Two forms let each scope use its own index. */
 function getDeckCondition(deckName: DeckScope): string {
@@ -27,25 +30,37 @@ async function countRows(database: SqlDatabase, sql: string, parameters: SqlValu
 
 export function listDecks(database: SqlDatabase, today: string): Promise<Deck[]> {
   return database.query<Deck>(
-    `SELECT deck_name AS name, count(*) AS cardCount, sum(due <= ?) AS dueCount, min(due) AS firstDue
-     FROM live_flashcards GROUP BY deck_name ORDER BY deck_name = '', deck_name COLLATE NOCASE`,
+    `SELECT deck_name AS name, sum(card_count) AS cardCount, sum(card_count * (due <= ?)) AS dueCount, min(due) AS firstDue
+     FROM flashcard_counts WHERE source_page_id NOT IN trashed_page_ids
+     GROUP BY deck_name ORDER BY deck_name = '', deck_name COLLATE NOCASE`,
     [today],
   );
 }
 
-/** Returns the first `limit` cards that contain every word of `searchText`, in deck order. */
+/**
+ * Returns the first `limit` cards that contain every word of `searchText`. They are in deck order, or in the order of
+ * insertion when the trigram index finds them, so that neither query sorts all matches.
+ */
 export function listCards(
   database: SqlDatabase,
   deckName: DeckScope,
   { searchText = '', limit }: { searchText?: string; limit: number },
 ): Promise<Flashcard[]> {
-  const patterns = searchText.split(/\s+/).filter(Boolean).map(buildSearchPattern);
-  const conditions = [getDeckCondition(deckName), ...patterns.map(() => `front || ' ' || back GLOB ?`)];
+  const words = searchText.split(/[\s\0]+/).filter(Boolean);
+  const [indexedWords, shortWords] = partition(words, word => [...word].length >= TRIGRAM_LENGTH);
+  const condition = [getDeckCondition(deckName), ...shortWords.map(() => `front || ' ' || back GLOB ?`)].join(' AND ');
+  const parameters = [deckName, ...shortWords.map(buildSearchPattern), limit];
+
+  if (indexedWords.length === 0) {
+    const sql = `SELECT * FROM live_flashcards WHERE ${condition} ORDER BY deck_name, "order" LIMIT ?`;
+    return queryRecords(database, 'flashcard', sql, parameters);
+  }
   return queryRecords(
     database,
     'flashcard',
-    `SELECT * FROM live_flashcards WHERE ${conditions.join(' AND ')} ORDER BY deck_name, "order" LIMIT ?`,
-    [deckName, ...patterns, limit],
+    `SELECT live_flashcards.* FROM flashcard_index CROSS JOIN live_flashcards ON row_id = flashcard_index.rowid
+     WHERE flashcard_index MATCH ? AND ${condition} ORDER BY flashcard_index.rowid LIMIT ?`,
+    [indexedWords.map(word => `"${word.replaceAll('"', '""')}"`).join(' '), ...parameters],
   );
 }
 
