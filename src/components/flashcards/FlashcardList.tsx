@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { spacing } from '../../constants/theme';
 import type { DeckScope } from '../../domain/flashcards/cardFields';
 import { formatDueStatus } from '../../domain/flashcards/describeCards';
-import { getMarkdownExcerpt } from '../../domain/markdown/getMarkdownExcerpt';
 import { useDebouncedValue } from '../../hooks/core/useDebouncedValue';
 import { useToday } from '../../hooks/core/useToday';
 import { useCards } from '../../hooks/flashcards/useFlashcardQueries';
 import { openScreen } from '../../navigation/navigator';
-import { Badge, CardList, EmptyState, ListRow, QueryBoundary } from '../common';
+import { Badge, CardList, EmptyState, QueryBoundary } from '../common';
+import { CardRow } from './CardRow';
 
 interface FlashcardListProps {
   deckName: DeckScope;
@@ -41,9 +41,8 @@ export function FlashcardList({ deckName, searchText, header }: FlashcardListPro
           ListHeaderComponent={header}
           onEndReached={cards.length === limit ? () => setLimit(limit + BATCH_SIZE) : undefined}
           renderRow={card => (
-            <ListRow
-              title={getMarkdownExcerpt(card.front)}
-              subtitle={getMarkdownExcerpt(card.back)}
+            <CardRow
+              card={card}
               trailing={<Badge label={formatDueStatus(card, today)} tone={card.due <= today ? 'primary' : 'neutral'} />}
               hasChevron={false}
               onPress={() => openScreen('CardEditor', { card })}

@@ -4,7 +4,8 @@ import { spacing } from '../../constants/theme';
 import { cardTextSchema } from '../../domain/flashcards/cardFields';
 import { getMarkdownExcerpt } from '../../domain/markdown/getMarkdownExcerpt';
 import type { CardProposal } from '../../hooks/flashcards/useCardProposals';
-import { Button, CardList, Checkbox, ListRow, SectionHeader, Sheet, TextField, useSheet } from '../common';
+import { Button, CardList, Checkbox, SectionHeader, Sheet, TextField, useSheet } from '../common';
+import { CardRow } from './CardRow';
 
 interface ProposalSheetProps {
   proposal: CardProposal;
@@ -41,15 +42,13 @@ export function ProposalList({ proposals, header, onChange }: ProposalListProps)
   const editedProposal = proposals.find(({ id }) => id === editedId);
 
   function renderRow({ id, front, back, isSelected }: CardProposal): ReactElement {
-    const question = getMarkdownExcerpt(front);
     return (
-      <ListRow
-        title={question}
-        subtitle={getMarkdownExcerpt(back)}
+      <CardRow
+        card={{ front, back }}
         lineCount={4}
         control={
           <Checkbox
-            label={`Keep ${question}`}
+            label={`Keep ${getMarkdownExcerpt(front)}`}
             isChecked={isSelected}
             onChange={isChecked => onChange(id, { isSelected: isChecked })}
           />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { spacing } from '../../constants/theme';
 import type { CardText } from '../../domain/flashcards/cardFields';
-import { getMarkdownExcerpt } from '../../domain/markdown/getMarkdownExcerpt';
-import { Card, EmptyState, FigureRow, ListGroup, ListRow } from '../common';
+import { Card, EmptyState, FigureRow, ListGroup } from '../common';
+import { CardRow } from './CardRow';
 
 interface RoundSummaryProps {
   title: string;
@@ -29,8 +29,8 @@ export function RoundSummary({ title, message, results }: RoundSummaryProps): Re
       </Card>
       {missedCards.length > 0 && (
         <ListGroup label="Worth another look" dividerInset={spacing.lg}>
-          {missedCards.map(({ front, back }, index) => (
-            <ListRow key={index} title={getMarkdownExcerpt(front)} subtitle={getMarkdownExcerpt(back)} />
+          {missedCards.map((card, index) => (
+            <CardRow key={index} card={card} />
           ))}
         </ListGroup>
       )}

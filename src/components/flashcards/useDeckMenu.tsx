@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { getDeckTitle } from '../../domain/flashcards/describeCards';
 import { showUndoToast } from '../../hooks/core/toasts';
@@ -26,19 +26,11 @@ export function useDeckMenu({ onNameChange, onDelete }: DeckMenuHandlers = {}): 
   const runUndoable = useRunUndoable();
   const [openSheet, setOpenSheet] = useState<{ kind: 'menu' | 'rename'; deckName: string } | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const [lastRename, setLastRename] = useState<{ undoRename(): Promise<void> } | null>(null);
-
-  // A toast that is shown while a sheet is open closes with the sheet.
-  useEffect(() => {
-    if (openSheet || !lastRename) return;
-    setLastRename(null);
-    showUndoToast('Deck renamed', () => runOperation(lastRename.undoRename));
-  }, [openSheet, lastRename, runOperation]);
 
   async function submitName(deckName: string, newName: string): Promise<void> {
     const undoRename = await renameDeck(workspace, deckName, newName);
     onNameChange?.(newName);
-    setLastRename({ undoRename: () => undoRename().then(() => onNameChange?.(deckName)) });
+    showUndoToast('Deck renamed', () => runOperation(() => undoRename().then(() => onNameChange?.(deckName))));
   }
 
   function removeDeck(deckName: string): void {

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { fonts, spacing } from '../../constants/theme';
+import { fonts, spacing, type ColorName } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
 import { renderTex } from '../../domain/blocks/renderTex';
 import { Banner } from '../common';
@@ -14,15 +14,21 @@ function useEmSize(fontSize: number): number {
   return fontSize * MATH_SCALE * useWindowDimensions().fontScale;
 }
 
+interface InlineMathProps {
+  tex: string;
+  fontSize: number;
+  color?: ColorName;
+}
+
 /** A formula inside a `Text`. Invalid TeX shows as its source. */
-export function InlineMath({ tex, fontSize }: { tex: string; fontSize: number }): ReactElement {
+export function InlineMath({ tex, fontSize, color = 'text' }: InlineMathProps): ReactElement {
   const colors = useColors();
   const emSize = useEmSize(fontSize);
   const formula = useMemo(() => renderTex(tex, false), [tex]);
   if ('errorMessage' in formula) return <Text style={[styles.source, { color: colors.rose }]}>{tex}</Text>;
   return (
     <View role="img" aria-label={tex} style={{ transform: [{ translateY: formula.depth * emSize }] }}>
-      <SvgXml xml={formula.xml} width={formula.width * emSize} height={formula.height * emSize} color={colors.text} />
+      <SvgXml xml={formula.xml} width={formula.width * emSize} height={formula.height * emSize} color={colors[color]} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { buildQuiz } from './buildQuiz';
+import { listExcerptParts } from './listExcerptParts';
 import { getInitialSchedule, scheduleReview, type CardSchedule, type Grade } from './scheduleReview';
 
 const TODAY = '2027-01-09';
@@ -92,5 +93,17 @@ describe('buildQuiz', () => {
 
   it('is empty when every card has the same answer', () => {
     expect(buildQuiz(cards.map(card => ({ ...card, back: 'Yes' })))).toEqual([]);
+  });
+});
+
+describe('listExcerptParts', () => {
+  it('separates inline and display formulas from the text', () => {
+    const formulas = listExcerptParts('**Mass** $m$ gives:\n\n$$\nE = mc^2\n$$').filter(({ isMath }) => isMath);
+
+    expect(formulas.map(({ text }) => text)).toEqual(['m', 'E = mc^2']);
+  });
+
+  it('replaces a formula of several rows', () => {
+    expect(listExcerptParts('$\\begin{matrix}a\\\\b\\end{matrix}$')).toEqual([{ text: '[formula]', isMath: false }]);
   });
 });
