@@ -62,7 +62,8 @@ export async function retrievePassages(
   const { database } = workspace;
   const candidateCount = Math.max(limit, DEFAULT_PASSAGE_LIMIT) * 2;
   const rankedPassages = await rankPassages(workspace, { query, scope, candidateCount, signal });
-  const openings = isScopeRestricted(scope) ? await listScopeOpenings(database, scope, limit) : [];
+  const needsOpenings = isScopeRestricted(scope) && rankedPassages.length < candidateCount;
+  const openings = needsOpenings ? await listScopeOpenings(database, scope, limit) : [];
   const candidates = [...rankedPassages.slice(0, candidateCount), ...openings];
   const expandedCandidates = await Promise.all(candidates.map(match => expandTitleMatch(database, match)));
 
