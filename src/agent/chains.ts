@@ -1,6 +1,11 @@
 import type { BaseMessage } from '@langchain/core/messages';
-import { ChatPromptTemplate, MessagesPlaceholder } from '@langchain/core/prompts';
-import { sumBy } from 'es-toolkit';
+import {
+  ChatPromptTemplate,
+  HumanMessagePromptTemplate,
+  MessagesPlaceholder,
+  SystemMessagePromptTemplate,
+} from '@langchain/core/prompts';
+import { memoize, sumBy } from 'es-toolkit';
 import { z, type ZodType } from 'zod';
 import type { AiClient, AiMessage, TextRequest, TextResult } from './AiClient';
 import { AiError } from './AiError';
@@ -11,6 +16,12 @@ import { estimateTokens } from './tokenBudget';
 export interface ChainOptions extends Pick<TextRequest, 'signal' | 'onText'> {
   /** Earlier turns, which go between the system and user messages. */
   history?: AiMessage[];
+}
+
+/** The truncated output of a request's completed calls, which a later attempt continues. */
+export interface PartialOutput {
+  text: string;
+  saveText(text: string): Promise<void>;
 }
 
 const MAX_CONTINUATIONS = 8;
@@ -30,6 +41,9 @@ Object.assign(process.env, {
   LANGCHAIN_TRACING_V2: '',
 });
 
+const parseSystemTemplate = memoize((template: string) => SystemMessagePromptTemplate.fromTemplate(template));
+const parseUserTemplate = memoize((template: string) => HumanMessagePromptTemplate.fromTemplate(template));
+
 function convertMessage({ type, text }: BaseMessage): AiMessage {
   if (type === 'system') return { role: 'system', content: text };
   return { role: type === 'ai' ? 'assistant' : 'user', content: text };
@@ -47,9 +61,9 @@ function invokeChain<Output>(
   callModel: (request: TextRequest) => Promise<Output>,
 ): Promise<Output> {
   const template = ChatPromptTemplate.fromMessages([
-    ['system', prompt.system],
+    parseSystemTemplate(prompt.system),
     new MessagesPlaceholder('chatHistory'),
-    ['human', prompt.user],
+    parseUserTemplate(prompt.user),
   ]);
   const chain = template.pipe(({ messages }) =>
     callModel({ ...requestOptions, promptName: prompt.name, messages: messages.map(convertMessage) }),
@@ -76,14 +90,14 @@ export function generateText<Template extends string>(
   client: AiClient,
   prompt: Prompt<Template>,
   variables: PromptVariables<Template>,
-  options: ChainOptions = {},
+  { partialOutput, ...options }: ChainOptions & { partialOutput?: PartialOutput } = {},
 ): Promise<string> {
   return invokeChain(prompt, variables, options, async ({ messages, onText, ...request }) => {
-    let text = '';
+    let text = partialOutput?.text ?? '';
     for (let callIndex = 0; callIndex <= MAX_CONTINUATIONS; callIndex += 1) {
       const result = await requestText(client, {
         ...request,
-        messages: callIndex === 0 ? messages : buildContinuationMessages(client, messages, text),
+        messages: text === '' ? messages : buildContinuationMessages(client, messages, text),
         onText: onText && (continuation => onText(text + continuation)),
       });
       text += result.text;
@@ -92,7 +106,10 @@ export function generateText<Template extends string>(
         return text.trim();
       }
       if (result.text === '') break;
+      await partialOutput?.saveText(text);
     }
+    // Output that never ends is probably repeating itself, so the next attempt starts again.
+    await partialOutput?.saveText('');
     throw new AiError('output_truncated');
   });
 }

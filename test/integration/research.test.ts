@@ -12,7 +12,7 @@ import { cancelJob, retryJob } from '../../src/services/jobs/jobCommands';
 import { readPageMarkdown } from '../../src/services/pages/markdownPages';
 import { checkSource, searchForClaim } from '../../src/services/research/groundClaim';
 import { startResearch } from '../../src/services/research/startResearch';
-import { listCheckpoints } from '../../src/storage/jobs/listCheckpoints';
+import { listCheckpoints } from '../../src/storage/jobs/jobRepository';
 import { waitForAbort } from '../fakes/ai/FakeAiClient';
 import { enableFakeAi, waitForJob } from '../support/ai';
 import type { TestWorkspace } from '../support/openTestWorkspace';

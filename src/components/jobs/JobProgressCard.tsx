@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { isJobActive } from '../../domain/jobs/jobStatus';
 import type { Job } from '../../domain/records/recordTypes';
-import { Card } from '../common';
+import { useObservable } from '../../hooks/core/useObservable';
+import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { getJobRunner } from '../../services/jobs/JobRunner';
+import { Banner, Card } from '../common';
 import { JobActions } from './JobActions';
 import { JobStatusView } from './JobStatusView';
 
@@ -13,9 +18,22 @@ interface JobProgressCardProps {
 }
 
 export function JobProgressCard({ job, detail, hasActions = true }: JobProgressCardProps): ReactElement {
+  const workspace = useWorkspace();
+  const runOperation = useRunOperation();
+  const runner = getJobRunner(workspace);
+  const isStalled =
+    useObservable(runner.isStalled, state => state) && isJobActive(job) && job.deviceId === workspace.deviceId;
+
   return (
     <Card>
       <JobStatusView job={job} detail={detail} />
+      {isStalled && (
+        <Banner
+          tone="rose"
+          message="Progress can’t be saved. Check that this device has free space."
+          action={{ label: 'Retry', onPress: () => runOperation(() => runner.changeJobs()) }}
+        />
+      )}
       {hasActions && <JobActions job={job} />}
     </Card>
   );

@@ -3,8 +3,16 @@ import type { Job } from '../../domain/records/recordTypes';
 import { useCompletedSteps } from '../../hooks/jobs/useJobs';
 import { StepsCard, type StepItem } from './StepsCard';
 
+interface JobStepsCardProps {
+  job: Job;
+  isInitiallyExpanded?: boolean;
+}
+
 /** Lists a job's completed steps and its current one, live. */
-export function JobStepsCard({ job, title = 'Steps' }: { job: Job; title?: string }): ReactElement | null {
+export function JobStepsCard({
+  job,
+  isInitiallyExpanded = job.status !== 'done',
+}: JobStepsCardProps): ReactElement | null {
   const { data: completedSteps = [] } = useCompletedSteps(job.id);
   const { status, stepLabel } = job;
   const steps: StepItem[] = completedSteps.map(({ id, label }) => ({ key: id, label, status: 'done' }));
@@ -15,5 +23,5 @@ export function JobStepsCard({ job, title = 'Steps' }: { job: Job; title?: strin
       status: status === 'running' || status === 'failed' ? status : 'paused',
     });
   }
-  return steps.length > 0 ? <StepsCard title={title} steps={steps} isInitiallyExpanded={status !== 'done'} /> : null;
+  return steps.length > 0 ? <StepsCard title="Steps" steps={steps} isInitiallyExpanded={isInitiallyExpanded} /> : null;
 }

@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 const BARE_URL_PATTERN = /(?:(?:https?|ftp|sheaf):\/\/|www\.)[^\s<>()[\]"]*[^\s<>()[\]".,;:!?*_]/gi;
 const CODE_PATTERN = /^```[^`\n]*\n[^]*?^```$|`[^`\n]+`/;
 /** A line that defines a footnote or a link reference. */
@@ -10,12 +12,13 @@ const LINK_PATTERN = new RegExp(
 
 /** Removes each URL of a model's `markdown` that does not occur in `userText`. A link keeps its label, and code stays. */
 export function removeUnknownUrls(markdown: string, userText: string = ''): string {
-  const knownUrls = new Set(userText.match(BARE_URL_PATTERN));
+  // Most output has no URL, and `userText` can be a whole prompt.
+  const getKnownUrls = once(() => new Set(userText.match(BARE_URL_PATTERN)));
   return markdown.replace(LINK_PATTERN, (match, label?: string, target?: string, address?: string, url?: string) => {
     const destination = target ?? address ?? url;
     if (destination === undefined) return match;
     const isKnown =
-      knownUrls.has(destination) ||
+      getKnownUrls().has(destination) ||
       (target !== undefined && userText.includes(`](${target})`)) ||
       (address !== undefined && userText.includes(`<${address}>`));
     if (isKnown) return match;

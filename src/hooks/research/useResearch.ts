@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { summarizeResearch, type ResearchProgress } from '../../domain/research/researchSteps';
 import { canSearchWeb } from '../../services/research/searchSources';
-import { listCheckpoints } from '../../storage/jobs/listCheckpoints';
+import { listCheckpoints } from '../../storage/jobs/jobRepository';
 import { useAiSource } from '../ai/useAiSource';
 import { useIsConnected } from '../core/useIsConnected';
 import { useReplicaQuery } from '../core/useReplicaQuery';

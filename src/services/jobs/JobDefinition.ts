@@ -1,5 +1,6 @@
 import type { ZodType } from 'zod';
 import type { AiClient } from '../../agent/AiClient';
+import type { PartialOutput } from '../../agent/chains';
 import type { JobType } from '../../domain/jobs/jobStatus';
 import type { RecordChange } from '../../domain/records/recordChanges';
 import type { Job } from '../../domain/records/recordTypes';
@@ -8,6 +9,8 @@ import type { Workspace } from '../workspace/Workspace';
 export interface JobStep {
   /** Adds changes to the commit of the step's checkpoint, so that a resumed job does not make them again. */
   addChanges(changes: readonly RecordChange[]): void;
+  /** For `generateText`, so that a resumed step repeats no completed call. */
+  partialOutput: PartialOutput;
 }
 
 export interface JobContext {

@@ -8,6 +8,7 @@ import { AiError } from '../../agent/AiError';
 import { condensePrompt } from '../../agent/prompts/condensePrompt';
 import { listCompletedSteps } from '../../storage/jobs/jobRepository';
 import { cancelJob, removeJob, retryJob, setJobOvernight, startJob } from './jobCommands';
+import { getJobRunner } from './JobRunner';
 
 const PART_COUNT = 3;
 /** One call for each part and one for the summary. */
@@ -193,5 +194,34 @@ describe('overnight', () => {
     await setJobOvernight(workspace, jobId, false);
 
     expect((await waitForJob(workspace, jobId)).status).toBe('done');
+  });
+});
+
+describe('a job whose progress cannot be stored', () => {
+  async function stallJob() {
+    const { workspace, ai } = await openWorkspaceWithAi();
+    const runner = getJobRunner(workspace);
+    const commitAction = jest.spyOn(workspace.store, 'commitAction');
+    jest.spyOn(workspace.platform, 'logError').mockImplementation();
+    ai.respondTo(
+      condensePrompt,
+      () => {
+        commitAction.mockRejectedValue(new Error('disk full'));
+        return 'Notes';
+      },
+      'Notes',
+    );
+    const jobId = await startLongJob(workspace);
+    await waitUntil(() => runner.isStalled.getState());
+    commitAction.mockRestore();
+    return { workspace, runner, jobId };
+  }
+
+  it('finishes when it is retried with free space', async () => {
+    const { workspace, runner, jobId } = await stallJob();
+
+    await runner.changeJobs();
+
+    expect(await waitForJob(workspace, jobId)).toMatchObject({ status: 'done' });
   });
 });

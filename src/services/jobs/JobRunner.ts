@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
 import { AiError } from '../../agent/AiError';
 import { getUserMessage, logUnexpectedError, UserFacingError } from '../../domain/errors';
 import { updateRecord } from '../../domain/records/recordChanges';
@@ -20,6 +21,8 @@ const MAX_CONCURRENT_JOBS = 3;
 
 /** Runs the jobs whose `deviceId` is this device. The job records are the source of truth for what should run. */
 class JobRunner {
+  /** True when the last status change could not be stored, so that a job record may show a run that has stopped. */
+  readonly isStalled = createStore(() => false);
   /** Serializes every status change, so that none is based on a stale read. */
   private readonly mutex = new Mutex();
   private readonly executions = new Map<string, Execution>();
@@ -48,8 +51,14 @@ class JobRunner {
   /** Runs `writeJobs`, then starts and stops executions to match the job records. */
   changeJobs(writeJobs?: () => Promise<void>): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      await writeJobs?.();
-      if (!this.workspace.closeSignal.aborted) await this.reconcileExecutions();
+      try {
+        await writeJobs?.();
+        if (!this.workspace.closeSignal.aborted) await this.reconcileExecutions();
+        this.isStalled.setState(false);
+      } catch (error) {
+        this.isStalled.setState(true);
+        throw error;
+      }
     });
   }
 

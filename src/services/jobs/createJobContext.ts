@@ -3,6 +3,7 @@ import { throwIfAborted } from '../../domain/async/abortSignals';
 import { createRecord, updateRecord, type RecordChange } from '../../domain/records/recordChanges';
 import { deriveId } from '../../domain/records/recordIds';
 import type { Job } from '../../domain/records/recordTypes';
+import { PARTIAL_STEP_KEY } from '../../storage/jobs/jobRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
 import { getAiClient } from '../ai/getAiClient';
 import type { Workspace } from '../workspace/Workspace';
@@ -40,18 +41,28 @@ export function createJobContext(workspace: Workspace, job: Job, control: JobCon
       const checkpointId = getCheckpointId(job.id, stepKey);
       const checkpoint = await findRecord(database, 'jobCheckpoint', checkpointId);
       throwIfAborted(signal);
-      const savedOutput = checkpoint?.deletedAt === null ? schema.safeParse(checkpoint.output) : null;
+      const liveCheckpoint = checkpoint?.deletedAt === null ? checkpoint : null;
+      const savedOutput = liveCheckpoint?.stepKey === stepKey ? schema.safeParse(liveCheckpoint.output) : null;
       if (savedOutput?.success) return savedOutput.data;
 
-      await store.commitAction('job.progress', [updateRecord('job', job.id, { stepLabel: label, progress })]);
-      let changes: RecordChange[] = [];
-      const output = await execute({ addChanges: stepChanges => (changes = changes.concat(stepChanges)) });
-      if (!control.isPaused) throwIfAborted(signal);
+      async function commitCheckpoint(key: string, output: unknown, changes: RecordChange[]): Promise<void> {
+        if (!control.isPaused) throwIfAborted(signal);
+        const fields = { jobId: job.id, pageId: job.pageId, stepKey: key, label, order, output };
+        await store.commitAction('job.step', [...changes, createRecord('jobCheckpoint', fields, checkpointId)]);
+        throwIfAborted(signal);
+      }
 
-      const fields = { jobId: job.id, pageId: job.pageId, stepKey, label, order, output: output ?? null };
-      await store.commitAction('job.step', [...changes, createRecord('jobCheckpoint', fields, checkpointId)]);
-      throwIfAborted(signal);
-      return output;
+      await store.commitAction('job.progress', [updateRecord('job', job.id, { stepLabel: label, progress })]);
+      let stepChanges: RecordChange[] = [];
+      const stepOutput = await execute({
+        addChanges: changes => (stepChanges = stepChanges.concat(changes)),
+        partialOutput: {
+          text: liveCheckpoint?.stepKey === PARTIAL_STEP_KEY ? String(liveCheckpoint.output) : '',
+          saveText: text => commitCheckpoint(PARTIAL_STEP_KEY, text, []),
+        },
+      });
+      await commitCheckpoint(stepKey, stepOutput ?? null, stepChanges);
+      return stepOutput;
     },
   };
 }

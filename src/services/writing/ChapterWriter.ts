@@ -19,7 +19,7 @@ import { summarizeChapter } from '../../domain/writing/summarizeChapter';
 import { getChapterStepKey } from '../../domain/writing/writingTasks';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { findLivePages } from '../../storage/writing/projectRepository';
-import type { JobContext } from '../jobs/JobDefinition';
+import type { JobContext, JobStep } from '../jobs/JobDefinition';
 import {
   formatBackground,
   formatBrief,
@@ -82,14 +82,17 @@ export class ChapterWriter {
   private writeDraft(): Promise<string> {
     const { project, chapter, index } = this;
     const { runStep, getAiClient, signal } = this.context;
-    return runStep(getChapterStepKey(chapter.id, 'draft'), `Drafting chapter ${index + 1}`, z.string(), async () => {
+    return runStep(getChapterStepKey(chapter.id, 'draft'), `Drafting chapter ${index + 1}`, z.string(), async step => {
       const client = await getAiClient();
       const variables = {
         background: formatBackground(await this.getMaterial(), getInputTokenBudget(client)),
         chapter: formatChapterPlan(chapter, index),
         wordCount: Math.round(project.targetWordCount / project.chapters.length),
       };
-      const output = await generateText(client, chapterDraftPrompt, variables, { signal });
+      const output = await generateText(client, chapterDraftPrompt, variables, {
+        signal,
+        partialOutput: step.partialOutput,
+      });
       return removeCitations(removeDefinitions(this.cleanOutput(output, variables)));
     });
   }
@@ -106,9 +109,12 @@ export class ChapterWriter {
 
   private revisePart(part: TextPart, request: string): Promise<string> {
     const { getAiClient, signal } = this.context;
-    return this.runPartStep('revision', part, z.string(), async partVariables => {
+    return this.runPartStep('revision', part, z.string(), async (partVariables, { partialOutput }) => {
       const variables = { ...partVariables, request };
-      const output = await generateText(await getAiClient(), chapterRevisionPrompt, variables, { signal });
+      const output = await generateText(await getAiClient(), chapterRevisionPrompt, variables, {
+        signal,
+        partialOutput,
+      });
       return this.cleanOutput(output, variables);
     });
   }
@@ -135,18 +141,19 @@ export class ChapterWriter {
     step: keyof typeof stepVerbs,
     part: TextPart,
     schema: z.ZodType<Output>,
-    callModel: (variables: PartVariables) => Promise<Output>,
+    callModel: (variables: PartVariables, jobStep: JobStep) => Promise<Output>,
   ): Promise<Output> {
     const { context, chapter, index } = this;
     const partLabel = part.partCount > 1 ? `, part ${part.index + 1} of ${part.partCount}` : '';
     const label = `${stepVerbs[step]} chapter ${index + 1}${partLabel}`;
-    return context.runStep(`${getChapterStepKey(chapter.id, step)}:${part.key}`, label, schema, async () => {
+    return context.runStep(`${getChapterStepKey(chapter.id, step)}:${part.key}`, label, schema, async jobStep => {
       const tokenBudget = getInputTokenBudget(await context.getAiClient()) * BACKGROUND_SHARE;
-      return callModel({
+      const variables = {
         background: formatBackground(await this.getMaterial(), tokenBudget),
         chapter: formatChapterPlan(chapter, index),
         draft: wrapAsData('draft', part.text),
-      });
+      };
+      return callModel(variables, jobStep);
     });
   }
 

@@ -9,6 +9,9 @@ export interface JobFilter {
   limit?: number;
 }
 
+/** The `stepKey` of a checkpoint that holds the text of an unfinished step. The step's output overwrites it. */
+export const PARTIAL_STEP_KEY = 'partial';
+
 export type CompletedStep = Pick<JobCheckpoint, 'id' | 'stepKey' | 'label'>;
 
 /** Returns the matching jobs of all devices, newest first. */
@@ -45,7 +48,18 @@ export function listDisconnectedOvernightJobs(database: SqlDatabase, deviceId: s
 
 export function listCompletedSteps(database: SqlDatabase, jobId: string): Promise<CompletedStep[]> {
   return database.query<CompletedStep>(
-    'SELECT id, step_key AS stepKey, label FROM job_checkpoints WHERE job_id = ? AND deleted_at IS NULL ORDER BY "order"',
+    `SELECT id, step_key AS stepKey, label FROM job_checkpoints
+     WHERE job_id = ? AND step_key <> ? AND deleted_at IS NULL ORDER BY "order"`,
+    [jobId, PARTIAL_STEP_KEY],
+  );
+}
+
+/** Returns the job's checkpoints with their outputs, in step order. */
+export function listCheckpoints(database: SqlDatabase, jobId: string): Promise<JobCheckpoint[]> {
+  return queryRecords(
+    database,
+    'jobCheckpoint',
+    'SELECT * FROM job_checkpoints WHERE job_id = ? AND deleted_at IS NULL ORDER BY "order"',
     [jobId],
   );
 }
