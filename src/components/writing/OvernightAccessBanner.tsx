@@ -9,23 +9,41 @@ const RESTRICTION_MESSAGE =
     ? 'Turn on Background App Refresh, or leave Sheaf open overnight.'
     : 'Turn off battery optimisation for Sheaf, so that long chapters can finish overnight.';
 
-/** Names the system setting that would stall an overnight run. Renders nothing when none does. */
-export function OvernightAccessBanner(): ReactElement | null {
+/** Names each system setting that would stall an overnight run or hide its end. */
+export function OvernightAccessBanner(): ReactElement {
   const runOperation = useRunOperation();
-  const { data: isRestricted, refetch } = useDeviceQuery({
-    queryKey: ['overnightRestriction'],
-    read: ({ platform }) => platform.overnightTask.isRestricted(),
+  const { data: access, refetch } = useDeviceQuery({
+    queryKey: ['overnightAccess'],
+    read: async ({ platform }) => ({
+      isRestricted: await platform.overnightTask.isRestricted(),
+      canNotify: (await platform.permissions.check('notifications')) === 'granted',
+    }),
     dependsOn: [],
   });
-  if (!isRestricted) return null;
 
-  const openSettings = (): void =>
-    runOperation(({ platform }) => platform.overnightTask.openSettings().then(() => refetch()));
+  function buildAction(service: 'overnightTask' | 'permissions'): { label: string; onPress(): void } {
+    return {
+      label: 'Open settings',
+      onPress: () => runOperation(({ platform }) => platform[service].openSettings().then(() => refetch())),
+    };
+  }
+
   return (
-    <Banner
-      icon="battery-alert-variant-outline"
-      message={RESTRICTION_MESSAGE}
-      action={{ label: 'Open settings', onPress: openSettings }}
-    />
+    <>
+      {access?.isRestricted && (
+        <Banner
+          icon="battery-alert-variant-outline"
+          message={RESTRICTION_MESSAGE}
+          action={buildAction('overnightTask')}
+        />
+      )}
+      {access?.canNotify === false && (
+        <Banner
+          icon="bell-off-outline"
+          message="Notifications are off, so Sheaf can’t tell you when this run ends."
+          action={buildAction('permissions')}
+        />
+      )}
+    </>
   );
 }
