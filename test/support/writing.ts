@@ -4,8 +4,10 @@ import { createId } from '../../src/domain/records/recordIds';
 import { emptyBriefFields, type BriefFields } from '../../src/domain/writing/briefFields';
 import type { WritingTask } from '../../src/domain/writing/writingTasks';
 import type { Workspace } from '../../src/services/workspace/Workspace';
-import { approveOutline, createProject, readProject, saveOutline } from '../../src/services/writing/projectCommands';
+import { approveOutline, saveOutline } from '../../src/services/writing/outlineCommands';
+import { createProject, readProject } from '../../src/services/writing/projectCommands';
 import { startWritingTask } from '../../src/services/writing/projectRuns';
+import { readProjectDetail } from '../../src/services/writing/readProjectDetail';
 import { listChapterPages } from '../../src/storage/writing/projectRepository';
 import type { RecordedCall } from '../fakes/ai/FakeAiClient';
 import { enableFakeAi, waitForJob } from './ai';
@@ -32,9 +34,24 @@ export async function addProject(
     title: `Title ${number}`,
     plan: `Reservoir plan ${number}`,
   }));
-  if (chapterCount > 0) await saveOutline(workspace, projectId, chapters);
+  if (chapterCount > 0) await saveOutline(workspace, projectId, chapters, []);
   if (chapterCount > 0 && isApproved) await approveOutline(workspace, projectId);
   return { projectId, chapters };
+}
+
+/** Saves the outline with `plan` for its first chapter. */
+export async function editFirstPlan(workspace: Workspace, projectId: string, plan: string) {
+  const { chapters } = await readProject(workspace, projectId);
+  await saveOutline(
+    workspace,
+    projectId,
+    chapters.map((chapter, index) => (index === 0 ? { ...chapter, plan } : chapter)),
+    chapters,
+  );
+}
+
+export async function readConflictingEdits(workspace: Workspace, projectId: string) {
+  return (await readProjectDetail(workspace, projectId))?.conflictingEdits ?? [];
 }
 
 /** Opens a workspace with a project and a model that answers with `describeCall`. */

@@ -4,7 +4,7 @@ import { getUserMessage } from '../../domain/errors';
 import { researchFieldsSchema } from '../../domain/research/researchFields';
 import { useServerForm } from '../../hooks/core/useServerForm';
 import { useCanSearchWeb } from '../../hooks/research/useResearch';
-import { useFormRecovery } from '../../hooks/writing/useFormRecovery';
+import { useFormRecovery } from '../../hooks/core/useFormRecovery';
 import { openScreen } from '../../navigation/navigator';
 import { startResearch } from '../../services/research/startResearch';
 import { Banner, Button, DiscardGuard, FormError, FormTextField, urlFieldProps } from '../common';

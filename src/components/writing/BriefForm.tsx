@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { briefFieldsSchema, type BriefFields } from '../../domain/writing/briefFields';
 import { useServerForm } from '../../hooks/core/useServerForm';
 import { useRole } from '../../hooks/roles/useRoles';
-import { useFormRecovery } from '../../hooks/writing/useFormRecovery';
+import { useFormRecovery } from '../../hooks/core/useFormRecovery';
 import { Button, DiscardGuard, FormError, FormTextField, ListGroup, ListRow, Screen } from '../common';
 import { RolePickerSheet } from '../roles/RolePickerSheet';
 import { ModeField } from './ModeField';
@@ -27,7 +27,15 @@ export function BriefForm({ title, submitLabel, recoveryKey, initialFields, onSu
   useFormRecovery(recoveryKey, form);
 
   return (
-    <Screen title={title} footer={<Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submit} />}>
+    <Screen
+      title={title}
+      footer={
+        <>
+          <FormError message={form.formErrorMessage} />
+          <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submit} />
+        </>
+      }
+    >
       <FormTextField control={control} name="title" label="Title" placeholder="A working title" />
       <FormTextField
         multiline
@@ -49,7 +57,6 @@ export function BriefForm({ title, submitLabel, recoveryKey, initialFields, onSu
         <ListRow icon="drama-masks" title="Role" value={role?.name ?? 'None'} onPress={() => setIsPickingRole(true)} />
       </ListGroup>
       <SourcesField control={control} />
-      <FormError message={form.formErrorMessage} />
       {isPickingRole && (
         <RolePickerSheet roleId={roleId} onSelect={setRoleId} onClose={() => setIsPickingRole(false)} />
       )}

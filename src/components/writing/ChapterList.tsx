@@ -4,7 +4,7 @@ import { formatCount } from '../../domain/text/formatCount';
 import { readWritingInput } from '../../domain/writing/writingTasks';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { openPage } from '../../navigation/navigator';
-import { resetChapter } from '../../services/writing/projectCommands';
+import { resetChapter } from '../../services/writing/outlineCommands';
 import type { ChapterDetail, ProjectDetail } from '../../services/writing/readProjectDetail';
 import { Button, ListGroup, ListRow, Sheet, useSheet, type ListRowProps } from '../common';
 import { StepStatusIcon, type StepStatus } from '../jobs/StepsCard';

@@ -10,7 +10,7 @@ import { useStartTask } from '../../hooks/writing/useStartTask';
 import { openScreen } from '../../navigation/navigator';
 import { cancelJob, setJobOvernight, takeOverJob } from '../../services/jobs/jobCommands';
 import type { Workspace } from '../../services/workspace/Workspace';
-import { approveOutline } from '../../services/writing/projectCommands';
+import { approveOutline } from '../../services/writing/outlineCommands';
 import type { ProjectDetail } from '../../services/writing/readProjectDetail';
 import { shareManuscript } from '../../services/writing/shareManuscript';
 import { AppText, Button, ButtonRow, type ButtonProps } from '../common';

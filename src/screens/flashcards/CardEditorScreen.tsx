@@ -17,6 +17,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { cardFieldsSchema, type CardFields } from '../../domain/flashcards/cardFields';
 import { showToast } from '../../hooks/core/toasts';
 import { useDebouncedValue } from '../../hooks/core/useDebouncedValue';
+import { useFormRecovery } from '../../hooks/core/useFormRecovery';
 import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { useServerForm } from '../../hooks/core/useServerForm';
 import { goBack } from '../../navigation/navigator';
@@ -35,6 +36,7 @@ export function CardEditorScreen({ route }: RouteProps<'CardEditor'>): ReactElem
     defaultValues: card ?? { front: '', back: '', deckName, sourcePageId: null },
     onSubmit: saveCard,
   });
+  useFormRecovery(`card:${card?.id ?? 'new'}`, form);
   const fields = form.watch();
   const previewFront = useDebouncedValue(fields.front, PREVIEW_DELAY_MS);
   const previewBack = useDebouncedValue(fields.back, PREVIEW_DELAY_MS);
@@ -67,7 +69,12 @@ export function CardEditorScreen({ route }: RouteProps<'CardEditor'>): ReactElem
       title={card ? 'Edit card' : 'New card'}
       titleStyle="inline"
       actions={card && <IconButton icon="trash-can-outline" label="Delete card" onPress={() => removeCard(card.id)} />}
-      footer={<Button label={card ? 'Save card' : 'Add card'} isLoading={form.isSubmitting} onPress={form.submit} />}
+      footer={
+        <>
+          <FormError message={form.formErrorMessage} />
+          <Button label={card ? 'Save card' : 'Add card'} isLoading={form.isSubmitting} onPress={form.submit} />
+        </>
+      }
     >
       <ListGroup>
         <DeckPickerRow
@@ -89,7 +96,6 @@ export function CardEditorScreen({ route }: RouteProps<'CardEditor'>): ReactElem
         label="Answer"
         hint="Both sides take Markdown, and math between $ signs."
       />
-      <FormError message={form.formErrorMessage} />
       {previewFront.trim() !== '' && (
         <>
           <GroupLabel>Preview</GroupLabel>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -20,10 +20,10 @@ import { MAX_CHAPTER_COUNT, outlineFieldsSchema, type OutlineChapter } from '../
 import { isOutlineApproved, type Project } from '../../domain/writing/project';
 import { showUndoToast } from '../../hooks/core/toasts';
 import { useServerForm } from '../../hooks/core/useServerForm';
-import { useFormRecovery } from '../../hooks/writing/useFormRecovery';
+import { useFormRecovery } from '../../hooks/core/useFormRecovery';
 import { goBack } from '../../navigation/navigator';
 import type { RouteProps } from '../../navigation/routeTypes';
-import { saveOutline } from '../../services/writing/projectCommands';
+import { saveOutline } from '../../services/writing/outlineCommands';
 
 function createEmptyChapter(): OutlineChapter {
   return { id: createId(), title: '', plan: '' };
@@ -31,10 +31,12 @@ function createEmptyChapter(): OutlineChapter {
 
 function OutlineForm({ project }: { project: Project }): ReactElement {
   const workspace = useWorkspace();
+  // The form keeps its values when another device changes the outline.
+  const [baseChapters] = useState(project.chapters);
   const form = useServerForm({
     schema: outlineFieldsSchema,
-    defaultValues: { chapters: project.chapters.length > 0 ? project.chapters : [createEmptyChapter()] },
-    onSubmit: ({ chapters }) => saveOutline(workspace, project.id, chapters).then(goBack),
+    defaultValues: { chapters: baseChapters.length > 0 ? baseChapters : [createEmptyChapter()] },
+    onSubmit: ({ chapters }) => saveOutline(workspace, project.id, chapters, baseChapters).then(goBack),
   });
   const { control } = form;
   const { fields, append, insert, move, remove } = useFieldArray({ control, name: 'chapters' });
@@ -52,11 +54,14 @@ function OutlineForm({ project }: { project: Project }): ReactElement {
       title="Outline"
       subtitle={project.title}
       footer={
-        <Button
-          label={isOutlineApproved(project) ? 'Save and approve' : 'Save outline'}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
+        <>
+          <FormError message={form.formErrorMessage} />
+          <Button
+            label={isOutlineApproved(project) ? 'Save and approve' : 'Save outline'}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
       }
     >
       {fields.map(({ id }, index) => {
@@ -107,7 +112,6 @@ function OutlineForm({ project }: { project: Project }): ReactElement {
         disabled={fields.length >= MAX_CHAPTER_COUNT}
         onPress={() => append(createEmptyChapter(), { focusName: `chapters.${fields.length}.title` })}
       />
-      <FormError message={form.formErrorMessage} />
       <DiscardGuard hasChanges={form.formState.isDirty && !form.isSubmitting} />
     </Screen>
   );

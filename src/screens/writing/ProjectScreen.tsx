@@ -5,6 +5,7 @@ import { IconButton, Screen, SectionHeader } from '../../components/common';
 import { JobStepsCard } from '../../components/jobs/JobStepsCard';
 import { BriefCard } from '../../components/writing/BriefCard';
 import { ChapterList } from '../../components/writing/ChapterList';
+import { OutlineConflictCard } from '../../components/writing/OutlineConflictCard';
 import { OutlineList } from '../../components/writing/OutlineList';
 import { ProjectBoundary } from '../../components/writing/ProjectBoundary';
 import { ProjectFooter } from '../../components/writing/ProjectFooter';
@@ -42,6 +43,7 @@ function ProjectView({ detail }: { detail: ProjectDetail }): ReactElement {
       <StageBar project={project} />
       {project.stage !== 'done' && <SetUpAiBanner message="Outlines and drafts need AI." />}
       <ProjectStatus detail={detail} />
+      <OutlineConflictCard detail={detail} />
       {chapters.length > 0 && (
         <View>
           <SectionHeader
@@ -51,7 +53,7 @@ function ProjectView({ detail }: { detail: ProjectDetail }): ReactElement {
           {isApproved ? <ChapterList detail={detail} onRedo={openRedo} /> : <OutlineList chapters={chapters} />}
         </View>
       )}
-      {job && job.status !== 'done' && isApproved && <JobStepsCard job={job} />}
+      {job && job.status !== 'done' && isApproved && <JobStepsCard job={job} isInitiallyExpanded={false} />}
       <BriefCard project={project} />
       {menuElement}
     </Screen>

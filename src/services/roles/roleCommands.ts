@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { createRecord, deleteRecord, restoreRecord, updateRecord } from '../../domain/records/recordChanges';
+import { createRecord, deleteRecord, updateRecord } from '../../domain/records/recordChanges';
+import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
 
 const MAX_NAME_LENGTH = 60;
@@ -28,10 +29,6 @@ export function saveRole({ store }: Workspace, roleId: string | null, fields: Ro
   ]);
 }
 
-export function deleteRole({ store }: Workspace, roleId: string): Promise<void> {
-  return store.commitAction('role.delete', [deleteRecord('role', roleId)]);
-}
-
-export function restoreRole({ store }: Workspace, roleId: string): Promise<void> {
-  return store.commitAction('role.restore', [restoreRecord('role', roleId)]);
+export function deleteRole(workspace: Workspace, roleId: string): Promise<UndoOperation> {
+  return commitUndoable(workspace, 'role.delete', [deleteRecord('role', roleId)]);
 }

@@ -9,7 +9,8 @@ import type { JobContext } from '../jobs/JobDefinition';
 import { buildMarkdownPage } from '../pages/markdownPages';
 import type { Workspace } from '../workspace/Workspace';
 import { ChapterWriter } from './ChapterWriter';
-import { getChapterPageOrder, readProject } from './projectCommands';
+import { getChapterPageOrder } from './outlineCommands';
+import { readProject } from './projectCommands';
 
 async function buildChapterChanges(
   workspace: Workspace,

@@ -11,7 +11,8 @@ import { listChapterPages, listProjects } from '../../storage/writing/projectRep
 import { appendMarkdown } from '../pages/markdownPages';
 import { restorePage } from '../pages/trash';
 import { addSampleWorkspace, removeSampleWorkspace } from '../samples/sampleWorkspace';
-import { readProject, saveOutline } from './projectCommands';
+import { saveOutline } from './outlineCommands';
+import { readProject } from './projectCommands';
 import { startWritingTask, trashProject } from './projectRuns';
 import { readProjectDetail } from './readProjectDetail';
 import { shareManuscript } from './shareManuscript';
@@ -146,6 +147,16 @@ it('continues a chapter that was cut off', async () => {
   expect(await readChapterTexts(workspace, projectId)).toEqual(['Water runs downhill.']);
 });
 
+it('resumes a cut-off chapter from its completed calls', async () => {
+  const { workspace, ai, projectId, runTask } = await openProject({ chapterCount: 1 });
+  ai.respondTo(chapterDraftPrompt, new TruncatedText('Water runs'), new AiError('unreachable'), ' downhill.');
+  await runTask({ type: 'draft' });
+
+  await runTask({ type: 'draft' });
+
+  expect(await readChapterTexts(workspace, projectId)).toEqual(['Water runs downhill.']);
+});
+
 it('saves no chapter whose output never ends', async () => {
   const { workspace, ai, projectId, runTask } = await openProject();
   ai.respondTo(chapterDraftPrompt, new TruncatedText('And then '));
@@ -178,7 +189,7 @@ it('drafts only an added chapter, and keeps the user’s edits to the others', a
   await runTask({ type: 'draft' });
   const [block] = await listPageBlocks(workspace.database, chapters[0].id);
   await editBlockText(workspace, block.id, 'My own words');
-  await saveOutline(workspace, projectId, [...chapters, { id: createId(), title: 'Added', plan: '' }]);
+  await saveOutline(workspace, projectId, [...chapters, { id: createId(), title: 'Added', plan: '' }], chapters);
 
   await runTask({ type: 'draft' });
 
@@ -189,7 +200,7 @@ it('shares one Markdown file in outline order, with footnotes numbered across ch
   const { workspace, projectId, chapters, runTask } = await openProject();
   await runTask({ type: 'draft' });
   for (const { id, title } of chapters) await appendMarkdown(workspace, id, `Fact[^1]\n\n[^1]: On ${title}`);
-  await saveOutline(workspace, projectId, [...chapters].reverse());
+  await saveOutline(workspace, projectId, [...chapters].reverse(), chapters);
 
   await shareManuscript(workspace, await readProject(workspace, projectId));
 

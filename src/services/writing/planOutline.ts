@@ -15,7 +15,8 @@ import {
 import type { Project } from '../../domain/writing/project';
 import { PROPOSAL_STEP_KEY, proposalSchema } from '../../domain/writing/writingTasks';
 import type { JobContext } from '../jobs/JobDefinition';
-import { buildOutlineChanges, readProject } from './projectCommands';
+import { buildOutlineChanges } from './outlineCommands';
+import { readProject } from './projectCommands';
 import { formatBrief, formatSourcePassages, retrieveSourcePassages } from './promptMaterial';
 
 /** The output that a chapter's title and plan take. JSON that is cut off cannot be continued. */

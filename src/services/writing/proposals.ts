@@ -14,7 +14,8 @@ import { buildNewPage } from '../pages/createPage';
 import { parseLinkedMarkdown } from '../pages/markdownPages';
 import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
-import { buildOutlineChanges, readProject } from './projectCommands';
+import { buildOutlineChanges } from './outlineCommands';
+import { readProject } from './projectCommands';
 
 /** Returns what the project's current `job` offers for the user to accept, or null. */
 export async function findProposal({ database }: Workspace, job: Job | null): Promise<Proposal | null> {

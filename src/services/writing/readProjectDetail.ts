@@ -1,16 +1,22 @@
 import { keyBy, sumBy } from 'es-toolkit';
 import { getBlockPlainText } from '../../domain/blocks/blockText';
 import { getPageTitle } from '../../domain/pages/pageText';
-import type { Job } from '../../domain/records/recordTypes';
+import type { Job, OutlineEdit } from '../../domain/records/recordTypes';
 import { countWords } from '../../domain/text/countWords';
 import { readEditSuggestions } from '../../domain/writing/editSuggestions';
 import type { OutlineChapter } from '../../domain/writing/outline';
+import { listConflictingEdits } from '../../domain/writing/outlineEdits';
 import { writingModes, type ChapterStep, type Project } from '../../domain/writing/project';
 import { getChapterStepKey, type Proposal } from '../../domain/writing/writingTasks';
 import { listCompletedSteps, listJobs } from '../../storage/jobs/jobRepository';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
-import { findProject, listChapterPages, listProjectStepKeys } from '../../storage/writing/projectRepository';
+import {
+  findProject,
+  listChapterPages,
+  listOutlineEdits,
+  listProjectStepKeys,
+} from '../../storage/writing/projectRepository';
 import type { Workspace } from '../workspace/Workspace';
 import { findUnfinishedJob } from './projectRuns';
 import { findProposal } from './proposals';
@@ -28,6 +34,8 @@ export interface ProjectDetail {
   /** The project's current job, in any status. */
   job: Job | null;
   proposal: Proposal | null;
+  /** Typed chapters that a concurrent save of the outline overwrote. */
+  conflictingEdits: OutlineEdit[];
   suggestionCount: number;
   wordCount: number;
   /** The AI calls that the unwritten chapters still take, when each fits the model's limits. */
@@ -72,6 +80,7 @@ export async function readProjectDetail(workspace: Workspace, projectId: string)
     chapters,
     job,
     proposal: await findProposal(workspace, job),
+    conflictingEdits: listConflictingEdits(await listOutlineEdits(workspace.database, project), project.chapters),
     suggestionCount: readEditSuggestions(project).length,
     wordCount: sumBy(chapters, chapter => (chapter.status === 'written' ? chapter.wordCount : 0)),
     draftingCallCount: sumBy(chapters, chapter => (chapter.status === 'unwritten' ? chapter.remainingSteps.length : 0)),

@@ -12,7 +12,8 @@ import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { listSubtreePages } from '../../storage/pages/pageRepository';
 import { appendMarkdown, readPageMarkdown } from '../pages/markdownPages';
 import type { Workspace } from '../workspace/Workspace';
-import { readProject, saveOutline } from './projectCommands';
+import { saveOutline } from './outlineCommands';
+import { readProject } from './projectCommands';
 import { acceptProposal, discardProposal } from './proposals';
 import { readProjectDetail } from './readProjectDetail';
 import { acceptSuggestions, listSuggestions, rejectSuggestions } from './suggestionCommands';
@@ -63,7 +64,7 @@ describe('a generated outline', () => {
   it('keeps an outline that the user typed during the call', async () => {
     const { workspace, ai, projectId, runTask } = await openProject({ chapterCount: 0 });
     ai.respondTo(outlinePrompt, async () => {
-      await saveOutline(workspace, projectId, [{ id: createId(), title: 'Mine', plan: '' }]);
+      await saveOutline(workspace, projectId, [{ id: createId(), title: 'Mine', plan: '' }], []);
       return modelOutline;
     });
 

@@ -1,5 +1,5 @@
 import { getPageTitle } from '../../domain/pages/pageText';
-import type { Page } from '../../domain/records/recordTypes';
+import type { OutlineEdit, Page } from '../../domain/records/recordTypes';
 import { readOutline } from '../../domain/writing/outline';
 import type { Project } from '../../domain/writing/project';
 import type { SqlDatabase, SqlRow } from '../../platform/storage';
@@ -50,4 +50,9 @@ export async function listProjectStepKeys(database: SqlDatabase, { pageId }: Pro
     [pageId],
   );
   return rows.map(({ stepKey }) => stepKey);
+}
+
+export function listOutlineEdits(database: SqlDatabase, { pageId }: Project): Promise<OutlineEdit[]> {
+  const sql = 'SELECT * FROM outline_edits WHERE page_id = ? AND deleted_at IS NULL ORDER BY updated_at, id';
+  return queryRecords(database, 'outlineEdit', sql, [pageId]);
 }
