@@ -160,25 +160,29 @@ func (c *changeSet) purgeSubtree(ctx context.Context, tree subtree) error {
 // getExclusiveMediaIDs returns the media that pageIDs use, and that no live block, conflict, recording or revision uses elsewhere.
 func (c *changeSet) getExclusiveMediaIDs(ctx context.Context, pageIDs []uuid.UUID) ([]uuid.UUID, error) {
 	// CASE and OFFSET 0 make the planner find the candidates through records_by_page, even without table statistics.
-	// The rest of the account is then read only when there is a candidate.
 	rows, err := c.tx.Query(ctx, `
-		WITH media_uses AS NOT MATERIALIZED (
-			SELECT page_id, CASE entity WHEN 'media' THEN id ELSE (holder ->> 'mediaId')::uuid END AS media_id,
-				NOT is_deleted AND entity <> 'media' AS is_live
+		WITH page_media AS NOT MATERIALIZED (
+			SELECT page_id, CASE entity WHEN 'media' THEN id ELSE (holder ->> 'mediaId')::uuid END AS media_id
 			FROM records, jsonb_array_elements(jsonb_build_array(data) || coalesce(data -> 'segments', '[]')) AS holder
 			WHERE owner_id = $1 AND CASE
 				WHEN entity IN ('block', 'blockConflict') THEN data ->> 'mediaId' IS NOT NULL
 				ELSE entity IN ('recording', 'media')
 			END
 			UNION ALL
-			SELECT page_id, media_id, true FROM revisions WHERE owner_id = $1
+			SELECT page_id, media_id FROM revisions WHERE owner_id = $1
 		)
-		SELECT DISTINCT media_id FROM unnest($2::uuid[]) AS purged_id,
-			LATERAL (SELECT media_id FROM media_uses WHERE page_id = purged_id OFFSET 0) AS candidates
-		WHERE media_id IS NOT NULL AND media_id NOT IN (
-			SELECT media_id FROM media_uses
-			WHERE is_live AND media_id IS NOT NULL AND (page_id IS NULL OR page_id <> ALL($2))
-		)`, c.ownerID, pageIDs)
+		SELECT media_id FROM unnest($2::uuid[]) AS purged_id,
+			LATERAL (SELECT media_id FROM page_media WHERE page_id = purged_id OFFSET 0) AS candidates
+		WHERE media_id IS NOT NULL AND NOT EXISTS (
+			SELECT FROM records
+			WHERE owner_id = $1 AND data ->> 'mediaId' IS NOT NULL AND (data ->> 'mediaId')::uuid = candidates.media_id
+				AND entity IN ('block', 'blockConflict', 'recording') AND NOT is_deleted AND (page_id = ANY($2)) IS NOT TRUE
+			UNION ALL
+			SELECT FROM revisions WHERE owner_id = $1 AND media_id = candidates.media_id AND page_id <> ALL($2)
+		)
+		EXCEPT
+		SELECT (segment ->> 'mediaId')::uuid FROM records, jsonb_array_elements(data -> 'segments') AS segment
+		WHERE owner_id = $1 AND entity = 'recording' AND NOT is_deleted AND (page_id = ANY($2)) IS NOT TRUE`, c.ownerID, pageIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list media of %d pages: %w", len(pageIDs), err)
 	}

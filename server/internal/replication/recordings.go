@@ -50,13 +50,14 @@ func (c *changeSet) listSharedRecordings(ctx context.Context, tree subtree) ([]s
 		return nil, nil
 	}
 	rows, err := c.tx.Query(ctx, `
-		WITH audio_blocks AS MATERIALIZED (
-			SELECT page_id, data ->> 'mediaId' AS media_id FROM records
-			WHERE owner_id = $1 AND entity = 'block' AND NOT is_deleted AND page_id <> ALL($3) AND data ->> 'mediaId' IS NOT NULL
-		)
-		SELECT DISTINCT ON (id) id, audio_blocks.page_id,
+		SELECT id, audio_block.page_id,
 			ARRAY(SELECT (segment ->> 'mediaId')::uuid FROM jsonb_array_elements(data -> 'segments') AS segment)
-		FROM records JOIN audio_blocks ON audio_blocks.media_id = data ->> 'mediaId'
+		FROM records AS recording, LATERAL (
+			SELECT page_id FROM records
+			WHERE owner_id = $1 AND data ->> 'mediaId' IS NOT NULL AND (data ->> 'mediaId')::uuid = (recording.data ->> 'mediaId')::uuid
+				AND entity = 'block' AND NOT is_deleted AND (page_id = ANY($3)) IS FALSE
+			LIMIT 1
+		) AS audio_block
 		WHERE owner_id = $1 AND id = ANY($2) AND entity = 'recording' AND NOT is_deleted`, c.ownerID, recordingIDs, tree.pageIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list pages that play %d recordings: %w", len(recordingIDs), err)
