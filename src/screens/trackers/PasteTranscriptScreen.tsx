@@ -36,7 +36,7 @@ export function PasteTranscriptScreen({ route: { params: security } }: RouteProp
         name="text"
         label="Transcript"
         placeholder="Operator: Good morning, and welcome…"
-        hint="Start each speaker’s turn with their name and a colon."
+        hint="Each speaker’s name needs a colon after it, or a line of its own."
         multiline
         autoCorrect={false}
         style={styles.transcript}

@@ -79,6 +79,21 @@ func TestParseFeedResolvesALinkedTranscript(t *testing.T) {
 	require.Equal(t, "https://calls.test/q1.json", calls[0].TranscriptURL)
 }
 
+func TestANameOnItsOwnLineStartsATurn(t *testing.T) {
+	transcript := parseText(t, "Operator\n\nWelcome.\n\nAda Park -- Chief Executive Officer\n\nThanks.\nSales rose.")
+
+	require.Equal(t, []api.SpeakerTurn{
+		{Speaker: "Operator", Text: "Welcome."},
+		{Speaker: "Ada Park -- Chief Executive Officer", Text: "Thanks.\nSales rose."},
+	}, transcript.Presentation)
+}
+
+func TestASubheadingAmongNamesWithColonsIsNotASpeaker(t *testing.T) {
+	transcript := parseText(t, "Operator: Welcome.\nAda Park: Thanks.\nOutlook\nSales will rise.")
+
+	require.Equal(t, "Thanks.\nOutlook\nSales will rise.", transcript.Presentation[1].Text)
+}
+
 func FuzzParseTranscript(f *testing.F) {
 	for _, text := range []string{presentation + question, jsonTranscript, "## Q&A", "<p>Ada:</p><p>Q&amp;A</p>\xff"} {
 		f.Add([]byte(text))

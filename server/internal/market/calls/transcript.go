@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"regexp"
+	"slices"
 	"strings"
 
 	"sheaf/server/api"
@@ -30,7 +31,7 @@ func ParseTranscript(body []byte) (api.Transcript, error) {
 			return api.Transcript{}, err
 		}
 	} else {
-		builder.addLines(splitLines(text))
+		builder.addLines(markSpeakerLines(splitLines(text)))
 	}
 	builder.endTurn()
 	turns := builder.turns
@@ -53,6 +54,30 @@ func splitLines(text string) []string {
 		lines[index] = htmltext.NormalizeSpaces(line)
 	}
 	return lines
+}
+
+// markSpeakerLines appends a colon to each name on a line of its own, if most speakers of lines are written that way.
+func markSpeakerLines(lines []string) []string {
+	lines = slices.DeleteFunc(lines, func(line string) bool { return line == "" })
+	var nameIndexes []int
+	colonCount := 0
+	for index, line := range lines {
+		if speakerPattern.MatchString(line) {
+			colonCount++
+		} else if index+1 < len(lines) && isBareName(line) && !isBareName(lines[index+1]) {
+			nameIndexes = append(nameIndexes, index)
+		}
+	}
+	if len(nameIndexes) > max(1, colonCount) {
+		for _, index := range nameIndexes {
+			lines[index] += ":"
+		}
+	}
+	return lines
+}
+
+func isBareName(line string) bool {
+	return !strings.HasSuffix(line, ".") && speakerPattern.FindString(line+":") == line+":"
 }
 
 type turnBuilder struct {
