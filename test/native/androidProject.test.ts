@@ -64,6 +64,16 @@ it('declares exactly the activities and widgets that Kotlin defines', () => {
   expect(declaredNames.sort()).toEqual(definedNames.sort());
 });
 
+it('replaces the widget library’s image provider under the same authority', () => {
+  const libraryManifestPath = 'node_modules/react-native-android-widget/android/src/main/AndroidManifest.xml';
+  const [authority] = findMatches([libraryManifestPath], /android:authorities="(.+)"/g);
+
+  expect(DomUtils.getElementsByTagName('provider', manifest).map(provider => provider.attribs)).toMatchObject([
+    { 'android:authorities': authority, 'tools:node': 'remove' },
+    { 'android:authorities': authority, 'android:name': '.widget.WidgetImageProvider' },
+  ]);
+});
+
 it('has a JavaScript component for each widget', () => {
   const providerNames = findMatches([`${KOTLIN_DIRECTORY}/widget/Widgets.kt`], /^class (\w+)/gm);
 

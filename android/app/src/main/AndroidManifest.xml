@@ -35,6 +35,10 @@
         <intent>
             <action android:name="android.media.action.IMAGE_CAPTURE" />
         </intent>
+        <intent>
+            <action android:name="android.intent.action.MAIN" />
+            <category android:name="android.intent.category.HOME" />
+        </intent>
     </queries>
 
     <!-- Android cannot limit cleartext to the local network, so transportSecurity.ts does that for credentials. -->
@@ -115,6 +119,15 @@
             </intent-filter>
             <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_status" />
         </receiver>
+
+        <provider
+            android:name="com.reactnativeandroidwidget.RNWidgetImageProvider"
+            android:authorities="${applicationId}.rnwidget.imageprovider"
+            tools:node="remove" />
+        <provider
+            android:name=".widget.WidgetImageProvider"
+            android:authorities="${applicationId}.rnwidget.imageprovider"
+            android:exported="true" />
 
         <service
             android:name="com.reactnativeandroidwidget.RNWidgetCollectionService"
