@@ -42,15 +42,17 @@
     </queries>
 
     <!-- Android cannot limit cleartext to the local network, so transportSecurity.ts does that for credentials. -->
+    <!-- The interface is English. A mirrored layout would reverse the coordinates of the crop handles and sliders. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="true">
+        android:usesCleartextTraffic="true"
+        tools:replace="android:allowBackup,android:supportsRtl">
 
         <activity
             android:name=".MainActivity"
