@@ -28,8 +28,8 @@ export function VoiceNoteReview({ recording }: { recording: Recording }): ReactE
   }
 
   function saveToPage(page: Pick<Page, 'id' | 'title'>): void {
-    text.flushEdits();
     runOperation(async workspace => {
+      await text.saveEdits();
       await saveVoiceNote(workspace, recording.id, page.id);
       closeScreen();
       showOpenToast(`Saved to ${getPageTitle(page)}`, () => openPage(page.id));
@@ -41,8 +41,8 @@ export function VoiceNoteReview({ recording }: { recording: Recording }): ReactE
   }
 
   function moveToTrash(): void {
-    text.flushEdits();
     runOperation(async workspace => {
+      await text.saveEdits();
       const pageId = await trashVoiceNote(workspace, recording.id);
       closeScreen();
       showUndoToast('Moved to the trash', () =>

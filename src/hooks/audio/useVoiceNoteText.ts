@@ -14,8 +14,8 @@ export interface VoiceNoteText extends TextFields {
   tidyError: Error | null;
   canUndoTidy: boolean;
   editText(fields: Partial<TextFields>): void;
-  /** Commits any edit that is still waiting. */
-  flushEdits(): void;
+  /** Commits every edit, including one whose earlier commit failed. */
+  saveEdits(): Promise<void>;
   tidyTranscript(): void;
   undoTidy(): void;
 }
@@ -57,7 +57,10 @@ export function useVoiceNoteText(recording: Recording): VoiceNoteText {
     // After a further edit, undoing would discard what the user typed.
     canUndoTidy: tidying.data === transcript,
     editText,
-    flushEdits: commitEdits.flush,
+    async saveEdits() {
+      commitEdits.cancel();
+      if (Object.keys(edits).length > 0) await editVoiceNote(workspace, id, edits);
+    },
     tidyTranscript: () => tidying.mutate(transcript, { onSuccess: text => editText({ transcript: text }) }),
     undoTidy() {
       editText({ transcript: tidying.variables ?? transcript });

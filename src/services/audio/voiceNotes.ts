@@ -18,12 +18,16 @@ import { buildAudioDrafts, buildLineDrafts } from './recordingBlocks';
 /** A transcript that arrives during a save must go either before it or onto the page. */
 const getMutex = defineWorkspaceService(() => new Mutex());
 
+/** Does nothing for a voice note that is already on a page. */
 export function editVoiceNote(
-  { store }: Workspace,
+  workspace: Workspace,
   recordingId: string,
   fields: Partial<Pick<Recording, 'transcript' | 'notes'>>,
 ): Promise<void> {
-  return store.commitAction('recording.update', [updateRecord('recording', recordingId, fields)]);
+  return getMutex(workspace).runExclusive(async () => {
+    if ((await readRecording(workspace, recordingId)).pageId) return;
+    await workspace.store.commitAction('recording.update', [updateRecord('recording', recordingId, fields)]);
+  });
 }
 
 /** Assigns the audio, the job and its checkpoints to `pageId`, so that purging the page erases them. */
