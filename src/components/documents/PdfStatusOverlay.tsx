@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { UserFacingError } from '../../domain/errors';
 import { useObservable } from '../../hooks/core/useObservable';
 import type { PdfReader } from '../../services/documents/PdfReader';
-import { Card, EmptyState, ErrorState, Skeleton, TextPromptSheet } from '../common';
-
-const SKELETON_LINE_WIDTHS = ['100%', '96%', '100%', '62%', '100%', '92%', '100%', '48%'] as const;
+import { EmptyState, ErrorState, TextPromptSheet } from '../common';
+import { PdfPageSkeleton } from './PdfPageSkeleton';
 
 /** Covers the engine until the PDF is open, and explains why it cannot be opened. */
 export function PdfStatusOverlay({ reader, onShare }: { reader: PdfReader; onShare(): void }): ReactElement {
@@ -25,14 +24,7 @@ export function PdfStatusOverlay({ reader, onShare }: { reader: PdfReader; onSha
     <>
       {status !== 'opened' && (
         <ScrollView style={[StyleSheet.absoluteFill, styles.overlay]} contentContainerStyle={styles.content}>
-          {status === 'opening' && (
-            <Card accessible role="progressbar" aria-label="Opening the PDF" style={styles.page}>
-              <Skeleton width="55%" height={24} />
-              {SKELETON_LINE_WIDTHS.map((width, index) => (
-                <Skeleton key={index} width={width} height={10} />
-              ))}
-            </Card>
-          )}
+          {status === 'opening' && <PdfPageSkeleton />}
           {status === 'encrypted' && (
             <EmptyState
               icon="lock-outline"
@@ -70,5 +62,4 @@ export function PdfStatusOverlay({ reader, onShare }: { reader: PdfReader; onSha
 const useStyles = createThemedStyles(colors => ({
   overlay: { backgroundColor: colors.background },
   content: { flexGrow: 1, padding: spacing.gutter },
-  page: { flex: 1, width: '100%', maxWidth: sizes.textColumn, alignSelf: 'center', padding: spacing.xxl },
 }));

@@ -1,15 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { ServerUnreachableError } from '../../api/apiErrors';
 import type { IconName } from '../../constants/icons';
 import { radius, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { getUserMessage } from '../../domain/errors';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { useTransferProgress } from '../../hooks/media/useUploads';
-import { MediaNotUploadedError, MediaRemovedError, shareMediaFile } from '../../services/media/getMediaFile';
+import { MediaRemovedError, shareMediaFile } from '../../services/media/getMediaFile';
 import { AppText, Button, Icon, ProgressBar } from '../common';
+import { describeDownloadError } from './describeDownloadError';
 
 interface MediaPlaceholderProps {
   icon: IconName;
@@ -32,15 +31,6 @@ export function MediaPlaceholder({ icon, message, children }: MediaPlaceholderPr
   );
 }
 
-export function describeDownloadError(error: unknown): { icon: IconName; message: string } {
-  const message = getUserMessage(error);
-  if (error instanceof MediaNotUploadedError) return { icon: 'cloud-clock-outline', message };
-  if (error instanceof MediaRemovedError) return { icon: 'file-remove-outline', message };
-  if (error instanceof ServerUnreachableError)
-    return { icon: 'cloud-off-outline', message: 'This file will download when you’re back online.' };
-  return { icon: 'alert-circle-outline', message };
-}
-
 /** The loading and error states of `useMediaFile`. */
 export function DownloadPlaceholder({ mediaId, query }: { mediaId: string; query: UseQueryResult }): ReactElement {
   const styles = useStyles();
@@ -55,7 +45,7 @@ export function DownloadPlaceholder({ mediaId, query }: { mediaId: string; query
       </MediaPlaceholder>
     );
   }
-  if (fraction === undefined) return <View style={styles.frame} />;
+  if (fraction === undefined) return <View accessible role="progressbar" aria-label="Loading" style={styles.frame} />;
   return (
     <MediaPlaceholder icon="cloud-download-outline" message="Downloading">
       <View style={styles.progress}>

@@ -5,7 +5,8 @@ import { useMediaFile } from '../../hooks/media/useMediaFile';
 import { useTransferProgress } from '../../hooks/media/useUploads';
 import type { AudioOutputHandle } from '../../platform/players';
 import { Banner, ProgressBar } from '../common';
-import { describeDownloadError, UnsupportedMediaPlaceholder } from './MediaPlaceholder';
+import { describeDownloadError } from './describeDownloadError';
+import { UnsupportedMediaPlaceholder } from './MediaPlaceholder';
 
 interface SegmentOutputProps {
   playback: SegmentPlayback;

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { IconButton, Screen } from '../../components/common';
+import { IconButton, Screen, Skeleton } from '../../components/common';
 import { MediaFileScreen } from '../../components/media/MediaFileScreen';
 import { ZoomableImage } from '../../components/media/ZoomableImage';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import type { RouteProps } from '../../navigation/routeTypes';
 import { shareMediaFile } from '../../services/media/getMediaFile';
+
+const SKELETON_HEIGHT = 420;
 
 export function ImageViewerScreen({ route }: RouteProps<'ImageViewer'>): ReactElement {
   const { mediaId } = route.params;
@@ -12,7 +14,7 @@ export function ImageViewerScreen({ route }: RouteProps<'ImageViewer'>): ReactEl
   const shareImage = (): void => runOperation(workspace => shareMediaFile(workspace, mediaId));
 
   return (
-    <MediaFileScreen mediaId={mediaId}>
+    <MediaFileScreen mediaId={mediaId} defaultTitle="Image" loadingState={<Skeleton height={SKELETON_HEIGHT} />}>
       {file => (
         <Screen
           title={file.name}
