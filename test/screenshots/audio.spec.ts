@@ -6,21 +6,11 @@ import { formatCalendarDay } from '../../src/domain/dates/formatDates';
 import { createRecord } from '../../src/domain/records/recordChanges';
 import type { NewRecordFields } from '../../src/domain/records/recordDefaults';
 import { createId } from '../../src/domain/records/recordIds';
-import { enableOnDeviceAi } from '../e2e/aiFixtures';
-import { expect, publishShow, submitPodcastAddress, test, waitForMicrophoneInput } from '../e2e/audioSteps';
+import { connectProvider, enableOnDeviceAi } from '../e2e/aiFixtures';
+import { expect, test, waitForMicrophoneInput } from '../e2e/audioSteps';
 import type { Device } from '../e2e/Device';
-import { buildRssFeed } from '../support/podcastHost';
-import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
-
-const LONG_TITLES = [
-  '固态电池周会 and a very long title that has to be cut somewhere on a phone',
-  'اجتماع فريق الطاقة',
-];
-
-async function captureState(device: Device, text: string | RegExp, name: string, capture = captureScreen) {
-  await expect(device.getText(text)).toBeVisible();
-  await capture(device, `audio-${name}`);
-}
+import { captureReadStates, captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
+import { LONG_TITLE, RIGHT_TO_LEFT_TITLE } from './captureTitles';
 
 async function addMeeting(device: Device, title: string, fields: Partial<NewRecordFields<'recording'>>) {
   const { pageId } = await device.addPage({ title, icon: 'account-voice' });
@@ -39,10 +29,10 @@ async function addMeeting(device: Device, title: string, fields: Partial<NewReco
 
 test('recorder and voice note', async ({ device }) => {
   await device.setSwitch('Deny permissions', true);
-  await device.openScreen('VoiceNote');
-  await captureState(device, 'No voice notes yet', 'voice-notes-empty');
+  await captureReadStates(device, 'audio/voice-notes', () => device.openScreen('VoiceNote'));
+  await captureWhenShown(device, 'No voice notes yet', 'audio/voice-notes-empty');
   await device.pressButton('Start recording');
-  await captureState(device, 'Microphone access is off', 'microphone-denied');
+  await captureWhenShown(device, 'Microphone access is off', 'audio/microphone-denied');
   await device.setSwitch('Deny permissions', false);
   await device.setSwitch('Speech recognizer', false);
 
@@ -50,65 +40,70 @@ test('recorder and voice note', async ({ device }) => {
   await device.pressButton('Record a voice note');
   await waitForMicrophoneInput(device);
   await device.pressButton('Back');
-  await captureState(device, /^Recording$/, 'home-recording');
+  await captureWhenShown(device, /^Recording$/, 'audio/home-recording');
   await device.pressButton('Recording');
+  await device.pressButton('Pause');
+  await captureWhenShown(device, 'Paused', 'audio/recorder-paused');
+  await device.pressButton('Resume');
   await device.setSwitch('Phone call', true);
-  await captureState(device, 'A call or another app', 'recorder-interrupted');
+  await captureWhenShown(device, 'A call or another app', 'audio/recorder-interrupted');
   await device.pressButton('Discard recording');
-  await captureState(device, 'Discard this recording?', 'recorder-discard');
+  await captureWhenShown(device, 'Discard this recording?', 'audio/recorder-discard');
   await device.pressButton('Keep it');
   await device.pressButton('Stop');
-  await captureState(device, 'Transcription failed', 'voice-note-failed');
+  await captureWhenShown(device, 'Transcription failed', 'audio/voice-note-failed');
 
   await device.setSwitch('Speech recognizer', true);
   await device.pressButton('Retry');
-  await captureState(device, 'AI can remove filler words', 'voice-note-no-ai');
+  await captureWhenShown(device, 'AI can remove filler words', 'audio/voice-note-no-ai');
   await enableOnDeviceAi(device);
   await device.pressButton('Tidy up');
-  await captureState(device, 'Undo tidying', 'voice-note', captureScreenAtAllWidths);
+  await expect(device.getText('Undo tidying')).toBeVisible();
+  await captureScreenAtAllWidths(device, 'audio/voice-note');
   await device.openScreen('VoiceNote');
-  await captureState(device, 'Past recordings', 'voice-notes');
+  await captureWhenShown(device, 'Past recordings', 'audio/voice-notes');
   await device.pressButton('The garnet cells');
   await device.pressButton('Save to a page');
-  await captureState(device, 'New page', 'voice-note-page-picker');
+  await captureWhenShown(device, 'New page', 'audio/voice-note-page-picker');
   await device.pressButton('New page');
   await device.pressButton('Saved to');
-  await captureState(device, 'are on that page', 'voice-note-saved');
+  await captureWhenShown(device, 'are on that page', 'audio/voice-note-saved');
 });
 
 test('recording a meeting', async ({ device }) => {
   await device.openScreen('Meetings');
-  await captureState(device, 'No meetings yet', 'meetings-empty');
+  await captureWhenShown(device, 'No meetings yet', 'audio/meetings-empty');
   await device.pressButton('Start recording');
   await device.getField('Title').fill('Supplier call');
   await device.getField('Notes').fill('Ask about lead times for the separator.');
   await expect(device.page.getByRole('timer')).toHaveText(/[4-9]/);
-  await captureScreenAtAllWidths(device, 'audio-recorder');
+  await captureScreenAtAllWidths(device, 'audio/recorder');
   await device.runDeviceAction('Close audio chunk');
   await device.launch();
-  await captureState(device, 'Sheaf closed while recording', 'home-recovered');
+  await captureWhenShown(device, 'Sheaf closed while recording', 'audio/home-recovered');
   await device.pressButton(/^Open$/);
-  await captureState(device, 'The transcript is ready', 'meeting-no-ai');
+  await captureWhenShown(device, 'The transcript is ready', 'audio/meeting-no-ai');
 
   await enableOnDeviceAi(device);
   await device.setSwitch('Slow AI', true);
   await device.pressButton('Summarize');
-  await captureState(device, 'Finding action items', 'meeting-working');
+  await captureWhenShown(device, 'Finding action items', 'audio/meeting-working');
   await device.setSwitch('Slow AI', false);
   await device.pressButton('Add as todos');
-  await captureState(device, '3 todos added', 'meeting-added');
+  await captureWhenShown(device, '3 todos added', 'audio/meeting-added');
   await device.pressButton('Open page');
-  await captureState(device, '(Priya)', 'meeting-page');
+  await captureWhenShown(device, '(Priya)', 'audio/meeting-page');
 });
 
 test('past meetings', async ({ device }) => {
   await enableOnDeviceAi(device);
   const today = formatCalendarDay(Date.now());
-  for (const title of LONG_TITLES) await addMeeting(device, title, buildTranscriptFields([]));
+  for (const title of [LONG_TITLE, RIGHT_TO_LEFT_TITLE]) await addMeeting(device, title, buildTranscriptFields([]));
   const sentences = [
     'The garnet cells failed after 40 cycles, all along the grain boundaries.',
     'Priya, can you repeat the run at 5 MPa by Friday?',
-    ...LONG_TITLES,
+    LONG_TITLE,
+    RIGHT_TO_LEFT_TITLE,
   ];
   await addMeeting(device, 'Lab meeting', {
     summary:
@@ -122,54 +117,84 @@ test('past meetings', async ({ device }) => {
     ]),
   });
 
-  await device.openScreen('Meetings');
-  await captureState(device, 'Past recordings', 'meetings', captureScreenAtAllWidths);
-  await device.pressButton('Lab meeting');
+  await captureReadStates(device, 'audio/meetings', () => device.openScreen('Meetings'));
+  await expect(device.getText('Past recordings')).toBeVisible();
+  await captureScreenAtAllWidths(device, 'audio/meetings');
+  await captureReadStates(device, 'audio/meeting', () => device.pressButton('Lab meeting'));
   await device.getField('Book the microscope').click();
-  await captureState(device, '3 selected', 'meeting', captureScreenAtAllWidths);
+  await expect(device.getText('3 selected')).toBeVisible();
+  await captureScreenAtAllWidths(device, 'audio/meeting');
   await device.pressButton('Meeting actions');
-  await captureState(device, 'Summarize again', 'meeting-menu');
+  await captureWhenShown(device, 'Summarize again', 'audio/meeting-menu');
   await device.pressButton('Close');
   await device.pressButton('Share');
-  await captureState(device, 'Full transcript', 'meeting-share');
+  await captureWhenShown(device, 'Full transcript', 'audio/meeting-share');
   await device.pressButton('Close');
   await device.getText(/^Transcript$/).click();
-  await captureState(device, 'grain boundaries', 'meeting-transcript');
+  await captureWhenShown(device, 'grain boundaries', 'audio/meeting-transcript');
   await device.pressButton('Edit line 2');
-  await captureState(device, 'What was said', 'meeting-edit-line');
+  await captureWhenShown(device, 'What was said', 'audio/meeting-edit-line');
   await device.pressButton('Close');
+  await device.getText('Priya, can you').click();
+  await captureWhenShown(device, 'isn’t uploaded yet', 'audio/meeting-audio-missing');
   await device.pressButton('Back');
   await device.pressButton('固态电池周会');
-  await captureState(device, 'No speech was heard', 'meeting-silent');
+  await captureWhenShown(device, 'No speech was heard', 'audio/meeting-silent');
+  await device.openScreen('Recording', await addMeeting(device, RIGHT_TO_LEFT_TITLE, {}));
+  await captureWhenShown(device, 'no transcript yet', 'audio/meeting-untranscribed');
+  await device.openScreen('Recording', { recordingId: createId() });
+  await captureWhenShown(device, 'no recording here', 'audio/recording-missing');
 });
 
-test('podcasts', async ({ device, podcastHost }) => {
-  await device.openScreen('Podcast');
-  await captureState(device, 'This tool needs AI', 'podcast-no-ai');
-  await enableOnDeviceAi(device);
-  await captureState(device, 'No summaries yet', 'podcast-empty', captureScreenAtAllWidths);
+test('recording failures', async ({ device, aiStub }) => {
+  await device.openScreen('Meetings');
+  await device.setSwitch('Phone call', true);
+  await device.pressButton('Start recording');
+  await captureWhenShown(device, 'microphone isn’t available', 'audio/microphone-busy');
+  await device.setSwitch('Phone call', false);
+
+  await device.pressButton('Start recording');
+  await device.getField('Notes').fill('Ask about lead times for the separator.');
+  await waitForMicrophoneInput(device);
+  await device.setSwitch('Disk full', true);
+  await device.pressButton('Stop');
+  await captureWhenShown(device, 'Save again', 'audio/recorder-unsaved');
+  await device.pressButton('Back');
+  await captureWhenShown(device, 'Not saved yet', 'audio/meetings-unsaved');
+  await device.pressButton('Not saved yet');
+  await device.setSwitch('Disk full', false);
+  await device.setSwitch('Deny permissions', true);
+  await device.pressButton('Save again');
+  await captureWhenShown(device, 'Speech recognition is off', 'audio/speech-denied');
+
+  await connectProvider(device, aiStub, 'openai');
   await device.setSwitch('Airplane mode', true);
-  await submitPodcastAddress(device, 'battery hour');
-  await captureState(device, 'Enter the web address', 'podcast-offline-invalid');
-  await device.setSwitch('Airplane mode', false);
+  await device.openScreen('Meetings');
+  await captureWhenShown(device, 'Audio is sent to OpenAI', 'audio/meetings-offline');
+  await device.pressButton(/^Meeting, /);
+  await device.pressButton('Retry');
+  await expect(device.getText('Speech recognition is off')).toBeHidden();
+  await captureScreen(device, 'audio/meeting-offline');
+});
 
-  await submitPodcastAddress(device, podcastHost.publishFile('/about', 'text/html', '<html></html>'));
-  await captureState(device, 'isn’t a podcast feed', 'episodes-error');
-  await device.pressButton('Back');
-  await submitPodcastAddress(device, podcastHost.publishFile('/news', 'text/xml', buildRssFeed([])));
-  await captureState(device, 'No episodes in this feed', 'episodes-empty');
-  await device.pressButton('Back');
-  await submitPodcastAddress(device, publishShow(podcastHost, ['Recycling at scale', ...LONG_TITLES]));
-  await captureState(device, 'Recycling at scale', 'episodes');
-  await device.pressButton('Why sodium is cheap');
-  await captureState(device, 'published transcript', 'episodes-confirm');
-  await device.pressButton('Summarize');
-  await device.pressButton('Open page');
-  await captureState(device, 'Key points', 'podcast-page');
+test('voice note failures', async ({ device, aiStub }) => {
+  await connectProvider(device, aiStub, 'openai');
+  await device.openScreen('VoiceNote');
+  await device.pressButton('Start recording');
+  await waitForMicrophoneInput(device);
+  await device.pressButton('Stop');
+  await device.getField('Transcript').fill(RIGHT_TO_LEFT_TITLE);
+  await device.setSwitch('Airplane mode', true);
+  await device.pressButton('Tidy up');
+  await expect(device.getButton(/Retry|Try again/)).toBeVisible();
+  await captureScreen(device, 'audio/voice-note-tidy-failed');
 
-  await device.openScreen('Podcast');
-  await submitPodcastAddress(device, `${podcastHost.url}/removed-episode.mp3`);
-  await expect(device.getText('error 404')).toBeVisible();
-  await device.pressButton('Back');
-  await captureState(device, 'Past summaries', 'podcast');
+  await device.setSwitch('Disk full', true);
+  await device.getField('Notes').fill(LONG_TITLE);
+  await device.pressButton('Save to Inbox');
+  await captureWhenShown(device, 'free space', 'audio/voice-note-unsaved');
+  await device.setSwitch('Disk full', false);
+  await device.pressButton('Save to Inbox');
+  await device.pressButton(/^Open$/);
+  await captureWhenShown(device, LONG_TITLE, 'audio/voice-note-in-inbox');
 });

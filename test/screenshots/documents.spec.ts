@@ -9,7 +9,8 @@ import {
   selectPdfLine,
 } from '../e2e/documentSteps';
 import { expect, test } from '../e2e/fixtures';
-import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
+import { captureReadStates, captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
+import { LONG_TITLE, RIGHT_TO_LEFT_TITLE } from './captureTitles';
 
 test('scanner', async ({ device }) => {
   const photo = await generatePhotoFile(device, { isTilted: true });
@@ -39,7 +40,12 @@ test('scanner', async ({ device }) => {
   await device.pressButton('Cancel');
   await device.pressButton('Page 2');
   await captureScreen(device, 'scanner/page-menu');
-  await device.pressButton('Move earlier');
+  await device.pressButton('Remove');
+  await captureWhenShown(device, 'Remove this page?', 'scanner/remove-page');
+  await device.pressButton('Cancel');
+  await device.pressButton('Add a page');
+  await captureWhenShown(device, 'Take a photo', 'scanner/add-page');
+  await device.pressButton('Close');
   await device.pressButton('Recognise text');
   await captureScreen(device, 'scanner/recognizing');
 
@@ -47,14 +53,30 @@ test('scanner', async ({ device }) => {
   await captureScreen(device, 'scanner/text-without-ai');
   await enableOnDeviceAi(device);
   await device.getField('Recognised text').fill('The garnet ce1ls failed | after f0rty cycles.');
+  await device.setSwitch('Slow AI', true);
   await device.pressButton('Clean up with AI');
+  await captureWhenShown(device, 'Cleaning up', 'scanner/cleaning');
+  await device.setSwitch('Slow AI', false);
   await expect(device.getField('AI cleanup')).toHaveValue('The garnet cells failed after forty cycles.');
   await captureScreenAtAllWidths(device, 'scanner/cleanup');
+  await device.setSwitch('Disk full', true);
+  await device.pressButton('Save as page');
+  await captureWhenShown(device, 'free space', 'scanner/unsaved');
+});
+
+test('unreadable photo', async ({ device }) => {
+  await device.openScreen('Scanner');
+  await chooseFiles(device, 'Choose from library', {
+    name: 'Notes.png',
+    mimeType: 'image/png',
+    buffer: Buffer.from('text'),
+  });
+  await captureWhenShown(device, 'isn’t an image', 'scanner/unreadable-photo');
 });
 
 test('PDF reader', async ({ device }) => {
-  await device.openScreen('PdfLibrary');
-  await captureScreen(device, 'pdf/library-empty');
+  await captureReadStates(device, 'pdf/library', () => device.openScreen('PdfLibrary'));
+  await captureWhenShown(device, 'No PDFs yet', 'pdf/library-empty');
   await importPdfFile(
     device,
     await generateTextPdf(24),
@@ -95,8 +117,28 @@ test('PDF reader', async ({ device }) => {
   await device.pressButton('Extract to a page');
   await expect(device.getText('Oxide cells (p. 2)')).toBeVisible();
   await captureScreen(device, 'pdf/extracted-highlights');
+});
+
+test('PDF library, block and search', async ({ device }) => {
+  await importPdfFile(device, await generateTextPdf(1), `${RIGHT_TO_LEFT_TITLE}.pdf`);
+  await expect(device.getButton('Page 1 of 1')).toBeVisible();
+  await importPdfFile(device, await generateTextPdf(24), `${LONG_TITLE}.pdf`);
+  await selectPdfLine(device, 1, 'Lithium filaments');
+  await device.pressButton('Yellow highlight');
+  await device.pressButton('PDF actions');
+  await device.pressButton('Open its page');
+  await expect(device.getButton('Read the PDF')).toBeVisible();
+  await captureScreenAtAllWidths(device, 'pdf/block');
+  await device.openScreen('Search', { query: 'sintering' });
+  await captureWhenShown(device, LONG_TITLE, 'pdf/search');
+
+  await device.launch();
+  await expect(device.getField('Capture a thought')).toBeVisible();
   await device.openScreen('PdfLibrary');
-  await captureScreen(device, 'pdf/library');
+  await expect(device.getText('1 highlight')).toBeVisible();
+  await captureScreenAtAllWidths(device, 'pdf/library');
+  await captureReadStates(device, 'pdf/file', () => device.pressButton(/1 highlight/));
+  await expect(device.getButton('Page 1 of 24')).toBeVisible();
 });
 
 test('unreadable PDFs', async ({ device }) => {

@@ -1,11 +1,12 @@
+import type { Route } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { createRecord } from '../../src/domain/records/recordChanges';
 import type { Device } from '../e2e/Device';
-import { generateTextPdf } from '../e2e/documentFiles';
+import { generatePaddedPdf } from '../e2e/documentFiles';
 import { chooseFiles, generatePhotoFile } from '../e2e/documentSteps';
 import { expect, test } from '../e2e/fixtures';
 import { generateAudioFile, generateVideoFile } from '../e2e/mediaFiles';
-import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
+import { captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
 
 async function addImage(device: Device, file: Parameters<typeof chooseFiles>[2]) {
   await device.pressButton('Add an image');
@@ -25,12 +26,15 @@ test('media blocks', async ({ device, openSecondDevice }) => {
   await device.page.route('**/media', () => {});
   await device.pressButton('Add a video');
   await captureScreen(device, 'media/source-menu');
+  await device.setSwitch('Deny permissions', true);
+  await device.pressButton('Record a video');
+  await captureWhenShown(device, 'Open settings', 'media/camera-denied');
   await chooseFiles(device, 'Choose from library', await generateVideoFile(device));
   await chooseFiles(device, 'Add audio', generateAudioFile(95));
   await chooseFiles(device, 'Add a PDF', {
     name: '固态电池 cost survey.pdf',
     mimeType: 'application/pdf',
-    buffer: await generateTextPdf(40),
+    buffer: await generatePaddedPdf(6_000_000),
   });
   await addImage(device, await generatePhotoFile(device, { isTilted: true }));
   await device.getText('Uploading').scrollIntoViewIfNeeded();
@@ -48,8 +52,11 @@ test('media blocks', async ({ device, openSecondDevice }) => {
   await expect(tablet.getButton('View image')).toBeVisible();
   await tablet.setSwitch('Airplane mode', true);
   await tablet.pressButton(/cost survey/);
-  await captureScreen(tablet, 'media/offline');
+  await captureWhenShown(tablet, 'back online', 'media/offline');
+  const download = new Promise<Route>(resolve => void tablet.page.route('**/media/*', resolve, { times: 1 }));
   await tablet.setSwitch('Airplane mode', false);
+  await captureWhenShown(tablet, 'Downloading', 'media/downloading');
+  await (await download).continue();
   await expect(tablet.getButton('Page 1 of')).toBeVisible();
   await tablet.pressButton('Back');
   await tablet.pressButton('Download and play');

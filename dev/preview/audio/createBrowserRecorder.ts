@@ -113,7 +113,7 @@ export function createBrowserRecorder(): AudioRecorder {
   return {
     chunkMime: CHUNK_MIME,
     async start(outputDirectory, listener) {
-      if (phoneCall.getState()) throw new Error('The microphone is held by the simulated phone call');
+      if (phoneCall.getState()) throw new Error('Simulated fault: a phone call holds the microphone');
       const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
       recorder = new BrowserRecorder(stream, outputDirectory, listener, phoneCall.getState);
       return recorder;
