@@ -42,7 +42,9 @@ export function AnswerView({ answer, isStreaming }: { answer: ChatAnswer; isStre
           message="Your notes don’t hold an answer to this. Try other words, or a wider scope."
         />
       )}
-      {text !== '' && <MarkdownView markdown={text} renderCitation={renderCitation} />}
+      {text !== '' && (
+        <MarkdownView markdown={text} isStreaming={outcome === 'partial'} renderCitation={renderCitation} />
+      )}
       {!isStreaming && outcome === 'partial' && (
         <AppText variant="caption" color="textSecondary">
           Stopped before the end

@@ -5,19 +5,25 @@ import { spacing } from '../../constants/theme';
 import { numberListItems } from '../../domain/blocks/numberListItems';
 import { formatFootnoteMarker } from '../../domain/inline/bindings';
 import { parseMarkdown } from '../../domain/markdown/parseMarkdown';
+import { hideUnclosedMarkup } from './hideUnclosedMarkup';
 import { InlineText } from './InlineText';
 import { StaticBlock } from './StaticBlock';
 import { getIndentWidth } from './TextBlockFrame';
 
 interface MarkdownViewProps {
   markdown: string;
+  /** True while more of `markdown` is arriving. */
+  isStreaming?: boolean;
   /** Renders each `[^label]` and `[1]` marker. The result is nested in a `Text`. */
   renderCitation?(label: string): ReactNode;
 }
 
 /** Read-only Markdown, such as an AI answer. It loads no image. */
-export function MarkdownView({ markdown, renderCitation }: MarkdownViewProps): ReactElement {
-  const drafts = useMemo(() => parseMarkdown(markdown), [markdown]);
+export function MarkdownView({ markdown, isStreaming, renderCitation }: MarkdownViewProps): ReactElement {
+  const drafts = useMemo(
+    () => parseMarkdown(isStreaming ? hideUnclosedMarkup(markdown) : markdown),
+    [markdown, isStreaming],
+  );
   const listNumbers = numberListItems(drafts);
   const footnotes = uniqBy(
     drafts.flatMap(draft => draft.footnotes ?? []),
