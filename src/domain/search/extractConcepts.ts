@@ -72,12 +72,20 @@ function buildConcept(kind: ConceptKind, terms: readonly Term[]): Concept {
   return { kind, label, key: foldText(words.join(' ')).replace(POSSESSIVE_SUFFIX, ''), mentionCount: 1 };
 }
 
+/** Returns `run` from the start of the hyphenated word that it begins in, so "round-trip" never yields "trip". */
+function extendToWordStart(run: Term[], terms: readonly Term[]): Term[] {
+  const startIndex = terms.findIndex(term => term === run[0]);
+  let wordIndex = startIndex;
+  while (terms[wordIndex - 1]?.post === '-') wordIndex -= 1;
+  return terms.slice(wordIndex, startIndex + run.length);
+}
+
 function listMentions(terms: readonly Term[], kind: ConceptKind): Term[][] {
   if (kind === 'entity') return listTermRuns(terms, isNameTerm).filter(run => run.length <= MAX_ENTITY_WORDS);
   if (kind === 'keyword') return terms.filter(term => hasTag(term, 'Noun') && isPhraseTerm(term)).map(term => [term]);
   return listTermRuns(terms, isPhraseTerm)
     .filter(run => run.length > 1 && hasTag(run.at(-1), 'Noun'))
-    .map(run => run.slice(-MAX_TOPIC_WORDS));
+    .map(run => extendToWordStart(run.slice(-MAX_TOPIC_WORDS), terms));
 }
 
 /** Returns the most mentioned entities, topics and keywords of English `text`. */
