@@ -43,7 +43,8 @@ export function ViewContent({
     [view, properties, today, searchText],
   );
   const groupProperty = findGroupProperty(view, properties);
-  const { openRowMenu, menuSheet } = useRowMenu(view, groupProperty);
+  const result = model.getViewResult(query);
+  const { openRowMenu, menuSheet } = useRowMenu(view, groupProperty, result.groups);
   const [newRowValues, setNewRowValues] = useState<Record<string, CellValue> | null>(null);
   const [addedRowId, setAddedRowId] = useState<string | null>(null);
 
@@ -64,7 +65,7 @@ export function ViewContent({
       schema,
       view,
       today,
-      result: model.getViewResult(query),
+      result,
       onAddRow: startNewRow,
       onOpenRowMenu: openRowMenu,
     };

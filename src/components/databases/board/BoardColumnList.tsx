@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { radius, spacing } from '../../../constants/theme';
 import { createThemedStyles } from '../../../context/ThemeContext';
@@ -7,11 +7,14 @@ import type { DatabaseRow } from '../../../domain/databases/databaseTypes';
 import { getOptionTone } from '../../../domain/databases/options';
 import type { BoardColumn } from '../../../domain/databases/views/viewLayouts';
 import { AppText, Badge, FLOATING_BUTTON_CLEARANCE, IconButton } from '../../common';
-import { COLUMN_GAP, COLUMN_WIDTH } from './boardGeometry';
+import { CARD_INSET, COLUMN_GAP, COLUMN_WIDTH } from './boardGeometry';
 
 interface BoardColumnListProps {
   column: BoardColumn;
+  listRef: Ref<FlashListRef<DatabaseRow>>;
   isDropTarget: boolean;
+  /** The gap between cards at which a dragged card would be inserted. */
+  dropGapIndex: number | null;
   renderCard(row: DatabaseRow): ReactElement;
   onAddRow(): void;
 }
@@ -19,7 +22,9 @@ interface BoardColumnListProps {
 /** A virtualized column. Each card draws a slice of the background, so the column ends after its last card. */
 export function BoardColumnList({
   column: { option, rows },
+  listRef,
   isDropTarget,
+  dropGapIndex,
   renderCard,
   onAddRow,
 }: BoardColumnListProps): ReactElement {
@@ -49,10 +54,15 @@ export function BoardColumnList({
         <IconButton icon="plus" label={`Add a row to ${name}`} size={22} color="textSecondary" onPress={onAddRow} />
       </View>
       <FlashList
+        ref={listRef}
         data={rows}
         keyExtractor={row => row.id}
         renderItem={({ item, index }) => (
-          <View style={[sliceStyle, index > 0 && styles.cardGap]}>{renderCard(item)}</View>
+          <View style={[sliceStyle, styles.cardSlot]}>
+            {renderCard(item)}
+            {dropGapIndex === index && <View style={[styles.dropLine, styles.topEdge]} />}
+            {dropGapIndex === index + 1 && <View style={[styles.dropLine, styles.bottomEdge]} />}
+          </View>
         )}
         ListFooterComponent={footer}
         showsVerticalScrollIndicator={false}
@@ -69,7 +79,7 @@ const BORDER_WIDTH = 1.5;
 const useStyles = createThemedStyles(colors => ({
   column: { width: COLUMN_WIDTH, marginRight: COLUMN_GAP },
   slice: {
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: CARD_INSET - BORDER_WIDTH,
     borderLeftWidth: BORDER_WIDTH,
     borderRightWidth: BORDER_WIDTH,
     borderColor: colors.surfaceMuted,
@@ -88,7 +98,10 @@ const useStyles = createThemedStyles(colors => ({
   },
   name: { flexShrink: 1 },
   count: { flexGrow: 1 },
-  cardGap: { paddingTop: spacing.sm },
+  cardSlot: { paddingVertical: spacing.xs },
+  dropLine: { position: 'absolute', left: spacing.md, right: spacing.md, height: 1.5, backgroundColor: colors.primary },
+  topEdge: { top: 0 },
+  bottomEdge: { bottom: 0 },
   footer: {
     minHeight: spacing.md,
     borderBottomWidth: BORDER_WIDTH,

@@ -1,42 +1,21 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { radius, shadows } from '../../../constants/theme';
-import { getCellValue } from '../../../domain/databases/buildRow';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import type { DatabaseRow, PropertyDefinition } from '../../../domain/databases/databaseTypes';
-import { buildBoardColumns } from '../../../domain/databases/views/viewLayouts';
+import { buildBoardColumns, type BoardColumn } from '../../../domain/databases/views/viewLayouts';
 import { listVisibleProperties } from '../../../domain/databases/views/viewSettings';
+import { showToast } from '../../../hooks/core/toasts';
 import { useRunOperation } from '../../../hooks/core/useRunOperation';
-import { setCellValue } from '../../../services/databases/rows';
+import { useUpdateView } from '../../../hooks/databases/useUpdateView';
+import { moveRow } from '../../../services/databases/rows';
 import { FloatingButton } from '../../common';
 import type { ViewProps } from '../viewProps';
-import { BoardCard, type BoardCardProps } from './BoardCard';
 import { BoardColumnList } from './BoardColumnList';
-import { BOARD_PADDING, COLUMN_GAP, COLUMN_WIDTH } from './boardGeometry';
-import { DraggableCard } from './DraggableCard';
-import { useBoardDrag, type DragPosition } from './useBoardDrag';
-
-const COLUMN_STRIDE = COLUMN_WIDTH + COLUMN_GAP;
-const LIFTED_CARD_WIDTH = COLUMN_WIDTH - 19;
-
-function LiftedCard({
-  position,
-  ...cardProps
-}: BoardCardProps & { position: SharedValue<DragPosition | null> }): ReactElement {
-  const positionStyle = useAnimatedStyle(() => ({
-    opacity: position.value ? 1 : 0,
-    transform: [
-      { translateX: position.value?.cardX ?? 0 },
-      { translateY: position.value?.cardY ?? 0 },
-      { rotate: '3deg' },
-    ],
-  }));
-  return (
-    <Animated.View aria-hidden style={[styles.liftedCard, positionStyle]}>
-      <BoardCard {...cardProps} />
-    </Animated.View>
-  );
-}
+import { BOARD_PADDING, COLUMN_GAP, COLUMN_STRIDE, getColumnLeft } from './boardGeometry';
+import type { CardDropTarget } from './BoardViewport';
+import { LiftedCard } from './LiftedCard';
+import { PressableCard } from './PressableCard';
+import { useBoardDrag } from './useBoardDrag';
 
 export function BoardView({
   schema,
@@ -48,81 +27,87 @@ export function BoardView({
   onOpenRowMenu,
 }: ViewProps & { groupProperty: PropertyDefinition }): ReactElement {
   const runOperation = useRunOperation();
-  const columns = buildBoardColumns(result.groups, groupProperty);
-  const cardProperties = useMemo(
+  const updateView = useUpdateView(view.id);
+  const isSorted = view.sorts.length > 0;
+  const columns = useMemo(() => buildBoardColumns(result.groups, groupProperty), [result.groups, groupProperty]);
+  const properties = useMemo(
     () => listVisibleProperties(view, schema.properties).filter(({ id }) => id !== groupProperty.id),
     [view, schema.properties, groupProperty.id],
   );
 
-  function moveRow(row: DatabaseRow, columnIndex: number): void {
-    const optionId = columns[columnIndex]?.option?.id ?? null;
-    if (optionId === getCellValue(row, groupProperty.id)) return;
-    runOperation(workspace => setCellValue(workspace, row.id, groupProperty, optionId));
+  function dropRow(row: DatabaseRow, { columnKey, gapIndex }: CardDropTarget): void {
+    const column = columns.find(({ key }) => key === columnKey);
+    if (!column) return;
+    if (isSorted && column.rows.some(({ id }) => id === row.id)) {
+      const action = { label: 'Remove sort', onPress: () => updateView({ sorts: [] }) };
+      return showToast('Cards follow this view’s sort.', { action });
+    }
+    runOperation(workspace =>
+      moveRow(workspace, row, {
+        cell: { property: groupProperty, value: column.option?.id ?? null },
+        position: isSorted ? undefined : { groupRows: column.rows, gapIndex },
+      }),
+    );
   }
 
-  const { controller, listRef, draggedRow, targetColumnIndex } = useBoardDrag({
-    columnCount: columns.length,
-    onDrop: moveRow,
+  const { gesture, viewport, pointer, liftedCard, dropTarget } = useBoardDrag({
+    columns,
+    onDrop: dropRow,
     onReleaseInPlace: onOpenRowMenu,
-  });
-  const { viewportRef, position, scrollX } = controller;
-  const handleScroll = useAnimatedScrollHandler(event => {
-    scrollX.value = event.contentOffset.x;
   });
 
   function renderCard(row: DatabaseRow): ReactElement {
     return (
-      <DraggableCard
+      <PressableCard
         row={row}
-        properties={cardProperties}
+        properties={properties}
         today={today}
-        controller={controller}
-        isDragged={row.id === draggedRow?.id}
+        isDragged={row.id === liftedCard?.row.id}
         onOpenMenu={onOpenRowMenu}
       />
     );
   }
 
-  return (
-    <View ref={viewportRef} collapsable={false} style={styles.viewport}>
-      <Animated.FlatList
-        ref={listRef}
-        horizontal
-        data={columns}
-        keyExtractor={column => column.option?.id ?? 'none'}
-        getItemLayout={(_, index) => ({ index, length: COLUMN_STRIDE, offset: BOARD_PADDING + COLUMN_STRIDE * index })}
-        initialNumToRender={4}
-        // Android would detach the lifted card's column, and cancel its gesture, once it scrolls out of view.
-        removeClippedSubviews={false}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        onScroll={handleScroll}
-        contentContainerStyle={styles.columns}
-        renderItem={({ item: column, index }) => (
-          <BoardColumnList
-            column={column}
-            isDropTarget={draggedRow !== null && index === targetColumnIndex}
-            renderCard={renderCard}
-            onAddRow={() => onAddRow(column.option?.id ?? null)}
-          />
-        )}
+  function renderColumn({ item: column }: { item: BoardColumn }): ReactElement {
+    const isDropTarget = dropTarget?.columnKey === column.key;
+    return (
+      <BoardColumnList
+        column={column}
+        listRef={list => viewport.setCardList(column.key, list)}
+        isDropTarget={isDropTarget}
+        dropGapIndex={isDropTarget && !isSorted ? dropTarget.gapIndex : null}
+        renderCard={renderCard}
+        onAddRow={() => onAddRow(column.option?.id ?? null)}
       />
+    );
+  }
+
+  return (
+    <View style={styles.fill}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.fill} onLayout={viewport.handleLayout}>
+          <FlatList
+            ref={viewport.setColumnList}
+            horizontal
+            data={columns}
+            renderItem={renderColumn}
+            getItemLayout={(_, index) => ({ index, length: COLUMN_STRIDE, offset: getColumnLeft(index) })}
+            initialNumToRender={4}
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            onScroll={viewport.handleScroll}
+            scrollEventThrottle={16}
+            contentContainerStyle={styles.columns}
+          />
+        </View>
+      </GestureDetector>
       <FloatingButton label="Add row" onPress={() => onAddRow()} />
-      {draggedRow && <LiftedCard position={position} row={draggedRow} properties={cardProperties} today={today} />}
+      {liftedCard && <LiftedCard {...liftedCard} pointer={pointer} properties={properties} today={today} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1 },
+  fill: { flex: 1 },
   columns: { paddingLeft: BOARD_PADDING, paddingRight: BOARD_PADDING - COLUMN_GAP },
-  liftedCard: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    width: LIFTED_CARD_WIDTH,
-    borderRadius: radius.field,
-    boxShadow: shadows.floating,
-    pointerEvents: 'none',
-  },
 });

@@ -1,120 +1,100 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import type { FlatList, View } from 'react-native';
-import {
-  scrollTo,
-  useAnimatedReaction,
-  useAnimatedRef,
-  useFrameCallback,
-  useSharedValue,
-  type AnimatedRef,
-  type FrameInfo,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { isEqual } from 'es-toolkit';
+import { useEffect, useRef, useState } from 'react';
+import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { sizes } from '../../../constants/theme';
 import { usePlatform } from '../../../context/ServicesContext';
 import type { DatabaseRow } from '../../../domain/databases/databaseTypes';
 import type { BoardColumn } from '../../../domain/databases/views/viewLayouts';
-import { getAutoScrollVelocity, getColumnIndex, getMaxScrollX } from './boardGeometry';
+import { DRAG_FRAME_MS, MIN_DRAG_DISTANCE } from '../../../hooks/core/listDrag';
+import { BoardViewport, type CardDropTarget, type CardPosition } from './BoardViewport';
 
-/** Positions are relative to the board's viewport. */
-export interface DragPosition {
-  cardX: number;
-  cardY: number;
-  pointerX: number;
-  viewportWidth: number;
+/** `x` and `y` are relative to the board's viewport. */
+export interface DragPointer {
+  x: number;
+  y: number;
+  translationX: number;
+  translationY: number;
   /** False until the pointer leaves the point where the card was lifted. */
   hasMoved: boolean;
 }
 
-/** What a card needs to drive a drag. It is the same object for the board's lifetime. */
-export interface DragController {
-  viewportRef: AnimatedRef<View>;
-  position: SharedValue<DragPosition | null>;
-  scrollX: SharedValue<number>;
-  startDrag(row: DatabaseRow): void;
-  /** `drop` is null for a cancelled drag. */
-  endDrag(drop: { contentX: number; hasMoved: boolean } | null): void;
-}
-
 interface BoardDragOptions {
-  columnCount: number;
-  onDrop(row: DatabaseRow, columnIndex: number): void;
+  columns: readonly BoardColumn[];
+  onDrop(row: DatabaseRow, target: CardDropTarget): void;
   onReleaseInPlace(row: DatabaseRow): void;
 }
 
 interface BoardDrag {
-  controller: DragController;
-  listRef: AnimatedRef<FlatList<BoardColumn>>;
-  draggedRow: DatabaseRow | null;
-  targetColumnIndex: number | null;
+  gesture: PanGesture;
+  viewport: BoardViewport;
+  pointer: SharedValue<DragPointer>;
+  liftedCard: CardPosition | null;
+  dropTarget: CardDropTarget | null;
 }
 
-/** Limits the distance scrolled after a slow frame. */
-const MAX_FRAME_DURATION_MS = 50;
+/** A pointer that moves before this delay fails the gesture, which leaves the touch to the lists. */
+const LIFT_DELAY_MS = 250;
 
-/** Tracks the lifted card and the column under it, and scrolls the board while the pointer is at an edge. */
-export function useBoardDrag(options: BoardDragOptions): BoardDrag {
-  const { columnCount } = options;
+/** A long press lifts a card. The gesture belongs to the board, because a card is recycled when it scrolls away. */
+export function useBoardDrag({ columns, onDrop, onReleaseInPlace }: BoardDragOptions): BoardDrag {
   const { playHaptic } = usePlatform();
-  const viewportRef = useAnimatedRef<View>();
-  const listRef = useAnimatedRef<FlatList<BoardColumn>>();
-  const position = useSharedValue<DragPosition | null>(null);
-  const scrollX = useSharedValue(0);
-  const [draggedRow, setDraggedRow] = useState<DatabaseRow | null>(null);
-  const [targetColumnIndex, setTargetColumnIndex] = useState<number | null>(null);
-  const draggedRowRef = useRef<DatabaseRow | null>(null);
-  const optionsRef = useRef(options);
+  const [viewport] = useState(() => new BoardViewport());
+  const pointer = useSharedValue<DragPointer>({ x: 0, y: 0, translationX: 0, translationY: 0, hasMoved: false });
+  const [liftedCard, setLiftedCard] = useState<CardPosition | null>(null);
+  const [dropTarget, setDropTarget] = useState<CardDropTarget | null>(null);
+  // The gesture can end before the render that follows its start.
+  const liftedRowRef = useRef<DatabaseRow>(undefined);
+
+  function liftCard(point: DragPointer): void {
+    const card = viewport.findCard(columns, point);
+    if (card) playHaptic('lift');
+    liftedRowRef.current = card?.row;
+    setLiftedCard(card);
+  }
+
+  function dropCard(point: DragPointer, isCanceled: boolean): void {
+    const row = liftedRowRef.current;
+    setLiftedCard(null);
+    setDropTarget(null);
+    if (!row || isCanceled) return;
+    if (!point.hasMoved) return onReleaseInPlace(row);
+    const target = viewport.findDropTarget(columns, point);
+    if (target) onDrop(row, target);
+  }
 
   useEffect(() => {
-    optionsRef.current = options;
+    if (!liftedCard) return undefined;
+    const timer = setInterval(() => {
+      const point = pointer.value;
+      if (!point.hasMoved) return;
+      viewport.scrollNearEdges(columns, point);
+      const target = viewport.findDropTarget(columns, point);
+      setDropTarget(previousTarget => (isEqual(previousTarget, target) ? previousTarget : target));
+    }, DRAG_FRAME_MS);
+    return () => clearInterval(timer);
+  }, [columns, liftedCard, pointer, viewport]);
+
+  const gesture = usePanGesture({
+    activateAfterLongPress: LIFT_DELAY_MS,
+    // Leaves a slow press on a column header's button to that button.
+    hitSlop: { top: -sizes.touchTarget },
+    onActivate: ({ x, y }) => {
+      'worklet';
+      pointer.value = { x, y, translationX: 0, translationY: 0, hasMoved: false };
+      scheduleOnRN(liftCard, pointer.value);
+    },
+    onUpdate: ({ x, y, translationX, translationY }) => {
+      'worklet';
+      const hasMoved = pointer.value.hasMoved || Math.hypot(translationX, translationY) > MIN_DRAG_DISTANCE;
+      pointer.value = { x, y, translationX, translationY, hasMoved };
+    },
+    onDeactivate: ({ canceled }) => {
+      'worklet';
+      scheduleOnRN(dropCard, pointer.value, canceled);
+    },
   });
 
-  const scrollAtEdge = useCallback(
-    ({ timeSincePreviousFrame }: FrameInfo) => {
-      'worklet';
-      if (!position.value?.hasMoved) return;
-      const { pointerX, viewportWidth } = position.value;
-      const distance =
-        getAutoScrollVelocity(pointerX, viewportWidth) * Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_DURATION_MS);
-      if (distance === 0) return;
-      scrollX.value = Math.max(0, Math.min(getMaxScrollX(columnCount, viewportWidth), scrollX.value + distance));
-      scrollTo(listRef, scrollX.value, 0, false);
-    },
-    [columnCount, listRef, position, scrollX],
-  );
-  const autoScroll = useFrameCallback(scrollAtEdge, false);
-  useEffect(() => autoScroll.setActive(draggedRow !== null), [autoScroll, draggedRow]);
-
-  useAnimatedReaction(
-    () => (position.value ? getColumnIndex(position.value.pointerX + scrollX.value, columnCount) : null),
-    (columnIndex, previousIndex) => {
-      if (columnIndex !== previousIndex) scheduleOnRN(setTargetColumnIndex, columnIndex);
-    },
-  );
-
-  const controller = useMemo<DragController>(
-    () => ({
-      viewportRef,
-      position,
-      scrollX,
-      startDrag(row) {
-        playHaptic('lift');
-        draggedRowRef.current = row;
-        setDraggedRow(row);
-      },
-      endDrag(drop) {
-        const row = draggedRowRef.current;
-        draggedRowRef.current = null;
-        position.value = null;
-        setDraggedRow(null);
-        if (!row || !drop) return;
-        if (drop.hasMoved)
-          optionsRef.current.onDrop(row, getColumnIndex(drop.contentX, optionsRef.current.columnCount));
-        else optionsRef.current.onReleaseInPlace(row);
-      },
-    }),
-    [playHaptic, position, scrollX, viewportRef],
-  );
-
-  return { controller, listRef, draggedRow, targetColumnIndex };
+  return { gesture, viewport, pointer, liftedCard, dropTarget: liftedCard && dropTarget };
 }

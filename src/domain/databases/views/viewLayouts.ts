@@ -6,6 +6,7 @@ import type { RowGroup } from './viewResult';
 export type TableItem = DatabaseRow | RowGroup;
 
 export interface BoardColumn {
+  key: string;
   /** Null for the "No value" column. */
   option: SelectOption | null;
   rows: readonly DatabaseRow[];
@@ -36,5 +37,9 @@ export function buildTableItems(
 
 /** Returns a column for each option of `property`, then the "No value" column. */
 export function buildBoardColumns(groups: readonly RowGroup[], property: PropertyDefinition): BoardColumn[] {
-  return [...property.options, null].map(option => ({ option, rows: listGroupRows(groups, option?.id ?? null) }));
+  return [...property.options, null].map(option => ({
+    key: option?.id ?? 'none',
+    option,
+    rows: listGroupRows(groups, option?.id ?? null),
+  }));
 }
