@@ -1,7 +1,7 @@
 import type { CellValue, DatabaseRow, PropertyDefinition, SortKey, StoredRow } from './databaseTypes';
 import { getOptionLookup, listSelectedOptions } from './options';
-import { TITLE_PROPERTY } from './properties';
-import { convertValue } from './values/convertValue';
+import { hasOptions, TITLE_PROPERTY } from './properties';
+import { convertValue, formatStoredValue } from './values/convertValue';
 
 const DIGIT_RUN_LENGTH = 15;
 
@@ -48,6 +48,10 @@ export function buildRow(
     const storedValue = storedValues[property.id];
     const value = storedValue ? convertValue(storedValue, property) : null;
     setCell(property, property.type === 'checkbox' ? value === true : value);
+    // In a select, only a deleted option fails to convert.
+    if (!storedValue || value !== null || hasOptions(property.type)) continue;
+    const text = formatStoredValue(storedValue, property);
+    if (text.trim() !== '') row.unconvertedTexts = { ...row.unconvertedTexts, [property.id]: text };
   }
   return row;
 }

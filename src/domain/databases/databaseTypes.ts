@@ -34,6 +34,8 @@ export interface StoredRow extends RowPage {
 export interface DatabaseRow extends RowPage {
   values: Record<string, CellValue>;
   sortKeys: Record<string, SortKey>;
+  /** The text of each value that an offline device wrote for an earlier type, and that does not convert. */
+  unconvertedTexts?: Record<string, string>;
 }
 
 /** A row before and after a change. A new row has no `previousRow`, and a removed row has no `nextRow`. */

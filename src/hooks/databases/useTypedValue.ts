@@ -10,6 +10,8 @@ import {
 export interface TypedValueOptions {
   type: PropertyType;
   initialValue: CellValue;
+  /** Replaces `initialValue`, and is saved even when the user types nothing. */
+  unsavedValue?: CellValue;
   /** False when a valid prefix must not replace the stored value, such as the "12" of "12 apples". */
   savesWhileTyping: boolean;
   onSave(value: CellValue): void;
@@ -29,8 +31,10 @@ const SAVE_INTERVAL_MS = 300;
 export function useTypedValue(options: TypedValueOptions): TypedValueField {
   const { lifecycle } = usePlatform();
   const [decimalSeparator] = useState(getDeviceDecimalSeparator);
-  const [text, setText] = useState(() => formatTypedValue(options.initialValue, decimalSeparator));
-  const unsavedTextRef = useRef<string | null>(null);
+  const [text, setText] = useState(() =>
+    formatTypedValue(options.unsavedValue ?? options.initialValue, decimalSeparator),
+  );
+  const unsavedTextRef = useRef(options.unsavedValue === undefined ? null : text);
   const optionsRef = useRef(options);
 
   useEffect(() => {

@@ -5,12 +5,14 @@ import { openTestWorkspace } from '../../../test/support/openTestWorkspace';
 import { buildRecord } from '../../../test/support/records';
 import { renderInWorkspace } from '../../../test/support/renderInWorkspace';
 import { runInTimeZone, testTimeZones } from '../../../test/support/timeZones';
+import { UserFacingError } from '../../domain/errors';
+import { setCellValue } from '../../services/databases/rows';
 import { DatabaseScreen } from './DatabaseScreen';
 
 async function renderDatabase() {
   const workspace = await openTestWorkspace();
   jest.spyOn(workspace.platform, 'getTime').mockReturnValue(new Date(2027, 0, 31, 23, 30).getTime());
-  const { databaseId } = await addDatabase(workspace, { Pages: 'number', Due: 'date' }, [
+  const { databaseId, rowIds, getProperty } = await addDatabase(workspace, { Pages: 'number', Due: 'date' }, [
     ['Survey', '48', '2027-01-01'],
   ]);
   renderInWorkspace(workspace, <DatabaseScreen page={buildRecord('page', { id: databaseId, isDatabase: true })} />);
@@ -19,7 +21,7 @@ async function renderDatabase() {
     await act(() => workspace.store.flush());
     return readColumnTexts(workspace, databaseId, 'Pages');
   }
-  return { workspace, readPageCounts };
+  return { workspace, rowIds, getProperty, readPageCounts };
 }
 
 async function typePageCount(text: string) {
@@ -41,10 +43,30 @@ it('keeps the stored number and offers the text again when it is not a number', 
   await typePageCount('12 apples');
 
   fireEvent(screen.getByLabelText('Pages of Survey'), 'blur');
-  fireEvent.press(await screen.findByText('Edit'));
+  fireEvent.press(await screen.findByLabelText('Pages of Survey: 12 apples, Not saved'));
 
   expect(screen.getByLabelText('Pages of Survey')).toHaveDisplayValue('12 apples');
   expect(await readPageCounts()).toEqual(['48']);
+});
+
+it('keeps a typed number after a failed save, and saves it on the next edit', async () => {
+  const { workspace, readPageCounts } = await renderDatabase();
+  jest.spyOn(workspace.store, 'commitAction').mockRejectedValueOnce(new UserFacingError('The disk is full.'));
+  await typePageCount('52');
+  fireEvent(screen.getByLabelText('Pages of Survey'), 'blur');
+
+  fireEvent.press(await screen.findByLabelText('Pages of Survey: 52, Not saved'));
+  fireEvent(screen.getByLabelText('Pages of Survey'), 'blur');
+
+  expect(await readPageCounts()).toEqual(['52']);
+});
+
+it('shows text that an offline device wrote before the property became a number', async () => {
+  const { workspace, rowIds, getProperty } = await renderDatabase();
+
+  await act(() => setCellValue(workspace, rowIds[0], { ...getProperty('Pages'), type: 'text' }, 'about fifty'));
+
+  expect(await screen.findByLabelText('Pages of Survey: about fifty, Doesn’t fit')).toBeOnTheScreen();
 });
 
 describe.each(testTimeZones)('in $label', timeZone => {

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { getCellValue } from '../../../domain/databases/buildRow';
 import type { CellValue, DatabaseRow, PropertyDefinition } from '../../../domain/databases/databaseTypes';
 import { hasOptions } from '../../../domain/databases/properties';
-import { useRunOperation } from '../../../hooks/core/useRunOperation';
-import { setCellValue } from '../../../services/databases/rows';
+import { useCell } from '../../../hooks/databases/useCell';
 import { Button, Sheet, useSheet } from '../../common';
 import { DayPicker } from './DayPicker';
 import { OptionPickerSheet } from './OptionPickerSheet';
@@ -19,12 +17,7 @@ interface CellEditorSheetProps {
 /** Edits a cell whose editor does not fit in place: options, a date or long text. Each change is saved at once. */
 export function CellEditorSheet({ databaseId, row, property, onClose }: CellEditorSheetProps): ReactElement {
   const sheet = useSheet(onClose);
-  const runOperation = useRunOperation();
-  const value = getCellValue(row, property.id);
-
-  function saveValue(newValue: CellValue): void {
-    runOperation(workspace => setCellValue(workspace, row.id, property, newValue));
-  }
+  const { value, unsavedValue, saveValue } = useCell(row, property);
 
   function saveAndClose(newValue: CellValue): void {
     saveValue(newValue);
@@ -60,6 +53,7 @@ export function CellEditorSheet({ databaseId, row, property, onClose }: CellEdit
         label={property.name}
         type={property.type}
         initialValue={value}
+        unsavedValue={unsavedValue}
         onSave={saveValue}
       />
     </Sheet>

@@ -1,25 +1,22 @@
 import { useCallback, useEffect, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../../constants/theme';
-import { getCellValue } from '../../../domain/databases/buildRow';
 import type { CellValue, DatabaseRow, PropertyDefinition } from '../../../domain/databases/databaseTypes';
 import { formatCellLabel } from '../../../domain/databases/values/formatCell';
 import { getLinkAddress } from '../../../domain/databases/values/typedValues';
 import { getPageTitle } from '../../../domain/pages/pageText';
 import { showToast } from '../../../hooks/core/toasts';
 import { useOpenUrl } from '../../../hooks/core/useOpenUrl';
-import { useRunOperation } from '../../../hooks/core/useRunOperation';
-import { setCellValue } from '../../../services/databases/rows';
+import { useCell } from '../../../hooks/databases/useCell';
 import { AppText, Checkbox, IconButton, Touchable } from '../../common';
 import { CellContent } from './CellContent';
+import { CellWarning, type CellWarningProps } from './CellWarning';
 import { InlineCellInput } from './InlineCellInput';
 
 export interface EditedCell {
   rowId: string;
   propertyId: string;
   editor: 'inline' | 'sheet';
-  /** Rejected text that the inline editor starts from. */
-  draftText?: string;
 }
 
 export type SetEditedCell = Dispatch<SetStateAction<EditedCell | null>>;
@@ -43,6 +40,11 @@ function chooseEditor({ type }: PropertyDefinition, value: CellValue): EditedCel
   return type === 'text' && text.length <= MAX_INLINE_TEXT_LENGTH && !text.includes('\n') ? 'inline' : 'sheet';
 }
 
+function buildWarning(unsavedValue: CellValue | undefined, unconvertedText?: string): CellWarningProps | null {
+  if (unsavedValue !== undefined) return { text: String(unsavedValue), reason: 'Not saved' };
+  return unconvertedText === undefined ? null : { text: unconvertedText, reason: 'Doesn’t fit' };
+}
+
 /** Shows a cell and edits it in place. Its parent lays it out as a row, and renders `CellEditorSheet`. */
 export function EditableCell({
   row,
@@ -52,9 +54,10 @@ export function EditableCell({
   editedCell,
   setEditedCell,
 }: EditableCellProps): ReactElement {
-  const runOperation = useRunOperation();
   const openUrl = useOpenUrl();
-  const value = getCellValue(row, property.id);
+  const { value, unsavedValue, saveValue, keepUnsavedValue, discardUnsavedValue } = useCell(row, property);
+  const unconvertedText = row.unconvertedTexts?.[property.id];
+  const warning = buildWarning(unsavedValue, unconvertedText);
   const label = `${property.name} of ${getPageTitle(row)}`;
   const address = { rowId: row.id, propertyId: property.id };
   const inlineEdit = editedCell?.propertyId === property.id && editedCell.editor === 'inline' ? editedCell : null;
@@ -67,16 +70,22 @@ export function EditableCell({
   // A row that scrolls out of view is recycled, which removes its input without a blur event.
   useEffect(() => (inlineEdit ? endInlineEdit : undefined), [inlineEdit, endInlineEdit]);
 
-  function saveValue(newValue: CellValue): void {
-    runOperation(workspace => setCellValue(workspace, row.id, property, newValue));
+  function keepRejectedText(text: string, errorMessage: string): void {
+    keepUnsavedValue(text);
+    showToast(`Not saved. ${errorMessage}`, {
+      kind: 'error',
+      action: { label: 'Discard', onPress: discardUnsavedValue },
+    });
   }
 
-  function offerRejectedText(draftText: string, errorMessage: string): void {
-    const action = { label: 'Edit', onPress: () => setEditedCell({ ...address, editor: 'inline', draftText }) };
-    showToast(`Not saved. ${errorMessage}`, { kind: 'error', action });
+  if (property.type === 'checkbox') {
+    return (
+      <>
+        <Checkbox label={label} isChecked={value === true} onChange={saveValue} />
+        {warning && <CellWarning {...warning} />}
+      </>
+    );
   }
-
-  if (property.type === 'checkbox') return <Checkbox label={label} isChecked={value === true} onChange={saveValue} />;
 
   if (inlineEdit) {
     return (
@@ -84,24 +93,29 @@ export function EditableCell({
         key={row.id}
         label={label}
         type={property.type}
-        initialValue={inlineEdit.draftText ?? value}
+        initialValue={unconvertedText ?? value}
+        unsavedValue={unsavedValue}
         onSave={saveValue}
-        onReject={offerRejectedText}
+        onReject={keepRejectedText}
         onEnd={endInlineEdit}
       />
     );
   }
 
+  const valueLabel = formatCellLabel(value, property, today) || 'empty';
   const linkAddress = property.type === 'url' && typeof value === 'string' ? getLinkAddress(value) : null;
   return (
     <>
       <Touchable
-        aria-label={`${label}: ${formatCellLabel(value, property, today) || 'empty'}`}
-        onPress={() => setEditedCell({ ...address, editor: chooseEditor(property, value) })}
+        aria-label={`${label}: ${warning ? `${warning.text}, ${warning.reason}` : valueLabel}`}
+        onPress={() => setEditedCell({ ...address, editor: chooseEditor(property, unsavedValue ?? value) })}
         style={[styles.target, layout === 'table' && property.type === 'number' && styles.endAligned]}
       >
-        {value !== null && <CellContent property={property} value={value} today={today} wraps={layout === 'page'} />}
-        {value === null && layout === 'page' && (
+        {warning && <CellWarning {...warning} />}
+        {!warning && value !== null && (
+          <CellContent property={property} value={value} today={today} wraps={layout === 'page'} />
+        )}
+        {!warning && value === null && layout === 'page' && (
           <AppText variant="secondary" color="textSecondary">
             Empty
           </AppText>
