@@ -1,6 +1,8 @@
+import { addDatabase } from '../../../test/support/databases';
 import { openTestWorkspace, type TestWorkspace } from '../../../test/support/openTestWorkspace';
-import { addPage } from '../../../test/support/records';
+import { addPage, editBlockText } from '../../../test/support/records';
 import { buildLinkBlock, drainIndexQueue } from '../../../test/support/searchIndex';
+import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { trashPage } from '../pages/trash';
 import { readBacklinks } from '../search/readBacklinks';
 import { appendPageLink, createMissingPage } from './closeGaps';
@@ -42,11 +44,39 @@ describe('a concept on three pages', () => {
     expect((await readGaps()).concepts).toEqual([]);
   });
 
+  it('counts a page once when two of its passages mention it', async () => {
+    await addPage(workspace, { title: 'Sunday' }, [
+      'We raised the stack pressure.',
+      { type: 'todo', content: { text: 'Measure the stack pressure.' } },
+    ]);
+
+    expect((await readGaps()).concepts).toEqual([{ title: 'Stack pressure', pageCount: 4 }]);
+  });
+
+  it('is no gap after a mention is edited away', async () => {
+    await drainIndexQueue(workspace);
+    const [block] = await listPageBlocks(workspace.database, mondayId);
+
+    await editBlockText(workspace, block.id, 'We took the day off.');
+
+    expect((await readGaps()).concepts).toEqual([]);
+  });
+
   it('is no gap when one of the pages is trashed', async () => {
     await trashPage(workspace, mondayId);
 
     expect((await readGaps()).concepts).toEqual([]);
   });
+});
+
+it('does not offer an option of a database as a concept', async () => {
+  await addDatabase(workspace, { Owner: 'select' }, [
+    ['A', 'Maria Chen'],
+    ['B', 'Maria Chen'],
+    ['C', 'Maria Chen'],
+  ]);
+
+  expect((await readGaps()).concepts).toEqual([]);
 });
 
 describe('a missing link target', () => {

@@ -13,6 +13,16 @@ const IS_MISSING_TARGET = `(to_page_id IS NULL OR to_page_id NOT IN (SELECT id F
 const STARTS_PAGE_TITLE = `EXISTS (SELECT 1 FROM live_pages AS page
   WHERE page.title > key || ' ' COLLATE NOCASE AND page.title < key || '.' COLLATE NOCASE)`;
 
+/** Every row of a database repeats these names in its cells. */
+const SCHEMA_NAMES = `SELECT lower(name) FROM properties WHERE deleted_at IS NULL
+  UNION SELECT lower(name) FROM property_options WHERE deleted_at IS NULL`;
+
+/** With ORDER BY, SQLite merges the three sorted indexes instead of looking up each page. */
+const UNLINKED_PAGE_IDS = `SELECT id FROM pages
+  EXCEPT SELECT from_page_id FROM wiki_links WHERE from_page_id <> to_page_id AND to_page_id NOT IN trashed_page_ids
+  EXCEPT SELECT to_page_id FROM wiki_links WHERE from_page_id <> to_page_id AND from_page_id NOT IN trashed_page_ids
+  ORDER BY 1`;
+
 /** Databases, their rows and the Inbox are not expected to have links. */
 const NOTES = `notes AS NOT MATERIALIZED (
   SELECT * FROM live_pages AS page WHERE id <> '${INBOX_PAGE_ID}' AND is_database = 0
@@ -36,10 +46,17 @@ export function listFrequentConcepts(
   limit: number,
 ): Promise<(MentionedTitle & { key: string })[]> {
   return database.query(
-    `SELECT key, min(label) AS title, count(DISTINCT page_id) AS pageCount FROM concepts
-     WHERE kind <> 'keyword' AND page_id NOT IN trashed_page_ids
-     GROUP BY key HAVING pageCount >= ? AND NOT ${STARTS_PAGE_TITLE}
-     ORDER BY pageCount DESC, key LIMIT ?`,
+    `WITH trashed_counts AS MATERIALIZED (
+       SELECT key, count(DISTINCT passages.page_id) AS trashed_count
+       FROM passages CROSS JOIN concepts ON passage_id = passages.id
+       WHERE passages.page_id IN trashed_page_ids AND concepts.kind <> 'keyword' GROUP BY key
+     ),
+     frequent_concepts AS MATERIALIZED (
+       SELECT key, label AS title, page_count - coalesce(trashed_count, 0) AS pageCount
+       FROM concept_counts LEFT JOIN trashed_counts USING (key)
+       WHERE pageCount >= ? AND key NOT IN (${SCHEMA_NAMES}) ORDER BY pageCount DESC, key LIMIT ?
+     )
+     SELECT * FROM frequent_concepts WHERE NOT ${STARTS_PAGE_TITLE} ORDER BY pageCount DESC, key`,
     [MIN_CONCEPT_PAGE_COUNT, limit],
   );
 }
@@ -62,18 +79,14 @@ export function listBlocksWithMissingTarget(database: SqlDatabase, target: strin
 /** Returns pages that have text but no wiki link in either direction and no sub-pages, most recently edited first. */
 export function listIsolatedPages(database: SqlDatabase, limit: number): Promise<PagePair[]> {
   return database.query(
-    `WITH ${NOTES}
+    `WITH ${NOTES}, unlinked_pages AS MATERIALIZED (${UNLINKED_PAGE_IDS})
      SELECT notes.id AS pageId, (
        SELECT to_page_id FROM semantic_links WHERE from_page_id = notes.id AND to_page_id NOT IN trashed_page_ids
        ORDER BY weight DESC
      ) AS similarPageId
-     FROM page_activity CROSS JOIN notes ON notes.id = page_activity.page_id
+     FROM unlinked_pages CROSS JOIN notes USING (id) CROSS JOIN page_activity ON page_activity.page_id = notes.id
      WHERE EXISTS (SELECT 1 FROM passages WHERE passages.page_id = notes.id AND kind <> 'title')
        AND NOT EXISTS (SELECT 1 FROM pages WHERE parent_id = notes.id AND deleted_at IS NULL)
-       AND NOT EXISTS (
-         SELECT 1 FROM wiki_links WHERE (from_page_id = notes.id OR to_page_id = notes.id) AND from_page_id <> to_page_id
-           AND from_page_id NOT IN trashed_page_ids AND to_page_id NOT IN trashed_page_ids
-       )
      ORDER BY edited_at DESC LIMIT ?`,
     [limit],
   );

@@ -17,6 +17,12 @@ export function buildQueueTriggers(table: string, indexedColumns: string[], sele
   ];
 }
 
+/** Holds when `row` is an entity or topic, and its page has no stored mention with the same key. */
+function buildOnlyMentionCondition(row: 'OLD' | 'NEW'): string {
+  return `${row}.kind <> 'keyword'
+    AND NOT EXISTS (SELECT 1 FROM concepts WHERE key = ${row}.key AND page_id = ${row}.page_id AND kind <> 'keyword')`;
+}
+
 /** Text is folded before it reaches FTS5. Combining marks are token characters, as Indic scripts and Thai require. */
 const TOKENIZER = "unicode61 remove_diacritics 0 categories 'L* N* M*'";
 
@@ -176,6 +182,27 @@ export const searchMigrations: Migration[] = [
       'CREATE INDEX wiki_links_by_source ON wiki_links (from_page_id, passage_id, to_page_id)',
       'DROP INDEX wiki_links_by_target',
       'CREATE INDEX wiki_links_by_target ON wiki_links (to_page_id, from_page_id)',
+    ],
+  },
+  {
+    name: 'search-concept-counts',
+    statements: [
+      // The number of pages that mention each entity or topic, trashed pages included.
+      `CREATE TABLE concept_counts (
+        key TEXT PRIMARY KEY NOT NULL,
+        label TEXT NOT NULL,
+        page_count INTEGER NOT NULL
+      ) WITHOUT ROWID`,
+      `INSERT INTO concept_counts
+        SELECT key, min(label), count(DISTINCT page_id) FROM concepts WHERE kind <> 'keyword' GROUP BY key`,
+      `CREATE TRIGGER concepts_insert_count BEFORE INSERT ON concepts WHEN ${buildOnlyMentionCondition('NEW')} BEGIN
+        INSERT INTO concept_counts VALUES (NEW.key, NEW.label, 1)
+        ON CONFLICT (key) DO UPDATE SET label = min(label, excluded.label), page_count = page_count + 1;
+      END`,
+      `CREATE TRIGGER concepts_delete_count AFTER DELETE ON concepts WHEN ${buildOnlyMentionCondition('OLD')} BEGIN
+        UPDATE concept_counts SET page_count = page_count - 1 WHERE key = OLD.key;
+        DELETE FROM concept_counts WHERE key = OLD.key AND page_count = 0;
+      END`,
     ],
   },
 ];
