@@ -31,11 +31,24 @@ export interface WeightedVector {
 
 /** Returns the quantized weighted sum of `terms`, or null when there are none. */
 export function sumVectors(terms: readonly WeightedVector[]): Int8Array | null {
-  const dimensionCount = terms[0]?.vector.length;
-  if (dimensionCount === undefined) return null;
-  const sum = new Float64Array(dimensionCount);
-  for (const { vector, weight } of terms) {
-    for (let index = 0; index < dimensionCount; index++) sum[index] = (sum[index] ?? 0) + (vector[index] ?? 0) * weight;
+  const [firstTerm] = terms;
+  if (!firstTerm) return null;
+  const padding = { vector: firstTerm.vector, weight: 0 };
+  const sum = new Float64Array(firstTerm.vector.length);
+  // Without a JIT the loop costs more than its arithmetic, so each pass adds four terms.
+  for (let termIndex = 0; termIndex < terms.length; termIndex += 4) {
+    const { vector: vectorA, weight: weightA } = terms[termIndex] ?? padding;
+    const { vector: vectorB, weight: weightB } = terms[termIndex + 1] ?? padding;
+    const { vector: vectorC, weight: weightC } = terms[termIndex + 2] ?? padding;
+    const { vector: vectorD, weight: weightD } = terms[termIndex + 3] ?? padding;
+    for (let index = sum.length - 1; index >= 0; index--) {
+      sum[index] =
+        (sum[index] ?? 0) +
+        (vectorA[index] ?? 0) * weightA +
+        (vectorB[index] ?? 0) * weightB +
+        (vectorC[index] ?? 0) * weightC +
+        (vectorD[index] ?? 0) * weightD;
+    }
   }
   return quantizeVector(sum);
 }

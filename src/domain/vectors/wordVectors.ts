@@ -36,11 +36,13 @@ export class WordVectors {
   }
 
   private findTerm(word: string): WeightedVector | undefined {
+    const cachedTerm = this.terms.get(word);
+    if (cachedTerm) return cachedTerm;
     const rank = this.ranks.get(word) ?? this.ranks.get(word.replace(WORD_SUFFIX, ''));
-    if (rank !== undefined && !this.terms.has(word)) {
-      const vector = this.components.subarray(rank * WORD_VECTOR_DIMENSIONS, (rank + 1) * WORD_VECTOR_DIMENSIONS);
-      this.terms.set(word, { vector, weight: getWordWeight(rank + 1) / getNorm(vector) });
-    }
-    return this.terms.get(word);
+    if (rank === undefined) return undefined;
+    const vector = this.components.subarray(rank * WORD_VECTOR_DIMENSIONS, (rank + 1) * WORD_VECTOR_DIMENSIONS);
+    const term = { vector, weight: getWordWeight(rank + 1) / getNorm(vector) };
+    this.terms.set(word, term);
+    return term;
   }
 }

@@ -1,3 +1,4 @@
+import { SignatureBuckets } from '../../domain/vectors/SignatureBuckets';
 import { findCandidateIds, type SignatureSet } from '../../domain/vectors/signatures';
 import { getDotProduct, getNorm } from '../../domain/vectors/vectorMath';
 import type { SqlDatabase } from '../../platform/storage';
@@ -23,6 +24,16 @@ interface NearestOptions {
   level: VectorLevel;
   scope?: PageScope;
   limit: number;
+  /** Scans only about this many likely signatures, which bounds the cost and can miss a neighbour. */
+  maxScanCount?: number;
+}
+
+const bucketsBySet = new WeakMap<SignatureSet, SignatureBuckets>();
+
+function getBuckets(signatureSet: SignatureSet): SignatureBuckets {
+  const buckets = bucketsBySet.get(signatureSet) ?? new SignatureBuckets(signatureSet);
+  bucketsBySet.set(signatureSet, buckets);
+  return buckets;
 }
 
 export function rankBySimilarity(queryVector: Int8Array, vectors: readonly StoredVector[]): VectorMatch[] {
@@ -48,13 +59,17 @@ class VectorIndex {
   }
 
   async findNearest(queryVector: Int8Array, options: NearestOptions): Promise<VectorMatch[]> {
-    const signatureSet = await this.getSignatures(options);
+    const { limit, maxScanCount } = options;
+    const allSignatures = await this.getSignatures(options);
+    const signatureSet = maxScanCount
+      ? getBuckets(allSignatures).selectNearby(queryVector, maxScanCount)
+      : allSignatures;
     const candidateCount = Math.max(
-      options.limit * MIN_CANDIDATES_PER_RESULT,
+      limit * MIN_CANDIDATES_PER_RESULT,
       Math.ceil(signatureSet.ids.length * CANDIDATE_FRACTION),
     );
     const candidateIds = findCandidateIds(signatureSet, queryVector, candidateCount);
-    return rankBySimilarity(queryVector, await findVectors(this.database, candidateIds)).slice(0, options.limit);
+    return rankBySimilarity(queryVector, await findVectors(this.database, candidateIds)).slice(0, limit);
   }
 
   private async getSignatures({ modelId, level, scope = {} }: NearestOptions): Promise<SignatureSet> {

@@ -18,11 +18,14 @@ export function listQueuedPages(database: SqlDatabase, stage: IndexStage, limit:
   );
 }
 
-/** Moves a page past `completedStage`, unless it changed after it was listed. */
-export function buildAdvanceStatement({ pageId, revision }: QueuedPage, completedStage: IndexStage): SqlStatement {
+/** Moves `pages` past `completedStage`, except those that changed after they were listed. */
+export function buildAdvanceStatement(pages: readonly QueuedPage[], completedStage: IndexStage): SqlStatement {
   const nextStage = indexStages[indexStages.indexOf(completedStage) + 1];
   const operation = nextStage ? `UPDATE index_queue SET stage = '${nextStage}'` : 'DELETE FROM index_queue';
-  return { sql: `${operation} WHERE page_id = ? AND revision = ?`, parameters: [pageId, revision] };
+  return {
+    sql: `${operation} WHERE (page_id, revision) IN (SELECT value ->> 'pageId', value ->> 'revision' FROM json_each(?))`,
+    parameters: [JSON.stringify(pages.map(({ pageId, revision }) => ({ pageId, revision })))],
+  };
 }
 
 export function countQueuedPages(database: SqlDatabase): Promise<{ stage: IndexStage; pageCount: number }[]> {
@@ -30,7 +33,9 @@ export function countQueuedPages(database: SqlDatabase): Promise<{ stage: IndexS
 }
 
 export async function countPages(database: SqlDatabase): Promise<number> {
-  const [row] = await database.query<{ pageCount: number }>('SELECT count(*) AS pageCount FROM live_pages');
+  const [row] = await database.query<{ pageCount: number }>(
+    'SELECT (SELECT count(*) FROM pages) - (SELECT count(*) FROM trashed_page_ids) AS pageCount',
+  );
   return row?.pageCount ?? 0;
 }
 

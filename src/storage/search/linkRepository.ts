@@ -24,21 +24,33 @@ export async function listLinkingBlocks(database: SqlDatabase, pageId: string, l
   };
 }
 
-/** Returns the pages that list `pageId` among their most similar pages. */
-export async function listSimilarSourceIds(database: SqlDatabase, pageId: string): Promise<string[]> {
-  const rows = await database.query<{ id: string }>(
-    'SELECT from_page_id AS id FROM semantic_links WHERE to_page_id = ?',
-    [pageId],
+/** Returns, for each of `pageIds`, the pages outside `pageIds` that list it among their most similar pages. */
+export async function listSimilarSourceIds(
+  database: SqlDatabase,
+  pageIds: readonly string[],
+): Promise<Map<string, string[]>> {
+  const rows = await database.query<{ pageId: string; sourceIds: string }>(
+    `WITH ids AS (SELECT value FROM json_each(?))
+     SELECT to_page_id AS pageId, json_group_array(from_page_id) AS sourceIds FROM semantic_links
+     WHERE to_page_id IN ids AND from_page_id NOT IN ids GROUP BY to_page_id`,
+    [JSON.stringify(pageIds)],
   );
-  return rows.map(({ id }) => id);
+  return new Map(rows.map(({ pageId, sourceIds }) => [pageId, JSON.parse(sourceIds)]));
 }
 
 export type SemanticLink = [fromPageId: string, toPageId: string, weight: number];
 
-/** Replaces the semantic links from and to `pageId`. */
-export function buildSemanticLinkStatements(pageId: string, links: readonly SemanticLink[]): SqlStatement[] {
+/** Replaces the semantic links from and to `pageIds`. */
+export function buildSemanticLinkStatements(
+  pageIds: readonly string[],
+  links: readonly SemanticLink[],
+): SqlStatement[] {
   return [
-    { sql: 'DELETE FROM semantic_links WHERE from_page_id = ? OR to_page_id = ?', parameters: [pageId, pageId] },
+    {
+      sql: `WITH ids AS (SELECT value FROM json_each(?))
+            DELETE FROM semantic_links WHERE from_page_id IN ids OR to_page_id IN ids`,
+      parameters: [JSON.stringify(pageIds)],
+    },
     ...buildInsertStatements('INSERT INTO semantic_links (from_page_id, to_page_id, weight)', links),
   ];
 }

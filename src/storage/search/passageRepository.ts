@@ -81,9 +81,14 @@ export function listBodyPassages(database: SqlDatabase, pageId: string, limit: n
   ]);
 }
 
-/** Returns the text length of each passage of a page, by passage id. */
-export async function getPassageLengths(database: SqlDatabase, pageId: string): Promise<Map<number | null, number>> {
-  const sql = 'SELECT id, length(text) AS textLength FROM passages WHERE page_id = ?';
-  const rows = await database.query<{ id: number; textLength: number }>(sql, [pageId]);
+/** Returns the text length of each passage of `pageIds`, by passage id. */
+export async function getPassageLengths(
+  database: SqlDatabase,
+  pageIds: readonly string[],
+): Promise<Map<number, number>> {
+  const rows = await database.query<{ id: number; textLength: number }>(
+    'SELECT id, length(text) AS textLength FROM passages WHERE page_id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(pageIds)],
+  );
   return new Map(rows.map(({ id, textLength }) => [id, textLength]));
 }

@@ -11,11 +11,16 @@ export interface PassageUpdate {
   isComplete: boolean;
 }
 
-export async function listSourceKeys(database: SqlDatabase, pageId: string): Promise<string[]> {
-  const rows = await database.query<{ key: string }>('SELECT source_key AS key FROM passages WHERE page_id = ?', [
-    pageId,
-  ]);
-  return rows.map(({ key }) => key);
+export async function listSourceKeys(
+  database: SqlDatabase,
+  pageIds: readonly string[],
+): Promise<Map<string, string[]>> {
+  const rows = await database.query<{ pageId: string; sourceKeys: string }>(
+    `SELECT page_id AS pageId, json_group_array(DISTINCT source_key) AS sourceKeys FROM passages
+     WHERE page_id IN (SELECT value FROM json_each(?)) GROUP BY page_id`,
+    [JSON.stringify(pageIds)],
+  );
+  return new Map(rows.map(({ pageId, sourceKeys }) => [pageId, JSON.parse(sourceKeys)]));
 }
 
 /** The triggers of `indexed_pages` rewrite each page's rows in `title_index` and `page_index`. */

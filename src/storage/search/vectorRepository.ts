@@ -44,11 +44,17 @@ export function buildPageVectorStatement(modelId: string, pageId: string, vector
   };
 }
 
+/** Returns passages in the order of `pageIds`. */
 export function listUnembeddedPagePassages(
   database: SqlDatabase,
-  { modelId, pageId, limit }: { modelId: string; pageId: string; limit: number },
+  { modelId, pageIds, limit }: { modelId: string; pageIds: readonly string[]; limit: number },
 ): Promise<Passage[]> {
-  return queryPassages(database, `WHERE page_id = ? AND ${LACKS_VECTOR} LIMIT ?`, [pageId, modelId, limit]);
+  return queryPassages(
+    database,
+    `JOIN (SELECT key AS page_index, value AS page_id FROM json_each(?)) USING (page_id)
+     WHERE ${LACKS_VECTOR} ORDER BY page_index LIMIT ?`,
+    [JSON.stringify(pageIds), modelId, limit],
+  );
 }
 
 /** Leaves out trashed pages. */
@@ -116,13 +122,4 @@ export function findPassageVectors(
 export function findPageVectors(database: SqlDatabase, pageIds: readonly string[]): Promise<StoredVector[]> {
   const condition = 'passage_id IS NULL AND page_id IN (SELECT value FROM json_each(?))';
   return queryVectors(database, condition, [JSON.stringify(pageIds)]);
-}
-
-export function listPagePassageVectors(
-  database: SqlDatabase,
-  modelId: string,
-  pageId: string,
-): Promise<StoredVector[]> {
-  const condition = 'model_id = ? AND passage_id IN (SELECT id FROM passages WHERE page_id = ?)';
-  return queryVectors(database, condition, [modelId, pageId]);
 }

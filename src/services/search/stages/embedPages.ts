@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import { sumVectors } from '../../../domain/vectors/vectorMath';
 import { WORD_VECTOR_MODEL_ID } from '../../../domain/vectors/wordVectors';
 import type { SqlDatabase, SqlStatement } from '../../../platform/storage';
@@ -6,48 +7,43 @@ import { getPassageLengths } from '../../../storage/search/passageRepository';
 import {
   buildPageVectorStatement,
   buildPassageVectorStatement,
-  listPagePassageVectors,
+  findPassageVectors,
   listUnembeddedPagePassages,
 } from '../../../storage/search/vectorRepository';
 import type { Workspace } from '../../workspace/Workspace';
 import { loadWordVectors } from '../loadWordVectors';
 
-const MAX_SLICE_PASSAGES = 24;
+const MAX_SLICE_PASSAGES = 40;
 
-async function buildCompletionStatements(database: SqlDatabase, page: QueuedPage): Promise<SqlStatement[]> {
-  const passageVectors = await listPagePassageVectors(database, WORD_VECTOR_MODEL_ID, page.pageId);
-  const lengths = await getPassageLengths(database, page.pageId);
-  const pageVector = sumVectors(
-    passageVectors.map(({ passageId, vector, norm }) => ({
+/** A page's vector is the mean of its passages' vectors, in which longer passages count for more. */
+async function buildPageVectorStatements(database: SqlDatabase, pageIds: readonly string[]): Promise<SqlStatement[]> {
+  const lengths = await getPassageLengths(database, pageIds);
+  const passageVectors = await findPassageVectors(database, WORD_VECTOR_MODEL_ID, [...lengths.keys()]);
+  const vectorsByPage = groupBy(passageVectors, ({ pageId }) => pageId);
+  return pageIds.map(pageId => {
+    const terms = (vectorsByPage[pageId] ?? []).map(({ passageId, vector, norm }) => ({
       vector,
-      weight: Math.sqrt(lengths.get(passageId) ?? 0) / norm,
-    })),
-  );
-  return [
-    buildPageVectorStatement(WORD_VECTOR_MODEL_ID, page.pageId, pageVector),
-    buildAdvanceStatement(page, 'vectors'),
-  ];
+      weight: Math.sqrt(lengths.get(Number(passageId)) ?? 0) / norm,
+    }));
+    return buildPageVectorStatement(WORD_VECTOR_MODEL_ID, pageId, sumVectors(terms));
+  });
 }
 
-/** Embeds new passages with the bundled word vectors, then each page as their mean, longer ones counting more. */
+/** Embeds new passages with the bundled word vectors, then each page whose passages all have a vector. */
 export async function embedPages(workspace: Workspace, queuedPages: readonly QueuedPage[]): Promise<void> {
   const { database } = workspace;
   const wordVectors = await loadWordVectors(workspace);
-  const statements: SqlStatement[] = [];
-  const completedPages: QueuedPage[] = [];
+  const pageIds = queuedPages.map(({ pageId }) => pageId);
+  const options = { modelId: WORD_VECTOR_MODEL_ID, pageIds, limit: MAX_SLICE_PASSAGES + 1 };
+  const passages = await listUnembeddedPagePassages(database, options);
+  const [remainingPassage] = passages.splice(MAX_SLICE_PASSAGES);
+  await database.executeBatch(
+    passages.map(({ id, text }) => buildPassageVectorStatement(WORD_VECTOR_MODEL_ID, id, wordVectors.embedText(text))),
+  );
 
-  for (const page of queuedPages) {
-    const limit = MAX_SLICE_PASSAGES - statements.length;
-    const options = { modelId: WORD_VECTOR_MODEL_ID, pageId: page.pageId, limit };
-    const passages = await listUnembeddedPagePassages(database, options);
-    for (const { id, text } of passages) {
-      statements.push(buildPassageVectorStatement(WORD_VECTOR_MODEL_ID, id, wordVectors.embedText(text)));
-    }
-    if (passages.length === limit) break;
-    completedPages.push(page);
-  }
-
-  await database.executeBatch(statements);
-  const completions = await Promise.all(completedPages.map(page => buildCompletionStatements(database, page)));
-  await database.executeBatch(completions.flat());
+  const completedCount = remainingPassage ? pageIds.indexOf(remainingPassage.pageId) : pageIds.length;
+  await database.executeBatch([
+    ...(await buildPageVectorStatements(database, pageIds.slice(0, completedCount))),
+    buildAdvanceStatement(queuedPages.slice(0, completedCount), 'vectors'),
+  ]);
 }

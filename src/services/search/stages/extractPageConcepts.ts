@@ -13,6 +13,6 @@ export async function extractPageConcepts(
   const extractedAt = store.getTimestamp();
   await database.executeBatch([
     ...(passage ? buildConceptStatements(passage.id, extractConcepts(passage.text), extractedAt) : []),
-    ...(nextPassage ? [] : [buildAdvanceStatement(page, 'extraction')]),
+    ...(nextPassage ? [] : [buildAdvanceStatement([page], 'extraction')]),
   ]);
 }

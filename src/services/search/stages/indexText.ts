@@ -1,9 +1,9 @@
-import { difference, uniq } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import { buildPassages, groupSources, type SourceGroup } from '../../../domain/search/buildPassages';
 import type { PassageDraft } from '../../../domain/search/passageTypes';
 import { buildAdvanceStatement, type QueuedPage } from '../../../storage/search/indexQueue';
 import { buildPassageStatements, listSourceKeys, type PassageUpdate } from '../../../storage/search/passageWrites';
-import { listTextSources } from '../../../storage/search/textSourceRepository';
+import { countPagesWithinSize, listTextSources } from '../../../storage/search/textSourceRepository';
 import type { Workspace } from '../../workspace/Workspace';
 
 const MAX_SLICE_CONTENT_LENGTH = 40_000;
@@ -21,17 +21,22 @@ function parseGroup({ platform }: Workspace, pageId: string, group: SourceGroup)
 /** Updates passages, keywords, links and tags. Only the source groups that changed are parsed. */
 export async function indexText(workspace: Workspace, queuedPages: readonly QueuedPage[]): Promise<void> {
   const { database } = workspace;
+  const queuedIds = queuedPages.map(({ pageId }) => pageId);
+  // A page that exceeds the limit by itself is parsed over several slices.
+  const pageCount = Math.max(1, await countPagesWithinSize(database, queuedIds, MAX_SLICE_CONTENT_LENGTH));
+  const pageIds = queuedIds.slice(0, pageCount);
+  const [sourcesByPage, keysByPage] = await Promise.all([
+    listTextSources(database, pageIds),
+    listSourceKeys(database, pageIds),
+  ]);
   const updates: (PassageUpdate & QueuedPage)[] = [];
   let contentLength = 0;
 
-  for (const page of queuedPages) {
+  for (const page of queuedPages.slice(0, pageCount)) {
     const { pageId } = page;
-    const [sources, storedKeys] = await Promise.all([
-      listTextSources(database, pageId),
-      listSourceKeys(database, pageId),
-    ]);
-    const groups = new Map(groupSources(sources).map(group => [group.key, group]));
-    const staleSourceKeys = uniq(difference(storedKeys, [...groups.keys()]));
+    const storedKeys = keysByPage.get(pageId) ?? [];
+    const groups = new Map(groupSources(sourcesByPage[pageId] ?? []).map(group => [group.key, group]));
+    const staleSourceKeys = difference(storedKeys, [...groups.keys()]);
     for (const key of storedKeys) groups.delete(key);
 
     const newPassages: PassageDraft[] = [];
@@ -47,6 +52,9 @@ export async function indexText(workspace: Workspace, queuedPages: readonly Queu
 
   await database.executeBatch([
     ...buildPassageStatements(updates),
-    ...updates.filter(({ isComplete }) => isComplete).map(page => buildAdvanceStatement(page, 'text')),
+    buildAdvanceStatement(
+      updates.filter(({ isComplete }) => isComplete),
+      'text',
+    ),
   ]);
 }
