@@ -15,7 +15,9 @@ const HTML_PATTERN = /<br ?\/?>|<\/(?:div|p|b|i|u|span|li|strong|em)>|<img |&nbs
 const MEDIA_PATTERN = /<img |\[sound:/i;
 const INPUT_PATTERN = /<input /i;
 const CLOZE_PATTERN = /\{\{c\d+::([^]*?)(?:::([^{}]*))?\}\}(?!\})/g;
-const COLUMN_NAME_PATTERN = /^(?:front|back|question|answer|term|definition|word|meaning|translation|prompt)s?$/i;
+/** Further columns follow the back after a blank line. */
+const COLUMN_NAME_PATTERN =
+  /^(?:front|back|question|answer|term|definition|word|meaning|translation|prompt)s?(?:$|\n\n|<br><br>)/i;
 const ROW_EXCERPT_LENGTH = 40;
 
 const delimitersByName = new Map(

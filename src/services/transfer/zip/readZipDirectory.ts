@@ -4,8 +4,9 @@ import { formatCount } from '../../../domain/text/formatCount';
 import { MAX_ENTRY_COUNT } from '../../../domain/transfer/importLimits';
 import type { FileStore } from '../../../platform/files';
 
-// fflate lists an archive only when all of it is in memory, so the central directory is read here, by ranges.
-// The field offsets are those of PKWARE's APPNOTE, sections 4.3.12 to 4.3.16 and 4.5.3.
+// No library reads a zip by range on Hermes. fflate needs the whole archive in memory, yauzl needs Node's zlib and
+// streams, and Metro refuses zip.js and unzipit, which call `import()` with a variable.
+// The field offsets are those of PKWARE's APPNOTE, sections 4.3.12 to 4.3.16, 4.5.3 and 4.6.9.
 
 export interface ZipEntry {
   name: string;
@@ -25,6 +26,8 @@ const ZIP64_LOCATOR_LENGTH = 20;
 const ZIP64_END_LENGTH = 56;
 const ZIP64_FIELD_ID = 1;
 const ZIP64_PLACEHOLDER = 0xffffffff;
+const UNICODE_PATH_FIELD_ID = 0x7075;
+const UNICODE_PATH_NAME_OFFSET = 5;
 const ENTRY_SIGNATURE = 0x02014b50;
 const ENTRY_LENGTH = 46;
 const MAX_DIRECTORY_BYTES = MAX_ENTRY_COUNT * 400;
@@ -72,6 +75,21 @@ async function locateDirectory(
   return [getUint64(zip64End, 48), getUint64(zip64End, 40)];
 }
 
+/** Returns the data of the extra field with `fieldId`, among those from `offset` to `endOffset`. */
+function findExtraField(view: DataView, offset: number, endOffset: number, fieldId: number): DataView | undefined {
+  for (let dataOffset = offset + 4; dataOffset <= endOffset;) {
+    const length = Math.min(view.getUint16(dataOffset - 2, true), endOffset - dataOffset);
+    if (view.getUint16(dataOffset - 4, true) === fieldId)
+      return new DataView(view.buffer, view.byteOffset + dataOffset, length);
+    dataOffset += length + 4;
+  }
+  return undefined;
+}
+
+function decodeName(view: DataView, offset: number, endOffset?: number): string {
+  return utf8toStringLoose(new Uint8Array(view.buffer, view.byteOffset, view.byteLength).subarray(offset, endOffset));
+}
+
 /** Returns the entry at `offset` of the directory, and the offset of the next one. */
 function parseEntry(view: DataView, offset: number): [ZipEntry, number] {
   const nameOffset = offset + ENTRY_LENGTH;
@@ -80,8 +98,10 @@ function parseEntry(view: DataView, offset: number): [ZipEntry, number] {
   const commentOffset = extraOffset + view.getUint16(offset + 30, true);
   if (commentOffset > view.byteLength) throw new DamagedZipError();
 
+  // Windows archivers write a name in the system's code page, and repeat it in this field as UTF-8.
+  const unicodeField = findExtraField(view, extraOffset, commentOffset, UNICODE_PATH_FIELD_ID);
   const entry: ZipEntry = {
-    name: utf8toStringLoose(new Uint8Array(view.buffer, view.byteOffset + nameOffset, extraOffset - nameOffset)),
+    name: unicodeField ? decodeName(unicodeField, UNICODE_PATH_NAME_OFFSET) : decodeName(view, nameOffset, extraOffset),
     isEncrypted: view.getUint16(offset + 8, true) % 2 === 1,
     compressionMethod: view.getUint16(offset + 10, true),
     checksum: view.getUint32(offset + 16, true),
@@ -90,13 +110,12 @@ function parseEntry(view: DataView, offset: number): [ZipEntry, number] {
     headerOffset: view.getUint32(offset + 42, true),
   };
 
-  let fieldOffset = extraOffset;
-  while (fieldOffset + 4 <= commentOffset && view.getUint16(fieldOffset, true) !== ZIP64_FIELD_ID) {
-    fieldOffset += 4 + view.getUint16(fieldOffset + 2, true);
+  const zip64Field = findExtraField(view, extraOffset, commentOffset, ZIP64_FIELD_ID);
+  if (zip64Field) {
+    (['byteCount', 'compressedByteCount', 'headerOffset'] as const)
+      .filter(field => entry[field] === ZIP64_PLACEHOLDER)
+      .forEach((field, index) => (entry[field] = getUint64(zip64Field, 8 * index)));
   }
-  (['byteCount', 'compressedByteCount', 'headerOffset'] as const)
-    .filter(field => entry[field] === ZIP64_PLACEHOLDER)
-    .forEach((field, index) => (entry[field] = getUint64(view, fieldOffset + 4 + 8 * index)));
   return [entry, commentOffset + view.getUint16(offset + 32, true)];
 }
 
