@@ -20,14 +20,15 @@ export interface SkippedFile {
 
 export type NoteDialect = 'markdown' | 'notion' | 'logseq';
 
-/** What planning keeps of a note. Its body is read again when it is imported. */
+/** What planning keeps of a note in memory. Its body waits in a temporary file. */
 export interface ScannedNote {
-  file: SourceFile;
-  dialect: NoteDialect;
+  path: string;
   title: string;
+  tags: string[];
   aliases: string[];
   /** The note's `Name: value` lines, which tell apart rows that share a title. */
   propertyText: string;
+  readMarkdown(): Promise<string>;
 }
 
 export interface ParsedTable {

@@ -16,7 +16,7 @@ function buildPage(title: string, fields: Partial<PlannedPage> = {}): PlannedPag
 
 /** A note and a table that differ only in their extension are one page: a database with its own text. */
 function buildFilePages(notes: readonly ScannedNote[], tables: readonly ScannedTable[]): FilePage[] {
-  const filePages = notes.map(note => ({ path: note.file.path, page: buildPage(note.title, { note }) }));
+  const filePages = notes.map(note => ({ path: note.path, page: buildPage(note.title, { note }) }));
   const pagesByStem = new Map(filePages.map(({ path, page }) => [removeFileExtension(path), page]));
   for (const table of tables) {
     const page = pagesByStem.get(removeFileExtension(table.path));

@@ -1,6 +1,7 @@
 import { delay } from 'es-toolkit';
 import { throwIfAborted } from '../../domain/async/abortSignals';
 import { UserFacingError } from '../../domain/errors';
+import { createId } from '../../domain/records/recordIds';
 import type { SkippedFile } from '../../domain/transfer/importTypes';
 import type { ContentCounts } from '../../domain/transfer/planSummary';
 import { getAccountTemporaryDirectory } from '../workspace/accountDirectories';
@@ -27,6 +28,11 @@ const SLICE_DURATION_MS = 40;
 /** Holds unpacked archives and finished exports. It is emptied when a transfer is dismissed. */
 export function getTransferDirectory(workspace: Workspace): string {
   return `${getAccountTemporaryDirectory(workspace)}/transfer`;
+}
+
+/** Returns a path in the transfer directory at which no file exists yet. */
+export function createTransferPath(workspace: Workspace): string {
+  return `${getTransferDirectory(workspace)}/${createId()}`;
 }
 
 /** Processes `items` in order. Between time slices it reports progress and lets the screen handle input. */

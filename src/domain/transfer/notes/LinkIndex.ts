@@ -20,7 +20,7 @@ export class LinkIndex {
   constructor({ pages, attachments }: ImportPlan) {
     for (const file of attachments) this.attachmentPaths.addPath(file.path, file);
     for (const page of pages) {
-      if (page.note) this.addPage(page, page.note.file.path, page.note.aliases);
+      if (page.note) this.addPage(page, page.note.path, page.note.aliases);
       if (page.table) this.addPage(page, page.table.path, []);
     }
   }

@@ -1,7 +1,6 @@
 import { partition } from 'es-toolkit';
 import { UserFacingError } from '../../../domain/errors';
 import { INBOX_PAGE_ID } from '../../../domain/pages/inbox';
-import { createId } from '../../../domain/records/recordIds';
 import type { EntityName, SyncedRecord } from '../../../domain/records/recordTypes';
 import { findRecords } from '../../../storage/replica/recordQueries';
 import type { RecordEntry } from '../../../storage/replica/recordStatements';
@@ -9,7 +8,7 @@ import { hasAccountContent } from '../../../storage/transfer/transferRepository'
 import { importMedia } from '../../media/importMedia';
 import type { Workspace } from '../../workspace/Workspace';
 import {
-  getTransferDirectory,
+  createTransferPath,
   processInSlices,
   runOrSkip,
   type TransferContext,
@@ -79,7 +78,7 @@ export async function restoreBackup(
 
   // Files come first, because an upload starts when its record is committed.
   await processInSlices(context, 'Restoring attachments', backup.mediaFiles, async ({ id, name, mime, file }) => {
-    const path = `${getTransferDirectory(workspace)}/${createId()}`;
+    const path = createTransferPath(workspace);
     await runOrSkip(name, failedFiles, async () => {
       await file.copyTo(path);
       await importMedia(workspace, { path, name, mime }, { id, pageId: null });

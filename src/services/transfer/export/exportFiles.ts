@@ -1,10 +1,9 @@
 import { sanitizeFileName } from '../../../domain/media/fileNames';
-import { createId } from '../../../domain/records/recordIds';
 import type { SkippedFile } from '../../../domain/transfer/importTypes';
 import type { LocalFile } from '../../../platform/files';
 import { getMediaFile } from '../../media/getMediaFile';
 import type { Workspace } from '../../workspace/Workspace';
-import { getTransferDirectory, runOrSkip, type TransferReport } from '../TransferContext';
+import { createTransferPath, runOrSkip, type TransferReport } from '../TransferContext';
 
 export type ExportFormat = 'markdown' | 'backup';
 
@@ -14,7 +13,7 @@ export interface ExportReport extends TransferReport {
 
 /** Returns a temporary file that does not exist yet. */
 export function buildExportFile(workspace: Workspace, name: string, mime: string): LocalFile {
-  return { path: `${getTransferDirectory(workspace)}/${createId()}`, name: sanitizeFileName(name), mime };
+  return { path: createTransferPath(workspace), name: sanitizeFileName(name), mime };
 }
 
 /** Returns the file of `mediaId`, downloading it if needed. One that is out of reach is added to `skippedFiles`. */

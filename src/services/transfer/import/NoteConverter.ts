@@ -1,14 +1,13 @@
 import type { BlockDraft } from '../../../domain/blocks/blockDrafts';
 import { parseMarkdown } from '../../../domain/markdown/parseMarkdown';
 import type { ResolvedAttachment } from '../../../domain/markdown/resolveReferences';
-import { createId } from '../../../domain/records/recordIds';
 import { getBaseName } from '../../../domain/transfer/archivePaths';
 import type { ImportPlan, SkippedFile, SourceFile } from '../../../domain/transfer/importTypes';
 import { LinkIndex } from '../../../domain/transfer/notes/LinkIndex';
 import { localizeNotionUrls } from '../../../domain/transfer/notes/notion';
 import { importMedia } from '../../media/importMedia';
 import type { Workspace } from '../../workspace/Workspace';
-import { getTransferDirectory, runOrSkip } from '../TransferContext';
+import { createTransferPath, runOrSkip } from '../TransferContext';
 import type { ChangeBatcher } from './ChangeBatcher';
 
 export function buildAttachmentDraft({ type, mediaId, fileName }: ResolvedAttachment): BlockDraft {
@@ -41,7 +40,7 @@ export class NoteConverter {
 
   async importAttachment(file: SourceFile): Promise<ResolvedAttachment | null> {
     const localFile = {
-      path: `${getTransferDirectory(this.workspace)}/${createId()}`,
+      path: createTransferPath(this.workspace),
       name: getBaseName(file.path),
       mime: '',
     };

@@ -4,9 +4,7 @@ import { planDatabase, type DatabasePlan } from '../../../domain/databases/colum
 import { ORDER_STEP } from '../../../domain/records/orderKeys';
 import { createRecord, type RecordChange } from '../../../domain/records/recordChanges';
 import type { NewRecordFields } from '../../../domain/records/recordDefaults';
-import { decodeText } from '../../../domain/transfer/decodeText';
 import type { ImportPlan, PlannedPage, SkippedFile } from '../../../domain/transfer/importTypes';
-import { parseNote } from '../../../domain/transfer/notes/parseNote';
 import { isContainerPage } from '../../../domain/transfer/planPages';
 import { getConfirmedColumns } from '../../../domain/transfer/planSummary';
 import { buildRowMarkdown } from '../../../domain/transfer/tables/joinRows';
@@ -15,12 +13,6 @@ import type { Workspace } from '../../workspace/Workspace';
 import { runOrSkip } from '../TransferContext';
 import type { ChangeBatcher } from './ChangeBatcher';
 import type { NoteConverter } from './NoteConverter';
-
-interface PageContent {
-  tags: string[];
-  aliases: string[];
-  drafts: BlockDraft[];
-}
 
 interface PagePosition {
   parent: PlannedPage;
@@ -50,16 +42,16 @@ export class PageImporter {
       this.pendingPositions.set(child, { parent: page, parentDatabase: database, order: ORDER_STEP * (index + 1) }),
     );
 
-    const content = await runOrSkip(note?.file.path ?? page.title, this.skippedFiles, () =>
-      this.readContent(page, position?.parent),
+    const drafts = await runOrSkip(note?.path ?? page.title, this.skippedFiles, () =>
+      this.readDrafts(page, position?.parent),
     );
-    const { tags = [], aliases = [], drafts = [] } = content ?? {};
+    const { tags = [], aliases = [] } = note ?? {};
     const rowChanges = rowIndex === undefined ? [] : position?.parentDatabase?.buildRowChanges(rowIndex, id);
     await this.batcher.addChanges([
       await this.buildPageChange(page, { tags, aliases }, position),
       ...(database?.schemaChanges ?? []),
       ...(rowChanges ?? []),
-      ...buildBlockChanges(id, [...buildParagraphDrafts(table?.annotations ?? []), ...drafts]),
+      ...buildBlockChanges(id, [...buildParagraphDrafts(table?.annotations ?? []), ...(drafts ?? [])]),
     ]);
   }
 
@@ -80,13 +72,12 @@ export class PageImporter {
     return createRecord('page', { ...fields, parentId: position.parent.id, order: position.order }, page.id);
   }
 
-  private async readContent({ note, rowIndex }: PlannedPage, parent: PlannedPage | undefined): Promise<PageContent> {
-    const parsedNote = note && parseNote(note.file.path, decodeText(await note.file.readBytes()), note.dialect);
-    const { tags = [], aliases = [], markdown = '' } = parsedNote ?? {};
+  private async readDrafts({ note, rowIndex }: PlannedPage, parent: PlannedPage | undefined): Promise<BlockDraft[]> {
+    const markdown = (await note?.readMarkdown()) ?? '';
     const pageMarkdown =
       parent?.table && rowIndex !== undefined
         ? buildRowMarkdown(markdown, parent.table, getConfirmedColumns(this.plan, parent), rowIndex)
         : markdown;
-    return { tags, aliases, drafts: await this.converter.convertMarkdown(pageMarkdown, note?.file.path ?? '') };
+    return this.converter.convertMarkdown(pageMarkdown, note?.path ?? '');
   }
 }

@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { strToU8, zipSync } from 'fflate';
 import { openTestWorkspace } from '../../../../test/support/openTestWorkspace';
 import { buildZip, importFile, importZip, listAllRecords, readPagesByPath } from '../../../../test/support/transfer';
 import { formatCalendarDay } from '../../../domain/dates/formatDates';
@@ -73,6 +74,15 @@ describe('an archive', () => {
     expect([Object.keys(pages), skippedFiles]).toEqual([['', 'A', 'B'], []]);
   });
 
+  it('takes a name from its Unicode path field', async () => {
+    const versionAndChecksum = '\x01\0\0\0\0';
+    const extra = { 0x7075: strToU8(`${versionAndChecksum}电池.md`) };
+
+    const { title } = await importFile('Vault.zip', zipSync({ '??.md': [strToU8('Text'), { extra }] }));
+
+    expect(title).toBe('电池');
+  });
+
   it('never writes to the path of an entry', async () => {
     const workspace = await openTestWorkspace();
     const writeBytes = jest.spyOn(workspace.platform.files, 'writeBytes');
@@ -112,6 +122,18 @@ describe('runImport', () => {
     const { workspace } = await importFile('Costs.csv', 'Name,Cost\nA,1\nB,2\nC,3\nD,4\nE,ask Ann', 'spreadsheet');
 
     expect((await readPagesByPath(workspace)).E?.markdown).toBe('Cost: ask Ann');
+  });
+
+  it('does not make a row of the total in a spreadsheet among notes', async () => {
+    const { counts } = await importZip({ 'Costs.csv': 'Name,Cost\nInk,8\nPen,2\nTotal,10', 'Plan.md': 'Text' });
+
+    expect(counts.row).toBe(2);
+  });
+
+  it('does not make a card of a header with a third column', async () => {
+    const { counts } = await importFile('French.csv', 'Front,Back,Notes\nchat,cat,Masculine', 'flashcards');
+
+    expect(counts.flashcard).toBe(1);
   });
 
   it('makes new cards that belong to the import’s page from a two-column CSV', async () => {

@@ -2,7 +2,6 @@ import { sumBy } from 'es-toolkit';
 import { UserFacingError } from '../../../domain/errors';
 import { getFileExtension } from '../../../domain/media/fileNames';
 import { assertFileSize, formatByteCount } from '../../../domain/media/fileSizes';
-import { createId } from '../../../domain/records/recordIds';
 import { countSegments, normalizePath } from '../../../domain/transfer/archivePaths';
 import { isSystemFile } from '../../../domain/transfer/fileKinds';
 import {
@@ -15,7 +14,7 @@ import {
 import type { SkippedFile, SourceFile } from '../../../domain/transfer/importTypes';
 import type { LocalFile } from '../../../platform/files';
 import type { Workspace } from '../../workspace/Workspace';
-import { getTransferDirectory, runOrSkip } from '../TransferContext';
+import { createTransferPath, runOrSkip } from '../TransferContext';
 import { openZip } from '../zip/openZip';
 import { TooManyEntriesError } from '../zip/readZipDirectory';
 
@@ -64,7 +63,7 @@ export async function listSourceFiles(
       if (depth === MAX_ARCHIVE_DEPTH) {
         throw new UserFacingError(`This file has zips nested more than ${MAX_ARCHIVE_DEPTH} deep. Unzip it first.`);
       }
-      const unpackedPath = `${getTransferDirectory(workspace)}/${createId()}`;
+      const unpackedPath = createTransferPath(workspace);
       const result = await runOrSkip(entry.path, skippedFiles, () => entry.copyTo(unpackedPath));
       if (result !== null) await addArchive(entry.path, unpackedPath, depth + 1);
     }

@@ -1,3 +1,4 @@
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { compact, sortBy, uniq } from 'es-toolkit';
 import { getTextSortKey } from '../../../domain/databases/buildRow';
 import { UserFacingError } from '../../../domain/errors';
@@ -18,11 +19,13 @@ import type {
 } from '../../../domain/transfer/importTypes';
 import { isLogseqGraph } from '../../../domain/transfer/notes/logseq';
 import { getViewCsvPath, removeNotionId } from '../../../domain/transfer/notes/notion';
+import type { ParsedNote } from '../../../domain/transfer/notes/parseNote';
 import { flattenPages, planPages } from '../../../domain/transfer/planPages';
 import { scanTextFile, type ScanOptions } from '../../../domain/transfer/scanTextFile';
 import type { LocalFile } from '../../../platform/files';
 import type { Workspace } from '../../workspace/Workspace';
-import { processInSlices, runOrSkip, type TransferContext } from '../TransferContext';
+import { BufferedFile } from '../BufferedFile';
+import { createTransferPath, processInSlices, runOrSkip, type TransferContext } from '../TransferContext';
 import { listSourceFiles } from './listSourceFiles';
 
 interface ScannedContent {
@@ -47,26 +50,36 @@ function selectContentFiles(files: readonly SourceFile[], skippedFiles: SkippedF
   return sortBy(keyedFiles, ['sortKey']).map(({ file }) => file);
 }
 
+/** Moves the body of `note` to `bodyFile`, so that memory stays bounded and no file is unpacked or parsed twice. */
+function spoolNote(bodyFile: BufferedFile, path: string, { markdown, ...fields }: ParsedNote): ScannedNote {
+  const range = bodyFile.addChunk(utf8fromStringLoose(markdown));
+  return { ...fields, path, readMarkdown: async () => utf8toStringLoose(await bodyFile.readRange(range)) };
+}
+
 async function scanFiles(
+  workspace: Workspace,
   files: readonly SourceFile[],
   options: ScanOptions,
   skippedFiles: SkippedFile[],
   context: TransferContext,
 ): Promise<ScannedContent> {
   const content: ScannedContent = { notes: [], tables: [], decks: [], attachments: [] };
+  const bodyFile = new BufferedFile(workspace.platform.files, createTransferPath(workspace));
 
   async function scanFile(file: SourceFile): Promise<void> {
     const kind = getFileKind(file);
     if (kind === 'attachment') return void content.attachments.push(file);
-    const scannedFile = scanTextFile(file, kind, decodeText(await file.readBytes()), options);
-    if ('note' in scannedFile) content.notes.push(scannedFile.note);
+    const scannedFile = scanTextFile(file.path, kind, decodeText(await file.readBytes()), options);
+    if ('note' in scannedFile) content.notes.push(spoolNote(bodyFile, file.path, scannedFile.note));
     else if ('table' in scannedFile) content.tables.push(scannedFile.table);
     else content.decks.push(scannedFile.deck);
   }
 
   await processInSlices(context, 'Reading files', files, async file => {
     await runOrSkip(file.path, skippedFiles, () => scanFile(file));
+    await bodyFile.flushIfFull();
   });
+  await bodyFile.flush();
   for (const { path, omissions } of content.decks) skippedFiles.push(...omissions.map(reason => ({ path, reason })));
   return content;
 }
@@ -99,9 +112,16 @@ export async function planImport(
     format,
     dialect: isLogseqGraph(paths) ? 'logseq' : 'markdown',
     hasNotes: paths.some(path => getFileExtension(path) === 'md'),
+    isSheafExport: paths.includes(EXPORT_MARKER_PATH),
   };
   const contentFiles = selectContentFiles(files, skippedFiles);
-  const { notes, tables, decks, attachments } = await scanFiles(contentFiles, options, skippedFiles, context);
+  const { notes, tables, decks, attachments } = await scanFiles(
+    workspace,
+    contentFiles,
+    options,
+    skippedFiles,
+    context,
+  );
   if ([notes, tables, decks, attachments].every(items => items.length === 0)) {
     throw new UserFacingError(describeEmptyImport(pickedFiles, skippedFiles));
   }
