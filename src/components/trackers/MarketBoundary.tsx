@@ -36,17 +36,19 @@ export function MarketErrorState({ error, onRetry }: { error: Error; onRetry(): 
 
 interface MarketBoundaryProps<Data> {
   marketData: MarketData<Data>;
+  loadingState?: ReactElement;
   children(data: Data): ReactNode;
 }
 
 /** Renders the loading, error or filled state of `marketData`, and says how old it is when it could not be refreshed. */
 export function MarketBoundary<Data extends { asOf: string; isStale: boolean }>({
   marketData,
+  loadingState = <ListSkeleton />,
   children,
 }: MarketBoundaryProps<Data>): ReactElement {
   const { data, error, isFromDevice, refetch } = marketData;
   const nowMs = useCurrentTime();
-  if (!data) return error ? <MarketErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
+  if (!data) return error ? <MarketErrorState error={error} onRetry={refetch} /> : loadingState;
 
   const isUpdating = isFromDevice && !error;
   const isOutdated = isUpdating

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { AppText, EmptyState, IconButton, ListSkeleton, Screen, SegmentedControl } from '../../components/common';
+import { AppText, EmptyState, IconButton, Screen, SegmentedControl } from '../../components/common';
 import { BadgeRow } from '../../components/trackers/BadgeRow';
 import { AnalysisCard } from '../../components/trackers/documents/AnalysisCard';
 import { ReadingList } from '../../components/trackers/documents/ReadingList';
 import { SpeakerTurnView } from '../../components/trackers/documents/SpeakerTurnView';
 import { MarketErrorState } from '../../components/trackers/MarketBoundary';
 import { SampleDataBadge } from '../../components/trackers/SampleDataBadge';
+import { TextSkeleton } from '../../components/trackers/TextSkeleton';
 import type { Transcript } from '../../domain/trackers/marketTypes';
 import { useTranscript } from '../../hooks/trackers/useTrackerQueries';
 import { openPage } from '../../navigation/navigator';
@@ -34,7 +35,7 @@ export function EarningsCallScreen({ route: { params: call } }: RouteProps<'Earn
         isPasted && <IconButton icon="pencil-outline" label="Edit transcript" onPress={() => openPage(documentId)} />
       }
     >
-      {!transcript && (error ? <MarketErrorState error={error} onRetry={() => void refetch()} /> : <ListSkeleton />)}
+      {!transcript && (error ? <MarketErrorState error={error} onRetry={() => void refetch()} /> : <TextSkeleton />)}
       {transcript && (
         <ReadingList items={transcript[part]} renderItem={turn => <SpeakerTurnView turn={turn} />}>
           <BadgeRow>

@@ -1,9 +1,12 @@
+import { upperFirst } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
 import { buildFilingDocumentRequest } from '../../api/marketApi';
 import { AppText, Screen } from '../../components/common';
 import { FilingLine } from '../../components/trackers/documents/FilingLine';
 import { ReadingList } from '../../components/trackers/documents/ReadingList';
 import { MarketBoundary } from '../../components/trackers/MarketBoundary';
+import { TextSkeleton } from '../../components/trackers/TextSkeleton';
+import { getReportName } from '../../domain/trackers/filings';
 import { formatMarketDate } from '../../domain/trackers/formatMarketDates';
 import { useMarketData } from '../../hooks/trackers/useMarketData';
 import type { RouteProps } from '../../navigation/routeTypes';
@@ -17,19 +20,17 @@ export function FilingSectionScreen({ route }: RouteProps<'FilingSection'>): Rea
   return (
     <Screen
       titleStyle="inline"
-      title={section?.label}
+      title={section?.title ? section.label : upperFirst(getReportName(filing))}
       subtitle={`${security.symbol} ${filing.form} · ${formatMarketDate(filing.filingDate)}`}
       background="surface"
       isScrollable={false}
     >
-      <MarketBoundary marketData={documentData}>
+      <MarketBoundary marketData={documentData} loadingState={<TextSkeleton />}>
         {() => (
           <ReadingList items={lines} renderItem={line => <FilingLine line={line} />}>
-            {section?.title ? (
-              <AppText role="heading" variant="sheetTitle">
-                {section.title}
-              </AppText>
-            ) : null}
+            <AppText role="heading" variant="sheetTitle">
+              {section?.title || section?.label}
+            </AppText>
           </ReadingList>
         )}
       </MarketBoundary>

@@ -1,14 +1,24 @@
 import { useState, type ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
-import { hasErrorCode } from '../../api/apiErrors';
-import { EmptyState, IconButton, MenuSheet, Screen, TabStrip, type MenuItem } from '../../components/common';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { hasErrorCode, ServerUnreachableError } from '../../api/apiErrors';
+import {
+  EmptyState,
+  IconButton,
+  MenuSheet,
+  Screen,
+  SectionHeader,
+  TabStrip,
+  type MenuItem,
+} from '../../components/common';
 import { PriceSection } from '../../components/trackers/charts/PriceSection';
 import { EarningsTab } from '../../components/trackers/documents/EarningsTab';
 import { FilingsTab } from '../../components/trackers/documents/FilingsTab';
 import { AnalystsTab } from '../../components/trackers/financials/AnalystsTab';
 import { FinancialsTab } from '../../components/trackers/financials/FinancialsTab';
+import { MarketErrorState } from '../../components/trackers/MarketBoundary';
 import { NewsTab } from '../../components/trackers/news/NewsTab';
 import { useSecurityActions } from '../../components/trackers/watchlist/useSecurityActions';
+import { spacing } from '../../constants/theme';
 import { describeSecurity, isCompany, isSameSecurity } from '../../domain/trackers/securities';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { useMarketRefresh } from '../../hooks/trackers/useMarketRefresh';
@@ -25,8 +35,8 @@ const tabComponents = {
 };
 type TabName = keyof typeof tabComponents;
 
-const companyTabNames: TabName[] = ['News', 'Financials', 'Analysts', 'Filings', 'Earnings'];
-const otherTabNames: TabName[] = ['News'];
+const tabNames: TabName[] = ['News', 'Financials', 'Analysts', 'Filings', 'Earnings'];
+const tabs = tabNames.map(name => ({ value: name, label: name }));
 
 export function SecurityScreen({ route: { params: security } }: RouteProps<'Security'>): ReactElement {
   const [tabName, setTabName] = useState<TabName>('News');
@@ -35,9 +45,8 @@ export function SecurityScreen({ route: { params: security } }: RouteProps<'Secu
   const runOperation = useRunOperation();
   const { buildNotesItem, buildRemoveItem } = useSecurityActions();
   const tracked = useWatchlist().data?.find(candidate => isSameSecurity(candidate, security));
-  const isUnknownSymbol = hasErrorCode(useQuote(security).error, 'symbol_not_found');
+  const { data: quote, error: quoteError } = useQuote(security);
 
-  const tabs = (isCompany(security) ? companyTabNames : otherTabNames).map(name => ({ value: name, label: name }));
   const TabContent = tabComponents[tabName];
   const notesItem = buildNotesItem(security);
   const addItem: MenuItem = {
@@ -45,6 +54,36 @@ export function SecurityScreen({ route: { params: security } }: RouteProps<'Secu
     icon: 'plus-circle-outline',
     onPress: () => runOperation(workspace => trackSecurity(workspace, security)),
   };
+
+  function renderContent(): ReactElement {
+    if (hasErrorCode(quoteError, 'symbol_not_found')) {
+      return (
+        <EmptyState
+          icon="magnify-close"
+          tone="neutral"
+          title="Symbol not found"
+          message={`${security.symbol} may have been renamed or delisted. Your notes are kept.`}
+          action={{ label: 'Open notes', variant: 'secondary', onPress: notesItem.onPress }}
+        />
+      );
+    }
+    if (!quote && quoteError instanceof ServerUnreachableError) {
+      return <MarketErrorState error={quoteError} onRetry={() => refreshProps.onRefresh?.()} />;
+    }
+    return (
+      <>
+        <PriceSection security={security} />
+        {isCompany(security) ? (
+          <TabStrip<TabName> tabs={tabs} value={tabName} onChange={setTabName} />
+        ) : (
+          <View style={styles.newsHeader}>
+            <SectionHeader title="News" />
+          </View>
+        )}
+        <TabContent security={security} />
+      </>
+    );
+  }
 
   return (
     <Screen
@@ -59,21 +98,7 @@ export function SecurityScreen({ route: { params: security } }: RouteProps<'Secu
         </>
       }
     >
-      {isUnknownSymbol ? (
-        <EmptyState
-          icon="magnify-close"
-          tone="neutral"
-          title="Symbol not found"
-          message={`${security.symbol} may have been renamed or delisted. Your notes are kept.`}
-          action={{ label: 'Open notes', variant: 'secondary', onPress: notesItem.onPress }}
-        />
-      ) : (
-        <>
-          <PriceSection security={security} />
-          <TabStrip<TabName> tabs={tabs} value={tabName} onChange={setTabName} />
-          <TabContent security={security} />
-        </>
-      )}
+      {renderContent()}
       {isMenuOpen && (
         <MenuSheet
           title={security.symbol}
@@ -84,3 +109,7 @@ export function SecurityScreen({ route: { params: security } }: RouteProps<'Secu
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  newsHeader: { marginBottom: -spacing.md },
+});

@@ -6,6 +6,7 @@ import { BadgeRow } from '../../components/trackers/BadgeRow';
 import { MarketBoundary } from '../../components/trackers/MarketBoundary';
 import { NewsFeed } from '../../components/trackers/news/NewsFeed';
 import { SampleDataBadge } from '../../components/trackers/SampleDataBadge';
+import { TextSkeleton } from '../../components/trackers/TextSkeleton';
 import type { Topic } from '../../domain/records/recordTypes';
 import { formatCount } from '../../domain/text/formatCount';
 import type { NewsItem } from '../../domain/trackers/marketTypes';
@@ -65,7 +66,7 @@ function TopicFeedScreen({ topic }: { topic: Topic }): ReactElement {
         <SampleDataBadge />
         {unreadItems.length > 0 && <Badge label={`${unreadItems.length} unread`} />}
       </BadgeRow>
-      <MarketBoundary marketData={feedData}>
+      <MarketBoundary marketData={feedData} loadingState={<TextSkeleton />}>
         {news => (
           <NewsFeed
             news={news}
@@ -94,7 +95,7 @@ export function TopicScreen({ route }: RouteProps<'Topic'>): ReactElement {
   if (topicQuery.data?.deletedAt === null) return <TopicFeedScreen topic={topicQuery.data} />;
   return (
     <Screen>
-      <QueryBoundary query={topicQuery}>
+      <QueryBoundary query={topicQuery} loadingState={<TextSkeleton />}>
         {() => (
           <EmptyState
             icon="newspaper-variant-outline"

@@ -52,7 +52,7 @@ export function EarningsTab({ security }: { security: SecurityReference }): Reac
                 icon="phone-in-talk-outline"
                 tone="teal"
                 title="No earnings calls"
-                message={`This server has no transcript for ${security.symbol}. You can paste your own.`}
+                message={`Sheaf found no transcript for ${security.symbol}. You can paste your own.`}
               />
             )
           )

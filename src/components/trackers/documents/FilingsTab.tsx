@@ -56,7 +56,7 @@ export function FilingsTab({ security }: { security: SecurityReference }): React
               icon="file-chart-outline"
               tone="blue"
               title="No filings"
-              message={`This server has no ${selectedForm ?? '10-K, 10-Q or 8-K'} for ${security.symbol}.`}
+              message={`Sheaf found no ${selectedForm ?? 'reports'} for ${security.symbol}.`}
             />
           )
         }

@@ -46,7 +46,7 @@ export function AnalystsTab({ security }: { security: SecurityReference }): Reac
             icon="account-search-outline"
             tone="neutral"
             title="No analyst ratings"
-            message={`This server has no rating of ${security.symbol} from the past 12 months.`}
+            message={`Sheaf found no rating of ${security.symbol} from the past 12 months.`}
           />
         )
       }

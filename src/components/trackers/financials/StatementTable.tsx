@@ -22,14 +22,6 @@ export function StatementTable({ periods, lines, periodLabel, scale }: Statement
   const { fontScale } = useWindowDimensions();
   const cellStyle = [styles.cell, { height: TWO_LINE_HEIGHT * fontScale + spacing.sm }];
 
-  function renderHeader(text: string): ReactElement {
-    return (
-      <AppText variant="label" color="textSecondary">
-        {text}
-      </AppText>
-    );
-  }
-
   function renderValue(line: StatementLine, periodIndex: number, dateText: string): ReactElement {
     const valueText = formatStatementValue(line.values[periodIndex] ?? null, line.unit, scale);
     return (
@@ -55,7 +47,11 @@ export function StatementTable({ periods, lines, periodLabel, scale }: Statement
   return (
     <Card isPadded={false} style={styles.table}>
       <View style={styles.labelColumn}>
-        <View style={[cellStyle, styles.headerCell]}>{renderHeader(periodLabel)}</View>
+        <View style={[cellStyle, styles.headerCell]}>
+          <AppText variant="label" color="textSecondary">
+            {periodLabel}
+          </AppText>
+        </View>
         {lines.map(line => (
           <View key={line.id} style={cellStyle}>
             <AppText variant="caption" numberOfLines={2} style={line.isTotal && styles.total}>
@@ -64,10 +60,17 @@ export function StatementTable({ periods, lines, periodLabel, scale }: Statement
           </View>
         ))}
       </View>
-      <ScrollView horizontal focusable>
+      <ScrollView horizontal focusable contentContainerStyle={styles.periods}>
         {periods.map(({ end }, periodIndex) => (
-          <View key={end}>
-            <View style={[cellStyle, styles.headerCell, styles.valueCell]}>{renderHeader(formatMarketDate(end))}</View>
+          <View key={end} style={styles.period}>
+            <View style={[cellStyle, styles.headerCell, styles.valueCell]}>
+              <AppText variant="caption" isNumeric style={styles.total}>
+                {formatMarketDate(end, 'YYYY')}
+              </AppText>
+              <AppText variant="badge" color="textSecondary">
+                {formatMarketDate(end, 'MMM D')}
+              </AppText>
+            </View>
             {lines.map(line => renderValue(line, periodIndex, formatMarketDate(end)))}
           </View>
         ))}
@@ -79,6 +82,8 @@ export function StatementTable({ periods, lines, periodLabel, scale }: Statement
 const useStyles = createThemedStyles(colors => ({
   table: { flexDirection: 'row' },
   labelColumn: { width: '39%', maxWidth: 220, borderRightWidth: 1, borderColor: colors.border },
+  periods: { flexGrow: 1 },
+  period: { flexGrow: 1 },
   cell: { justifyContent: 'center', paddingHorizontal: spacing.md, borderTopWidth: 1, borderColor: colors.border },
   headerCell: { borderTopWidth: 0 },
   valueCell: { alignItems: 'flex-end', paddingLeft: spacing.xs },

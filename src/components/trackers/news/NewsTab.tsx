@@ -3,20 +3,21 @@ import { buildNewsRequest } from '../../../api/marketApi';
 import type { SecurityReference } from '../../../domain/trackers/marketTypes';
 import { useMarketData } from '../../../hooks/trackers/useMarketData';
 import { MarketBoundary } from '../MarketBoundary';
+import { TextSkeleton } from '../TextSkeleton';
 import { NewsFeed } from './NewsFeed';
 import { SentimentCard } from './SentimentCard';
 
 export function NewsTab({ security }: { security: SecurityReference }): ReactElement {
   const newsData = useMarketData(buildNewsRequest(security));
   return (
-    <MarketBoundary marketData={newsData}>
+    <MarketBoundary marketData={newsData} loadingState={<TextSkeleton />}>
       {news => (
         <>
           {news.items.length > 0 && <SentimentCard security={security} />}
           <NewsFeed
             news={news}
             security={security}
-            emptyMessage={`None of the sources has a story about ${security.symbol}.`}
+            emptyMessage={`Stories about ${security.symbol} will appear here.`}
           />
         </>
       )}
