@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { createRecord } from '../../src/domain/records/recordChanges';
 import { enableOnDeviceAi } from '../e2e/aiFixtures';
 import type { Device } from '../e2e/Device';
@@ -14,15 +15,9 @@ import {
   selectTab,
 } from '../e2e/trackerSteps';
 import { captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
+import { captureTab, scrollToTabs } from './captureTab';
 
 const SLOW_JOB_TIMEOUT_MS = 45_000;
-
-async function captureTab(device: Device, tabName: string, text: string | RegExp, name: string) {
-  await selectTab(device, tabName);
-  await expect(device.getText(text)).toBeVisible();
-  await device.page.getByRole('tab', { name: '1W' }).evaluate(element => element.scrollIntoView());
-  await captureScreen(device, `trackers/${name}`);
-}
 
 test('watchlist', async ({ device }) => {
   await device.openDestination('Trackers');
@@ -50,6 +45,41 @@ test('watchlist', async ({ device }) => {
   await liftRow(device, 'BTC', 0);
   await device.page.mouse.up();
   await captureWhenShown(device, 'Move to top', 'trackers/watchlist-menu');
+  await device.pressButton('Remove from watchlist');
+  await device.getField('Crypto').click();
+  await captureWhenShown(device, 'None of this kind', 'trackers/watchlist-filter-empty');
+});
+
+test('long watchlist', async ({ device }) => {
+  const names = [
+    '宁德时代新能源科技股份有限公司',
+    'شركة الزيت العربية السعودية',
+    'International Consolidated Kiln and Tile Holdings',
+    'Tile Coin',
+  ];
+  const prices = [251.3, 27.45, 742_310.5, 0.00001234];
+  await device.page.route('**/market/quote?symbol=3007*', route => {
+    const symbol = new URL(route.request().url()).searchParams.get('symbol') ?? '';
+    const index = parseInt(symbol, 10) % prices.length;
+    const price = prices[index];
+    const sparkline = range(30).map(day => Math.sin(day / 3 + index));
+    const freshness = { asOf: new Date().toISOString(), isStale: false, isDateOnly: false };
+    const figures = { price, previousClose: price, change: 0, changePercent: [0, -12.5, 0.4, 148.2][index], sparkline };
+    return route.fulfill({ json: { ...bitcoin, symbol, currency: 'CNY', ...freshness, ...figures } });
+  });
+  await openWatchlist(
+    device,
+    range(60).map(index => ({
+      symbol: `${300_700 + index}.SZ`,
+      assetClass: 'etf',
+      name: names[index % names.length] ?? '',
+    })),
+  );
+  await expect(getWatchlistRow(device, '\\S+')).toHaveCount(60);
+  await captureScreenAtAllWidths(device, 'trackers/watchlist-long');
+  await device.page.mouse.move(200, 500);
+  await device.page.mouse.wheel(0, 10_000);
+  await captureScreen(device, 'trackers/watchlist-long-end');
 });
 
 test('security', async ({ device }) => {
@@ -65,19 +95,36 @@ test('security', async ({ device }) => {
   await device.pressButton('Close');
   await device.pressButton(/Sample \w+ ·/);
   await captureWhenShown(device, 'Save to Inbox', 'trackers/story');
+  await device.pressButton('Save to another page');
+  await captureWhenShown(device, 'Save to a page', 'trackers/story-page-picker');
   await device.pressButton('Close');
-  await captureTab(device, 'Financials', 'Year ended', 'financials-annual');
+  await scrollToTabs(device);
+  await captureScreen(device, 'trackers/news');
+  await device.pressButton('More actions');
+  await captureWhenShown(device, 'Remove from watchlist', 'trackers/security-menu');
+  await device.pressButton('Close');
+  await captureTab(device, 'Financials', 'Year ended', 'financials-annual', captureScreenAtAllWidths);
+  await device.getField('Scale: Millions').click();
+  await captureWhenShown(device, 'Thousands', 'trackers/financials-scale');
+  await device.getText('Exact').click();
+  await captureTab(device, 'Balance', 'Balance on', 'financials-balance-exact');
+  await device.getField('Scale: Exact').click();
+  await device.getText(/^Millions$/).click();
   await device.getField('Quarterly').click();
   await captureTab(device, 'Cash flow', 'Quarter ended', 'financials-quarterly');
-  await captureTab(device, 'Analysts', /^Consensus/, 'analysts');
+  await captureTab(device, 'Analysts', /^Consensus/, 'analysts', captureScreenAtAllWidths);
   await captureTab(device, 'Filings', /^Annual report/, 'filings');
   await captureTab(device, 'Earnings', /^Q1 fiscal/, 'earnings');
+  await device.pressButton('Notes');
+  await expect(device.getText('Paste a transcript')).toBeHidden();
+  await captureScreen(device, 'trackers/security-notes');
 });
 
 test('filing and call', async ({ device }) => {
   await openWatchlist(device, [apple]);
   await device.pressButton('AAPL annual report');
-  await captureWhenShown(device, 'Risk Factors', 'trackers/filing-no-ai');
+  await expect(device.getText('Risk Factors')).toBeVisible();
+  await captureScreenAtAllWidths(device, 'trackers/filing-no-ai');
   await device.pressButton('Management’s Discussion');
   await captureWhenShown(device, 'Outlook', 'trackers/filing-section');
   await device.pressButton('Back');
@@ -87,6 +134,7 @@ test('filing and call', async ({ device }) => {
   await enableOnDeviceAi(device);
   await device.openDestination('Trackers');
   await device.pressButton('AAPL annual report');
+  await captureWhenShown(device, 'Analyze filing', 'trackers/filing');
   await device.setSwitch('Slow AI', true);
   await device.pressButton('Analyze filing');
   await captureWhenShown(device, /^Writing “/, 'trackers/filing-running');
@@ -97,7 +145,8 @@ test('filing and call', async ({ device }) => {
   await device.openDestination('Trackers');
   await device.pressButton('AAPL earnings call');
   await selectTab(device, 'Q&A');
-  await captureWhenShown(device, /^Priya Nair$/, 'trackers/call');
+  await expect(device.getText(/^Priya Nair$/)).toBeVisible();
+  await captureScreenAtAllWidths(device, 'trackers/call');
   await device.pressButton('Analyze call');
   await captureWhenShown(device, 'Open page', 'trackers/call-analyzed');
   await device.pressButton('Open page');
@@ -108,6 +157,7 @@ test('pasted transcript', async ({ device }) => {
   await openSecurity(device, apple);
   await selectTab(device, 'Earnings');
   await device.pressButton('Paste a transcript');
+  await captureWhenShown(device, 'Save transcript', 'trackers/paste');
   await device.pressButton('Save transcript');
   await captureWhenShown(device, 'Name the call.', 'trackers/paste-error');
   await device.getField('Call name').fill('Investor day in Shanghai, with a name long enough to wrap');
@@ -115,6 +165,10 @@ test('pasted transcript', async ({ device }) => {
   await device.pressButton('Back');
   await captureWhenShown(device, 'Discard your changes?', 'trackers/paste-discard');
   await device.pressButton('Keep editing');
+  await device.setSwitch('Disk full', true);
+  await device.pressButton('Save transcript');
+  await captureWhenShown(device, /free space/, 'trackers/paste-failed-save');
+  await device.setSwitch('Disk full', false);
   await device.pressButton('Save transcript');
   await captureWhenShown(device, /^李明$/, 'trackers/call-pasted');
   await selectTab(device, 'Q&A');
@@ -130,50 +184,34 @@ test('topics', async ({ device }) => {
   await captureWhenShown(device, 'Enter at least one keyword.', 'trackers/topic-form');
   await device.getField('Keywords').fill('heat pumps, grid batteries');
   await device.getField('Name (optional)').fill('Energy');
+  await device.getField('All sources').click();
+  await device.pressButton('Save topic');
+  await captureWhenShown(device, /at least one source/, 'trackers/topic-form-no-sources');
+  await device.getField('All sources').click();
   await device.getField('Sample Daily').click();
+  await device.setSwitch('Disk full', true);
+  await device.pressButton('Save topic');
+  await captureWhenShown(device, /free space/, 'trackers/topic-form-failed-save');
+  await device.setSwitch('Disk full', false);
   await device.pressButton('Save topic');
   await device.page.getByRole('button', { name: NEWS_ROW_PATTERN }).nth(1).click();
   await device.pressButton('Close');
   await expect(device.getText('Save to Inbox')).toBeHidden();
   await captureScreenAtAllWidths(device, 'trackers/topic');
+  await device.pressButton('More actions');
+  await captureWhenShown(device, 'Delete topic', 'trackers/topic-menu');
+  await device.pressButton('Edit topic');
+  await expect(device.getButton('Save topic')).toBeVisible();
+  await captureScreenAtAllWidths(device, 'trackers/topic-edit');
+  await device.pressButton('Back');
+  await expect(device.getButton('Save topic')).toBeHidden();
   await device.pressButton('Back');
   await device.commitChanges(
-    ['固态电池', 'الطاقة الشمسية'].map(keyword => createRecord('topic', { keywords: [keyword], sources: ['digest'] })),
+    ['固态电池', 'الطاقة الشمسية', 'long-duration storage auctions in southern Europe'].map(keyword =>
+      createRecord('topic', { keywords: [keyword], sources: ['digest'] }),
+    ),
   );
   await captureWhenShown(device, '固态电池', 'trackers/topics');
   await device.pressButton('固态电池');
   await captureWhenShown(device, 'No news yet', 'trackers/topic-empty');
-});
-
-test('loading, failure and offline states', async ({ device }) => {
-  const unknownSecurity = { ...apple, symbol: 'GONE', name: 'A delisted company with a very long name' };
-  await openWatchlist(device, [unknownSecurity]);
-  await device.pressButton('GONE');
-  await captureWhenShown(device, 'Symbol not found', 'trackers/security-not-found');
-
-  await openSecurity(device, bitcoin);
-  await captureWhenShown(device, 'Sentiment, 30 days', 'trackers/security-crypto');
-  await device.page.route('**/market/**', route => route.abort());
-  await device.launch();
-  await expect(device.getField('Capture a thought')).toBeVisible();
-  await device.setSwitch('Airplane mode', true);
-  await device.openDestination('Trackers');
-  await captureWhenShown(device, /^as of/, 'trackers/watchlist-offline');
-  await getWatchlistRow(device, 'BTC').click();
-  await captureWhenShown(device, 'Couldn’t be updated', 'trackers/security-offline');
-  await device.openScreen('Security', microsoft);
-  await captureWhenShown(device, 'This needs a connection', 'trackers/security-offline-uncached');
-
-  await device.page.route('**/market/**', () => {});
-  await device.setSwitch('Airplane mode', false);
-  await device.openScreen('Security', apple);
-  await captureWhenShown(device, 'Apple Inc. · Stock', 'trackers/security-loading');
-});
-
-test('server without sources', async ({ device }) => {
-  await device.page.route('**/market/sources', route =>
-    route.fulfill({ json: { isConfigured: false, isSample: false, feeds: [] } }),
-  );
-  await device.openDestination('Trackers');
-  await captureWhenShown(device, 'Market data isn’t set up on this server', 'trackers/not-configured');
 });

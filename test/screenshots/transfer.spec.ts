@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { createRecord } from '../../src/domain/records/recordChanges';
 import type { Device } from '../e2e/Device';
 import { chooseFiles } from '../e2e/documentSteps';
 import { expect, test } from '../e2e/fixtures';
@@ -31,12 +32,14 @@ test('importing notes', async ({ device }) => {
   await device.pressButton('Done');
   await device.pressButton('Start import');
   await captureWithText(device, 'Undo import', 'report', captureScreenAtAllWidths);
+  await device.pressButton('Open');
+  await captureWithText(device, 'Other attachments', 'imported-page');
 });
 
 test('importing tables and cards', async ({ device }) => {
   await device.openScreen('ImportExport', { format: 'spreadsheet' });
   await chooseFiles(device, 'Choose files', buildTextFile('Papers.csv', PAPERS_CSV));
-  await captureWithText(device, 'Properties', 'csv-preview');
+  await captureWithText(device, 'Properties', 'csv-preview', captureScreenAtAllWidths);
   await device.pressButton('Back');
   await chooseFiles(device, 'Choose files', buildTextFile('Papers.csv', 'Title,Note\nSurvey,"unclosed'));
   await captureWithText(device, 'Couldn’t import', 'error');
@@ -71,6 +74,7 @@ test('exporting and restoring', async ({ device }) => {
   await device.getText(/^Export$/).click();
   await captureWithText(device, 'What to export', 'export', captureScreenAtAllWidths);
   await chooseFormat(device, 'One page');
+  await captureWithText(device, 'Page to export', 'export-page-picker');
   await device.pressButton('固态电池');
   await captureWithText(device, 'Include sub-pages', 'export-page');
   await chooseFormat(device, 'Backup');
@@ -83,4 +87,48 @@ test('exporting and restoring', async ({ device }) => {
   await device.getText(/^Import$/).click();
   await chooseFiles(device, 'Restore a backup', backup);
   await captureWithText(device, 'Couldn’t restore', 'restore-refused');
+});
+
+test('failed transfers', async ({ device }) => {
+  await device.openScreen('ImportExport', { exportFormat: 'markdown' });
+  await device.pressButton('Export as Markdown');
+  await captureWithText(device, 'There are no pages to export yet.', 'export-empty');
+  await device.pressButton('Go back');
+
+  await device.setSwitch('Block reads', true);
+  await chooseFormat(device, 'Backup');
+  await device.pressButton('Make a backup');
+  await captureWithText(device, 'Getting ready', 'export-loading');
+  await device.setSwitch('Fail reads', true);
+  await device.setSwitch('Block reads', false);
+  await captureWithText(device, 'Couldn’t export', 'export-error');
+  await device.setSwitch('Fail reads', false);
+  await device.pressButton('Go back');
+
+  await device.getText(/^Import$/).click();
+  const notes = buildZipFile('Notes.zip', { 'Kilns.md': 'Text', 'Glazes.md': 'Text' });
+  await chooseFiles(device, 'Restore a backup', notes);
+  await captureWithText(device, 'Couldn’t restore', 'restore-not-a-backup');
+  await device.pressButton('Go back');
+  await chooseFiles(device, 'Choose files', notes);
+  await device.setSwitch('Disk full', true);
+  await device.pressButton('Start import');
+  await captureWithText(device, 'Couldn’t import', 'import-failed-save');
+});
+
+test('exporting offline without an attachment', async ({ device }) => {
+  await device.setSwitch('Airplane mode', true);
+  await device.commitChanges([
+    createRecord('page', { title: 'Kiln survey' }),
+    createRecord('media', {
+      kind: 'pdf',
+      fileName: 'Kiln survey 2026.pdf',
+      mime: 'application/pdf',
+      storageKey: '',
+      bytes: 1,
+    }),
+  ]);
+  await device.openScreen('ImportExport', { exportFormat: 'backup' });
+  await device.pressButton('Make a backup');
+  await captureWithText(device, 'Some attachments are missing', 'exported-offline');
 });
