@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../../../constants/theme';
 import { createThemedStyles } from '../../../context/ThemeContext';
@@ -21,12 +21,23 @@ export const PressableCard = memo(function PressableCard({
 }: PressableCardProps): ReactElement {
   const { row } = cardProps;
   const styles = useStyles();
+  const wasLiftedRef = useRef(false);
+
+  useEffect(() => {
+    if (isDragged) wasLiftedRef.current = true;
+  }, [isDragged]);
+
+  /** The release that ends a drag is not a press. */
+  function openUnlessLifted(): void {
+    if (!wasLiftedRef.current) openPage(row.id);
+    wasLiftedRef.current = false;
+  }
 
   return (
     <View>
       {isDragged && <View style={[StyleSheet.absoluteFill, styles.placeholder]} />}
       <View collapsable={false} style={isDragged && styles.hidden}>
-        <Touchable onPress={() => openPage(row.id)}>
+        <Touchable onPressIn={() => (wasLiftedRef.current = false)} onPress={openUnlessLifted}>
           <BoardCard {...cardProps} />
         </Touchable>
         <View style={styles.menuButton}>
@@ -51,6 +62,6 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.textSecondary,
     opacity: 0.5,
   },
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  hidden: { opacity: 0 },
   menuButton: { position: 'absolute', top: 1, right: 0 },
 }));
