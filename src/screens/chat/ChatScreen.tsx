@@ -4,13 +4,14 @@ import { ChatComposer } from '../../components/chat/ChatComposer';
 import { ChatHistorySheet } from '../../components/chat/ChatHistorySheet';
 import { ChatMessageList } from '../../components/chat/ChatMessageList';
 import { ChatSettingsChips } from '../../components/chat/ChatSettingsChips';
-import { Chip, ChipRow, EmptyState, IconButton, QueryBoundary, Screen } from '../../components/common';
+import { ChatWelcome } from '../../components/chat/ChatWelcome';
+import { Chip, ChipRow, IconButton, QueryBoundary, Screen } from '../../components/common';
 import { MakeFlashcardsChip } from '../../components/flashcards/MakeFlashcardsChip';
 import { createId } from '../../domain/records/recordIds';
 import { useAiSource } from '../../hooks/ai/useAiSource';
 import { useChat } from '../../hooks/chat/useChat';
 import { useChatLabels } from '../../hooks/chat/useChatLabels';
-import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { useRunExclusiveOperation } from '../../hooks/core/useRunExclusiveOperation';
 import type { RouteProps } from '../../navigation/routeTypes';
 
 interface OpenThread {
@@ -24,14 +25,18 @@ function ThreadScreen(props: OpenThread & { onOpenThread(threadId: string): void
   const { messagesQuery, settings, activity, changeSettings, askQuestion, answerAgain } = useChat(threadId, pageId);
   const { roleLabel, scopeLabel } = useChatLabels(settings);
   const { isConfigured } = useAiSource();
-  const runOperation = useRunOperation();
+  const runExclusiveOperation = useRunExclusiveOperation();
   const [isShowingHistory, setIsShowingHistory] = useState(false);
   const lastMessage = messagesQuery.data?.at(-1);
   const hasMessages = lastMessage !== undefined;
   const canFollowUp = !activity && hasMessages && lastMessage.citations.length > 0;
 
+  function askSuggestion(text: string): void {
+    runExclusiveOperation(() => askQuestion(text));
+  }
+
   function renderFollowUp(text: string): ReactElement {
-    return <Chip label={text} onPress={() => runOperation(() => askQuestion(text))} />;
+    return <Chip label={text} onPress={() => askSuggestion(text)} />;
   }
 
   const composer = (
@@ -76,10 +81,7 @@ function ThreadScreen(props: OpenThread & { onOpenThread(threadId: string): void
         query={messagesQuery}
         emptyState={
           <RequireAiSource message="Ask a question and get an answer from your own notes, with its sources.">
-            <EmptyState
-              title="What would you like to know?"
-              message="Answers come only from your pages, and each one shows its sources."
-            />
+            <ChatWelcome isScoped={settings.scopePageId !== null || settings.scopeTag !== null} onAsk={askSuggestion} />
           </RequireAiSource>
         }
       >
