@@ -1,8 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../constants/theme';
-import { useColors } from '../../context/ThemeContext';
 import type { Graph, GraphNode, Size } from '../../domain/graph/graphTypes';
 import { formatCount } from '../../domain/text/formatCount';
 import { useGraphLayout, type GraphLayout } from '../../hooks/graph/useGraphLayout';
@@ -11,12 +10,15 @@ import type { GraphFilter } from '../../storage/graph/graphRepository';
 import { Banner, EmptyState, QueryBoundary } from '../common';
 import { IndexingBanner } from '../search/IndexingBanner';
 import { GraphCanvas, type GraphCanvasHandle } from './GraphCanvas';
+import { GraphSkeleton } from './GraphSkeleton';
 import { NodePreviewCard } from './NodePreviewCard';
 
 interface GraphExplorerProps {
   filter: GraphFilter;
   focusPageId?: string;
   onFocusPage(pageId: string): void;
+  /** Clears the tag and the focused page. */
+  onShowAll(): void;
   canvasRef: Ref<GraphCanvasHandle>;
 }
 
@@ -31,8 +33,13 @@ function getHint({ nodes, edges, totalPageCount }: Graph): string {
 }
 
 /** The graph with its selection and expansions. It must be remounted when `filter` or `focusPageId` changes. */
-export function GraphExplorer({ filter, focusPageId, onFocusPage, canvasRef }: GraphExplorerProps): ReactElement {
-  const colors = useColors();
+export function GraphExplorer({
+  filter,
+  focusPageId,
+  onFocusPage,
+  onShowAll,
+  canvasRef,
+}: GraphExplorerProps): ReactElement {
   const insets = useSafeAreaInsets();
   const createPage = useCreatePage();
   const [viewport, setViewport] = useState<Size | null>(null);
@@ -48,6 +55,17 @@ export function GraphExplorer({ filter, focusPageId, onFocusPage, canvasRef }: G
   function renderGraph(layout: GraphLayout): ReactElement {
     const { graph } = layout;
     const selectedNode = graph.nodes.find(node => node.id === selectedId);
+    if (graph.nodes.length === 0 && (focusPageId || filter.tag !== null)) {
+      return (
+        <EmptyState
+          icon="graph-outline"
+          tone="neutral"
+          title="Nothing to show here"
+          message={focusPageId ? 'This page is in the trash or was deleted.' : `No page has the tag #${filter.tag}.`}
+          action={{ label: 'Show all pages', onPress: onShowAll }}
+        />
+      );
+    }
     if (graph.nodes.length === 0) {
       return (
         <EmptyState
@@ -89,10 +107,7 @@ export function GraphExplorer({ filter, focusPageId, onFocusPage, canvasRef }: G
   return (
     // A covered screen can be laid out at zero size, which must not reset the camera.
     <View style={styles.fill} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setViewport(layout)}>
-      <QueryBoundary
-        query={layoutQuery}
-        loadingState={<ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.fill} />}
-      >
+      <QueryBoundary query={layoutQuery} loadingState={<GraphSkeleton />}>
         {renderGraph}
       </QueryBoundary>
     </View>

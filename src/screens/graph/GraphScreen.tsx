@@ -14,6 +14,11 @@ export function GraphScreen({ route, navigation }: RouteProps<'Graph'>): ReactEl
   const [isFindingPage, setIsFindingPage] = useState(false);
   const setFocusPageId = (pageId?: string): void => navigation.setParams({ pageId });
 
+  function showAllPages(): void {
+    setFilter({ ...filter, tag: null });
+    setFocusPageId();
+  }
+
   const actions = (
     <>
       <IconButton icon="magnify" label="Find a page" onPress={() => setIsFindingPage(true)} />
@@ -28,6 +33,7 @@ export function GraphScreen({ route, navigation }: RouteProps<'Graph'>): ReactEl
         filter={filter}
         focusPageId={focusPageId}
         onFocusPage={setFocusPageId}
+        onShowAll={showAllPages}
         canvasRef={canvasRef}
       />
       {isFindingPage && (
