@@ -1,10 +1,16 @@
+import { range } from 'es-toolkit';
+import { buildCellChange } from '../../src/domain/databases/databaseChanges';
+import { viewKinds } from '../../src/domain/databases/views/viewSettings';
+import { addDays } from '../../src/domain/dates/addDays';
+import { formatCalendarDay } from '../../src/domain/dates/formatDates';
+import { deleteRecord } from '../../src/domain/records/recordChanges';
 import { deriveSampleId } from '../../src/domain/samples/samplePages';
 import { tasksSample } from '../../src/domain/samples/tasksSample';
 import { liftCard, openDatabase, selectTab } from '../e2e/databaseSteps';
 import type { Device } from '../e2e/Device';
 import { expect, test } from '../e2e/fixtures';
 import { buildDatabase } from '../support/databases';
-import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
+import { captureReadStates, captureScreen, captureScreenAtAllWidths } from './captureScreen';
 
 async function openSampleTasks(device: Device) {
   await device.pressButton('Add sample workspace');
@@ -51,7 +57,13 @@ test('database board and calendar', async ({ device, page }) => {
   await page.mouse.move(305, 400, { steps: 5 });
   await captureScreen(device, 'databases/board-dragging');
   await page.mouse.up();
+  await liftCard(device, 'Draft the briefing');
+  await page.mouse.move(150, 600, { steps: 5 });
+  await captureScreen(device, 'databases/board-reordering');
+  await page.mouse.up();
+  await captureScreen(device, 'databases/board-dropped');
   await captureAfter(device, ['Actions for Draft the briefing'], 'Move to another column', 'row-menu');
+  await captureAfter(device, ['Rename'], 'Rename row', 'row-rename');
   await captureAfter(device, ['Close', 'Add row'], 'New row', 'row-new');
   await device.pressButton('Close');
   await selectTab(device, 'Calendar');
@@ -76,11 +88,18 @@ test('database view settings and properties', async ({ device, page }) => {
   await captureAfter(device, ['Done', 'Group by'], 'Group by', 'view-group');
   await page.getByRole('radio', { name: 'None' }).click();
   await captureAfter(device, ['Visible properties'], 'Edit properties', 'view-visibility');
-  await captureAfter(device, ['Done', 'Add sort', 'Status', 'Add sort', 'Title', 'Add sort'], 'up to 3', 'view-sheet');
+  await captureAfter(device, ['Done', 'Add sort', 'Status', 'Add sort', 'Title', 'Add sort'], 'up to 3', 'sort-limit');
+  await captureScreenAtAllWidths(device, 'databases/view-sheet');
   await captureAfter(device, ['Rename, export or delete'], 'Delete view', 'view-menu');
+  await captureAfter(device, ['Rename'], 'Rename view', 'view-rename');
   await captureAfter(device, ['Close', 'Page actions', 'Edit properties'], 'in this order', 'properties');
   await captureAfter(device, ['Topics Multi-select'], 'Add option', 'property');
-  await captureAfter(device, ['Hydro'], 'Delete option', 'option-menu');
+  await device.pressButton('Add option');
+  await device.getField('Name').fill('hydro');
+  await captureAfter(device, [/^Add$/], 'already exists', 'option-duplicate');
+  await device.getField('Name').fill('');
+  await captureAfter(device, ['Close', 'Name'], 'Rename property', 'property-rename');
+  await captureAfter(device, ['Close', 'Hydro'], 'Delete option', 'option-menu');
   await captureAfter(device, ['Change colour'], 'Indigo', 'option-color');
   await captureAfter(device, ['Close', 'Type'], 'Property type', 'property-type');
   await page.getByRole('radio', { name: 'Select', exact: true }).click();
@@ -126,7 +145,113 @@ test('database with long and non-Latin text', async ({ device }) => {
   await selectTab(device, 'Board');
   await captureScreen(device, 'databases/board-long-text');
   await selectTab(device, 'Table');
+  await captureAfter(device, [/^固体電池/], 'Add property', 'row-page-long-text');
+  await device.pressButton('Back');
   await device.pressButton('Search this database');
   await device.getField('Search titles and cells').fill('graphene');
   await captureAfter(device, [], 'No matching rows', 'table-no-matches');
+});
+
+function buildSuppliers() {
+  return buildDatabase(
+    { Price: 'number', Note: 'text', Stage: 'select', Topics: 'multiSelect', Visited: 'checkbox', Site: 'url' },
+    [
+      [
+        'Northvolt',
+        '48',
+        'Ships separator samples in March, if the order is placed before the end of January.',
+        'Quoted',
+        'Cells, Packs',
+        'Yes',
+        'https://example.com/cells',
+      ],
+      ['Ionworks', '10', '03/04/2027', 'Contacted', 'Cells'],
+    ],
+    'Suppliers',
+  );
+}
+
+test('database filters of each type', async ({ device, page }) => {
+  await openDatabase(device, buildSuppliers());
+  await captureAfter(device, ['Note of Northvolt:'], 'Edit text', 'cell-long-text');
+  await captureAfter(device, ['Done', 'View settings', 'Add filter', 'Note'], 'Filter by Note', 'filter-text');
+  await captureAfter(device, ['Done', 'Add filter', 'Stage'], 'Filter by Stage', 'filter-select');
+  await page.getByRole('radio', { name: 'Contacted' }).click();
+  await captureAfter(device, ['Done', 'Add filter', 'Topics'], 'Filter by Topics', 'filter-multi-select');
+  await captureAfter(device, ['Done', 'Add filter', 'Visited'], 'Filter by Visited', 'filter-checkbox');
+  await captureAfter(device, ['Done'], 'Unfinished', 'filter-unfinished');
+  await captureAfter(device, ['Close'], 'hide every row', 'table-filtered-out');
+});
+
+test('database loading and errors', async ({ device }) => {
+  const { databaseId, changes, getProperty } = buildSuppliers();
+  const otherDatabase = buildSuppliers();
+  await device.commitChanges([...changes, ...otherDatabase.changes]);
+  const { pageId } = await device.addPage({ title: 'Papers' });
+  await captureReadStates(device, 'databases/wizard', () => device.openScreen('ConvertDatabase', { pageId }));
+  await captureReadStates(device, 'databases/properties', () =>
+    device.openScreen('DatabaseProperties', { databaseId: otherDatabase.databaseId }),
+  );
+  const propertyId = getProperty('Stage').id;
+  await captureReadStates(device, 'databases/property', () =>
+    device.openScreen('DatabaseProperty', { databaseId, propertyId }),
+  );
+  await device.commitChanges([deleteRecord('property', propertyId)]);
+  await captureAfter(device, [], 'was deleted', 'property-deleted');
+
+  // The first visit caches the page, so that the second one waits only for the rows.
+  await device.openScreen('Page', { pageId: databaseId });
+  await expect(device.getText('2 rows')).toBeVisible();
+  await device.pressButton('Back');
+  await captureReadStates(device, 'databases/table', () => device.openScreen('Page', { pageId: databaseId }));
+  await expect(device.getText('2 rows')).toBeVisible();
+});
+
+test('database failed saves, offline and in the trash', async ({ device }) => {
+  const database = buildSuppliers();
+  await device.openScreen('ConvertDatabase', { pageId: (await device.addPage({ title: 'Papers' })).pageId });
+  await device.setSwitch('Disk full', true);
+  await captureAfter(device, ['Create database'], 'free space', 'wizard-failed-save');
+  await device.setSwitch('Disk full', false);
+
+  await openDatabase(device, database);
+  const textProperty = { ...database.getProperty('Price'), type: 'text' as const };
+  await device.commitChanges([buildCellChange(database.rowIds[1], textProperty, 'Ask Ada')]);
+  await device.pressButton('Price of Northvolt:');
+  await device.setSwitch('Disk full', true);
+  await device.getField('Price of Northvolt').fill('52');
+  await device.page.keyboard.press('Enter');
+  await captureAfter(device, [], 'Not saved', 'cell-failed-save');
+  await device.pressButton('New row');
+  await device.getField('Title').fill('Cellforce');
+  await captureAfter(device, [/^Add$/], 'free space', 'row-new-failed-save');
+  await device.setSwitch('Disk full', false);
+
+  await device.setSwitch('Airplane mode', true);
+  await device.pressButton(/^Add$/);
+  await expect(device.getText('Row added')).toBeVisible();
+  await expect(device.getText('Row added')).toBeHidden();
+  await captureAfter(device, [], '3 rows', 'table-offline');
+  await device.setSwitch('Airplane mode', false);
+  await device.commitChanges([deleteRecord('page', database.databaseId)]);
+  await captureAfter(device, [], 'in the trash', 'table-in-trash');
+  await device.pressButton('Restore');
+  await device.commitChanges(viewKinds.map(kind => deleteRecord('view', database.getViewId(kind))));
+  await captureAfter(device, [], 'No views yet', 'views-empty');
+});
+
+test('database with 1,200 rows', async ({ device }) => {
+  const today = formatCalendarDay(Date.now());
+  const rows = range(1200).map(index => [
+    `Cell test ${index + 1}`,
+    index % 10 === 9 ? 'Failed' : 'Passed',
+    addDays(today, (index % 40) - 20),
+  ]);
+  await device.setSwitch('Airplane mode', true);
+  await openDatabase(device, buildDatabase({ Result: 'select', Day: 'date' }, rows, 'Cell tests'));
+  await captureAfter(device, [], /^Cell test 1$/, 'table-large');
+  await selectTab(device, 'Board');
+  await captureAfter(device, [], /^1,?080$/, 'board-large');
+  await selectTab(device, 'Calendar');
+  await captureAfter(device, [], 'No date', 'calendar-large');
 });

@@ -1,10 +1,7 @@
-import { range } from 'es-toolkit';
-import paraphrases from '../../bench/search/paraphraseQueries.json';
 import { connectProvider, expect, test } from '../e2e/aiFixtures';
 import type { Device } from '../e2e/Device';
 import { addResearchNotebook, waitForIndex } from '../e2e/researchNotebook';
-import { buildPageChanges } from '../support/records';
-import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
+import { captureReadStates, captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
 
 function pressChip(device: Device, name: string) {
   return device.page.getByRole('checkbox', { name, exact: true }).click();
@@ -21,30 +18,24 @@ test('quick switcher', async ({ device }) => {
   await captureScreenAtAllWidths(device, 'search/results');
   await device.getField('Search your notes').fill('机器');
   await captureScreen(device, 'search/chinese');
+  await device.getField('Search your notes').fill('الطاقة');
+  await captureWhenShown(device, 'ملاحظات', 'search/arabic');
   await device.getField('Search your notes').fill('zzyzx');
   await expect(device.getText('No pages match')).toBeVisible();
   await captureScreen(device, 'search/no-results');
   await device.pressButton('Clear');
-  for (const filter of ['Todos', 'PDFs', 'Actions']) {
+  for (const filter of ['Pages', 'Todos', 'PDFs']) {
     await pressChip(device, filter);
     await captureScreen(device, `search/${filter.toLowerCase()}`);
   }
+  await pressChip(device, 'Actions');
+  await captureScreenAtAllWidths(device, 'search/actions');
+  await device.getField('Search actions').fill('zzyzx');
+  await captureWhenShown(device, 'No actions match', 'search/actions-no-results');
 });
 
-test('tags, graph and knowledge gaps', async ({ device }) => {
-  await device.openScreen('Graph');
-  await expect(device.getText('No pages to show')).toBeVisible();
-  await captureScreen(device, 'graph/empty');
+test('tags and backlinks', async ({ device }) => {
   const pageIds = await addResearchNotebook(device);
-  await waitForIndex(device);
-  await expect(device.getButton('Recycling')).toBeVisible();
-  await captureScreen(device, 'graph/overview');
-  await device.pressButton('Solid-state batteries');
-  await captureScreenAtAllWidths(device, 'graph/selected');
-  await device.pressButton('Show only connected pages');
-  await expect(device.getButton('Open page')).toBeVisible();
-  await captureScreen(device, 'graph/neighbourhood');
-
   await device.openScreen('Page', { pageId: pageIds['Solid-state batteries'] });
   await device.getText('2 pages link here').scrollIntoViewIfNeeded();
   await captureScreen(device, 'search/backlinks');
@@ -56,34 +47,15 @@ test('tags, graph and knowledge gaps', async ({ device }) => {
   await pressChip(device, '#energy');
   await device.page.getByRole('radio', { name: 'All pages' }).hover();
   await captureScreen(device, 'search/tag-sheet');
-  await device.pressButton('Close');
-
-  await device.openScreen('Synthesis');
-  await device.getText('Pages without links').scrollIntoViewIfNeeded();
-  await captureScreen(device, 'graph/knowledge-gaps');
 });
 
-test('a large notebook', async ({ device }) => {
-  const pageIds: string[] = [];
-  const changes = range(2)
-    .flatMap(() => paraphrases.cases)
-    .flatMap(({ title, text }, index) => {
-      const links = { Earlier: pageIds[Math.floor(index / 5)] };
-      const page = buildPageChanges({ title: `${title} ${index}` }, [
-        text,
-        { content: { text: '[[Earlier]]', links } },
-      ]);
-      pageIds.push(page.pageId);
-      return page.changes;
-    });
-  await device.commitChanges(changes);
-  await device.openScreen('SearchSettings');
-  await expect(device.getText(/to go$/)).toBeVisible();
-  await captureScreen(device, 'search/settings-indexing');
-  await expect(device.getText('Finding names and topics')).toBeVisible({ timeout: 90_000 });
-  await device.openScreen('Graph');
-  await expect(device.getText(/^Showing 50 of/)).toBeVisible();
-  await captureScreen(device, 'graph/large');
+test('search loading and errors', async ({ device }) => {
+  await addResearchNotebook(device);
+  await captureReadStates(device, 'search/results', () => device.openScreen('Search', { query: 'lithium' }));
+  await expect(device.getText('Best matches')).toBeVisible();
+  await device.pressButton('Cancel');
+  await captureReadStates(device, 'search/settings', () => device.openScreen('SearchSettings'));
+  await captureWhenShown(device, 'On this device', 'search/settings-no-ai');
 });
 
 test('search settings', async ({ device, aiStub }) => {
@@ -99,4 +71,7 @@ test('search settings', async ({ device, aiStub }) => {
   await device.pressButton('Rebuild index');
   await device.getButton('Cancel').hover();
   await captureScreen(device, 'search/settings-rebuild');
+  await device.setSwitch('Airplane mode', true);
+  await device.pressButton(/^Rebuild$/);
+  await captureWhenShown(device, 'Waiting for a connection', 'search/settings-offline');
 });
