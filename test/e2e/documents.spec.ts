@@ -38,6 +38,16 @@ test('a highlight reaches a second device and leads back to its place', async ({
   await expect(getPdfFrame(tablet).locator('[data-highlight-id]')).toBeInViewport();
 });
 
+test('search finds the text of an imported PDF and opens it at that page', async ({ device }) => {
+  await importPdfFile(device, await generateTextPdf(12));
+  await expect(device.getButton('Page 1 of 12')).toBeVisible();
+
+  await device.openScreen('Search', { query: 'Section 9' });
+  await device.getText('PDF · page 9').click();
+
+  await expect(device.getButton('Page 9 of 12')).toBeVisible();
+});
+
 test('an image-only PDF offers OCR, whose text is searchable', async ({ device }) => {
   const photo = await generatePhotoFile(device, { isTilted: false });
   await importPdfFile(device, await generateImageOnlyPdf(photo.buffer));

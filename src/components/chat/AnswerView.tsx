@@ -3,16 +3,18 @@ import { View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { ChatAnswer } from '../../domain/chat/chatMessages';
+import { useOpenPassage } from '../../hooks/search/useOpenPassage';
 import { AppText, Banner } from '../common';
 import { MarkdownView } from '../markdown/MarkdownView';
 import { RetrievalSummary } from './RetrievalSummary';
-import { openSource, SourceList } from './SourceList';
+import { SourceList } from './SourceList';
 
 /** Nested text has no padding on iOS or Android, so no-break spaces stand in for it. */
 const MARKER_PADDING = '\u00a0\u00a0';
 
 export function AnswerView({ answer, isStreaming }: { answer: ChatAnswer; isStreaming: boolean }): ReactElement {
   const styles = useStyles();
+  const openPassage = useOpenPassage();
   const { text, outcome, readSources, citedSources } = answer;
 
   function renderCitation(label: string): ReactNode {
@@ -24,7 +26,7 @@ export function AnswerView({ answer, isStreaming }: { answer: ChatAnswer; isStre
         aria-label={`Source ${label}, ${source.pageTitle}`}
         variant="label"
         color="primary"
-        onPress={() => openSource(source)}
+        onPress={() => openPassage(source)}
         style={styles.marker}
       >
         {MARKER_PADDING + label + MARKER_PADDING}

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { spacing } from '../../constants/theme';
 import type { NoteSource } from '../../domain/chat/chatMessages';
-import { openPage } from '../../navigation/navigator';
+import { useOpenPassage } from '../../hooks/search/useOpenPassage';
 import { Badge, ListGroup, ListRow } from '../common';
 
 const NUMBERED_TITLE_INSET = 48;
-
-export function openSource({ pageId, blockId }: NoteSource): void {
-  openPage(pageId, blockId ?? undefined);
-}
 
 /** Passages that each open their block. */
 export function SourceList({
@@ -18,6 +14,7 @@ export function SourceList({
   sources: readonly NoteSource[];
   isNumbered?: boolean;
 }): ReactElement {
+  const openPassage = useOpenPassage();
   return (
     <ListGroup dividerInset={isNumbered ? NUMBERED_TITLE_INSET : spacing.lg}>
       {sources.map((source, index) => (
@@ -27,7 +24,7 @@ export function SourceList({
           title={source.pageTitle}
           subtitle={source.pdfPageNumber === null ? `“${source.excerpt}”` : `PDF · page ${source.pdfPageNumber}`}
           lineCount={1}
-          onPress={() => openSource(source)}
+          onPress={() => openPassage(source)}
         />
       ))}
     </ListGroup>

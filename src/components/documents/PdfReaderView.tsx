@@ -22,16 +22,23 @@ import { PdfStatusOverlay } from './PdfStatusOverlay';
 import { PdfToolbar } from './PdfToolbar';
 import { TaskProgressCard } from './TaskProgressCard';
 
+interface PdfReaderViewProps {
+  pdf: PdfReference;
+  file: LocalFile;
+  /** The default is the page that was read last. */
+  initialPageNumber?: number;
+}
+
 function describeImageOnlyPages(imageOnlyPageCount: number, pageCount: number): string {
   const subject =
     imageOnlyPageCount === pageCount ? 'This PDF has' : formatCount(imageOnlyPageCount, 'page has', 'pages have');
   return `${subject} only images, with no text to select or search.`;
 }
 
-export function PdfReaderView({ pdf, file }: { pdf: PdfReference; file: LocalFile }): ReactElement {
+export function PdfReaderView({ pdf, file, initialPageNumber }: PdfReaderViewProps): ReactElement {
   const runOperation = useRunOperation();
   const highlights = useHighlights(pdf.mediaId);
-  const reader = usePdfReader(pdf.mediaId, file, highlights);
+  const reader = usePdfReader(pdf.mediaId, file, highlights, initialPageNumber);
   const {
     engine: ocrEngine,
     runningTask,

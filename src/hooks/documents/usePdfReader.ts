@@ -8,9 +8,14 @@ import { useObservable } from '../core/useObservable';
 import { usePdfIndexing } from './usePdfPreview';
 
 /** Opens `file`, and keeps the engine's highlights and background up to date. */
-export function usePdfReader(mediaId: string, file: LocalFile, highlights: Highlight[]): PdfReader {
+export function usePdfReader(
+  mediaId: string,
+  file: LocalFile,
+  highlights: Highlight[],
+  initialPageNumber?: number,
+): PdfReader {
   const workspace = useWorkspace();
-  const [reader] = useState(() => new PdfReader(workspace, mediaId, file));
+  const [reader] = useState(() => new PdfReader(workspace, mediaId, file, initialPageNumber));
   const isOpened = useObservable(reader.state, state => state.status === 'opened');
   const backgroundColor = useColors().surfaceMuted;
 

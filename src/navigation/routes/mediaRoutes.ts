@@ -8,7 +8,7 @@ import type { ScreenLoaders } from '../routeTypes';
 export type MediaRoutes = {
   ImageViewer: { mediaId: string };
   PdfLibrary: undefined;
-  PdfReader: { mediaId: string; pageId: string };
+  PdfReader: { mediaId: string; pageId: string; pageNumber?: number };
   Scanner: undefined;
   ScanText: undefined;
 };

@@ -7,7 +7,7 @@ import type { RouteProps } from '../../navigation/routeTypes';
 export function PdfReaderScreen({ route: { params } }: RouteProps<'PdfReader'>): ReactElement {
   return (
     <MediaFileScreen mediaId={params.mediaId} defaultTitle="PDF" loadingState={<PdfPageSkeleton />}>
-      {file => <PdfReaderView pdf={params} file={file} />}
+      {file => <PdfReaderView pdf={params} file={file} initialPageNumber={params.pageNumber} />}
     </MediaFileScreen>
   );
 }

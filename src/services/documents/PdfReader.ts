@@ -38,6 +38,7 @@ export class PdfReader {
     private readonly workspace: Workspace,
     mediaId: string,
     private readonly file: LocalFile,
+    private readonly initialPageNumber?: number,
   ) {
     this.lastPagePreference = { key: `pdf-page-${mediaId}`, schema: z.number(), defaultValue: 1 };
     this.engine = new EngineConnection('pdf', this.createHostMethods());
@@ -46,11 +47,11 @@ export class PdfReader {
     });
   }
 
-  /** Opens the PDF at the page that was read last. A failure is reported through `state`. */
+  /** Opens the PDF at `initialPageNumber` or the page that was read last. A failure is reported through `state`. */
   async open(password?: string): Promise<void> {
     const { platform, preferences } = this.workspace;
     try {
-      const pageNumber = await readPreference(preferences, this.lastPagePreference);
+      const pageNumber = this.initialPageNumber ?? (await readPreference(preferences, this.lastPagePreference));
       this.state.setState({ status: password === undefined ? 'opening' : 'encrypted', pageNumber, selection: [] });
       const byteCount = await platform.files.getByteCount(this.file.path);
       const result = await this.engine.call('openDocument', { byteCount, pageNumber, password });
