@@ -14,7 +14,7 @@ import { useScanDraft } from '../../hooks/documents/useScanDraft';
 import { goBack, replaceScreen } from '../../navigation/navigator';
 import { saveScan, suggestScanTitle } from '../../services/documents/saveScan';
 import { getScanDraftStore } from '../../services/documents/ScanDraftStore';
-import { cleanScanText } from '../../services/documents/scanText';
+import { acceptAllCleanups, cleanScanText } from '../../services/documents/scanText';
 
 /** Replaces this screen and the scanner beneath it. */
 function showSavedPage(pageId: string): void {
@@ -31,6 +31,7 @@ export function ScanTextScreen(): ReactElement {
   const [cleanupError, setCleanupError] = useState<unknown>(null);
   const saving = useMutation({ mutationFn: () => saveScan(workspace), onError: showErrorToast });
   const canCleanUp = isConfigured && pages.some(page => page.text?.trim() && page.cleanedText === null);
+  const unacceptedCount = pages.filter(page => page.cleanedText !== null && !page.usesCleanedText).length;
 
   function cleanUpText(): void {
     setCleanupError(null);
@@ -48,6 +49,14 @@ export function ScanTextScreen(): ReactElement {
       {cleanupError !== null && <AiErrorBanner error={cleanupError} />}
       {canCleanUp && (
         <Button variant="secondary" icon="creation-outline" label="Clean up with AI" onPress={cleanUpText} />
+      )}
+      {unacceptedCount > 1 && (
+        <Button
+          variant="secondary"
+          icon="check-all"
+          label="Accept all cleanups"
+          onPress={() => runOperation(acceptAllCleanups)}
+        />
       )}
       <Button
         label="Save as page"

@@ -47,3 +47,9 @@ export async function cleanScanText(workspace: Workspace, { signal, onProgress }
     await draftStore.updatePage(id, { cleanedText: cleanedParts.map(part => part.trim()).join('\n\n') });
   }
 }
+
+export function acceptAllCleanups(workspace: Workspace): Promise<void> {
+  return getScanDraftStore(workspace).updatePages(pages =>
+    pages.map(page => ({ ...page, usesCleanedText: page.cleanedText !== null })),
+  );
+}

@@ -8,7 +8,7 @@ import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { saveScan } from './saveScan';
 import { getScanDraftStore } from './ScanDraftStore';
 import { addScanPhotos, cropScanPage } from './scanPages';
-import { cleanScanText, recognizeScanText } from './scanText';
+import { acceptAllCleanups, cleanScanText, recognizeScanText } from './scanText';
 
 /** A photo's bytes are its text. test/e2e runs the real engine. */
 const fakeEngineMethods: ScannerEngineMethods = {
@@ -71,9 +71,9 @@ it('saves the recognized text until the cleanup is accepted', async () => {
 });
 
 it('saves an accepted cleanup', async () => {
-  const { workspace, firstPageId } = await scanAndClean('f0rty', 'forty');
+  const { workspace } = await scanAndClean('f0rty', 'forty');
 
-  await getScanDraftStore(workspace).updatePage(firstPageId, { usesCleanedText: true });
+  await acceptAllCleanups(workspace);
 
   expect(await readBlockTexts(workspace, await saveScan(workspace))).toContain('forty');
 });
