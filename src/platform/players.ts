@@ -9,6 +9,7 @@ export interface AudioOutputProps {
   ref: Ref<AudioOutputHandle>;
   uri: string;
   isPlaying: boolean;
+  rate: number;
   onLoad(durationSec: number): void;
   onProgress(positionSec: number): void;
   onEnd(): void;

@@ -5,6 +5,7 @@ export function BrowserAudioOutput({
   ref,
   uri,
   isPlaying,
+  rate,
   onLoad,
   onProgress,
   onEnd,
@@ -22,6 +23,10 @@ export function BrowserAudioOutput({
     if (isPlaying) void Promise.allSettled([audioRef.current?.play()]);
     else audioRef.current?.pause();
   }, [isPlaying]);
+
+  useEffect(() => {
+    if (audioRef.current) audioRef.current.playbackRate = rate;
+  }, [rate]);
 
   return (
     <audio

@@ -1,25 +1,20 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { removeFileExtension } from '../../domain/media/fileNames';
 import { formatByteCount } from '../../domain/media/fileSizes';
 import { formatCount } from '../../domain/text/formatCount';
 import { openScreen } from '../../navigation/navigator';
 import type { PdfSummary } from '../../storage/media/pdfRepository';
 import { IconTile, ListRow } from '../common';
 
-interface PdfRowProps extends Omit<PdfSummary, 'blockId'> {
-  pageCount?: number;
-  onLongPress?(): void;
-}
-
 export function PdfRow({
   mediaId,
   pageId,
   fileName,
   byteCount,
-  pageCount = 0,
+  pageCount,
   highlightCount,
-  onLongPress,
-}: PdfRowProps): ReactElement {
+}: Omit<PdfSummary, 'blockId'>): ReactElement {
   const details = [
     pageCount > 0 ? formatCount(pageCount, 'page') : 'PDF',
     byteCount > 0 && formatByteCount(byteCount),
@@ -28,10 +23,9 @@ export function PdfRow({
   return (
     <ListRow
       leading={<IconTile icon="file-pdf-box" tone="amber" size={40} />}
-      title={fileName || 'Document'}
+      title={removeFileExtension(fileName) || 'Document'}
       subtitle={compact(details).join(' · ')}
       onPress={() => openScreen('PdfReader', { mediaId, pageId })}
-      onLongPress={onLongPress}
     />
   );
 }

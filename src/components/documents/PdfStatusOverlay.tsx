@@ -61,5 +61,5 @@ export function PdfStatusOverlay({ reader, onShare }: { reader: PdfReader; onSha
 
 const useStyles = createThemedStyles(colors => ({
   overlay: { backgroundColor: colors.background },
-  content: { flexGrow: 1, padding: spacing.gutter },
+  content: { flexGrow: 1, padding: spacing.gutter, paddingTop: 0 },
 }));

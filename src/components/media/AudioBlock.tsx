@@ -14,9 +14,11 @@ export function AudioBlock({ mediaId }: MediaViewProps): ReactElement {
   const player = useAudioPlayer(recording?.segments ?? [{ mediaId, startSec: 0, durationSec: 0 }]);
   const title = media && !recording ? `${media.fileName} · ${formatByteCount(media.bytes)}` : undefined;
   return (
-    <>
-      <AudioPlayer player={player} waveform={recording?.waveform} title={title} />
-      <TranscriptLink mediaId={mediaId} />
-    </>
+    <AudioPlayer
+      player={player}
+      waveform={recording?.waveform}
+      title={title}
+      footer={<TranscriptLink mediaId={mediaId} />}
+    />
   );
 }

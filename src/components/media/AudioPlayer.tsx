@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { formatPlaybackTime } from '../../domain/media/playback';
 import type { AudioPlayerController } from '../../hooks/media/useAudioPlayer';
-import { AppText, Card, IconButton } from '../common';
+import { AppText, Card, IconButton, Touchable } from '../common';
 import { SegmentOutput } from './SegmentOutput';
 import { WaveformSlider } from './WaveformSlider';
 
@@ -12,37 +12,70 @@ interface AudioPlayerProps {
   /** Non-negative levels over the whole recording, of any length and scale. Without them the bars are even. */
   waveform?: readonly number[];
   title?: string;
+  footer?: ReactNode;
 }
 
-export function AudioPlayer({ player, waveform = [], title }: AudioPlayerProps): ReactElement {
+/** Shows the duration until playback starts, and then the position above the speed, which a tap changes. */
+function PlaybackClock({ player }: { player: AudioPlayerController }): ReactElement | null {
+  const { positionSec, durationSec, playback } = player;
+  const clock = (
+    <AppText variant="caption" color="textSecondary" isNumeric>
+      {formatPlaybackTime(playback ? positionSec : durationSec)}
+    </AppText>
+  );
+  if (!playback) return durationSec > 0 ? clock : null;
+
+  return (
+    <Touchable aria-label={`Speed ${playback.rate}×`} onPress={player.cycleRate} style={styles.rateButton}>
+      {clock}
+      <AppText variant="label" color="primary" isNumeric>
+        {playback.rate}×
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function AudioPlayer({ player, waveform = [], title, footer }: AudioPlayerProps): ReactElement {
   const { isPlaying, positionSec, durationSec, playback } = player;
   return (
-    <Card style={styles.card}>
-      {title ? (
-        <AppText variant="label" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
-          {title}
-        </AppText>
-      ) : null}
-      <View style={styles.controls}>
-        <IconButton
-          variant="filled"
-          icon={isPlaying ? 'pause' : 'play'}
-          label={isPlaying ? 'Pause' : 'Play'}
-          onPress={isPlaying ? player.pause : player.play}
-        />
-        <WaveformSlider levels={waveform} positionSec={positionSec} durationSec={durationSec} onSeek={player.seekTo} />
-        <AppText variant="caption" color="textSecondary" isNumeric>
-          {formatPlaybackTime(isPlaying || positionSec > 0 ? positionSec : durationSec)}
-        </AppText>
+    <Card isPadded={false}>
+      <View style={styles.content}>
+        {title ? (
+          <AppText variant="label" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+            {title}
+          </AppText>
+        ) : null}
+        <View style={styles.controls}>
+          <IconButton
+            variant="filled"
+            icon={isPlaying ? 'pause' : 'play'}
+            label={isPlaying ? 'Pause' : 'Play'}
+            onPress={isPlaying ? player.pause : player.play}
+          />
+          <WaveformSlider
+            levels={waveform}
+            positionSec={positionSec}
+            durationSec={durationSec}
+            onSeek={player.seekTo}
+          />
+          <PlaybackClock player={player} />
+        </View>
+        {playback && (
+          <SegmentOutput key={playback.mediaId} playback={playback} isPlaying={isPlaying} onStop={player.pause} />
+        )}
       </View>
-      {playback && (
-        <SegmentOutput key={playback.mediaId} playback={playback} isPlaying={isPlaying} onStop={player.pause} />
-      )}
+      {footer}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 14, gap: spacing.sm },
+  content: { padding: 14, gap: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  rateButton: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -16,16 +16,9 @@ export interface EmptyMediaBlockProps {
   opensPickerOnMount?: boolean;
   /** Receives at least one file, and must commit each `change`. */
   onAttach(imported: ImportedMedia[]): unknown;
-  onLongPress?(): void;
 }
 
-export function EmptyMediaBlock({
-  kind,
-  pageId,
-  opensPickerOnMount,
-  onAttach,
-  onLongPress,
-}: EmptyMediaBlockProps): ReactElement {
+export function EmptyMediaBlock({ kind, pageId, opensPickerOnMount, onAttach }: EmptyMediaBlockProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const workspace = useWorkspace();
@@ -50,7 +43,7 @@ export function EmptyMediaBlock({
 
   return (
     <>
-      <Touchable onPress={() => openMediaPicker(kind, attachFiles)} onLongPress={onLongPress} style={styles.button}>
+      <Touchable onPress={() => openMediaPicker(kind, attachFiles)} style={styles.button}>
         <IconTile icon={icon} tone="amber" />
         <AppText variant="secondaryStrong" color="textSecondary">
           {addLabel}

@@ -19,7 +19,7 @@ export function ImageBlock(props: MediaViewProps): ReactElement {
   return <LoadedImage {...props} file={fileQuery.data} />;
 }
 
-function LoadedImage({ mediaId, file, onLongPress }: MediaViewProps & { file: DisplayableFile }): ReactElement {
+function LoadedImage({ mediaId, file }: MediaViewProps & { file: DisplayableFile }): ReactElement {
   const styles = useStyles();
   const { data: aspectRatio = DEFAULT_ASPECT_RATIO, isError } = useImageAspectRatio(file.uri);
   if (isError) return <UnsupportedMediaPlaceholder mediaId={mediaId} />;
@@ -28,7 +28,6 @@ function LoadedImage({ mediaId, file, onLongPress }: MediaViewProps & { file: Di
     <Touchable
       aria-label={`View image ${file.name}`}
       onPress={() => openScreen('ImageViewer', { mediaId })}
-      onLongPress={onLongPress}
       style={[styles.frame, { aspectRatio: Math.max(aspectRatio, MIN_ASPECT_RATIO) }]}
     >
       <Image source={{ uri: file.uri }} resizeMode="contain" style={styles.image} />

@@ -28,7 +28,7 @@ export function MediaBlockView({ mediaId, ...blockProps }: MediaBlockViewProps):
   // The key resets playback state when a list recycles the row.
   return (
     <View key={mediaId} style={styles.block}>
-      <MediaView mediaId={mediaId} pageId={blockProps.pageId} onLongPress={blockProps.onLongPress} />
+      <MediaView mediaId={mediaId} pageId={blockProps.pageId} />
       <UploadStatus mediaId={mediaId} />
     </View>
   );

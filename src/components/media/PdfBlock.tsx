@@ -12,11 +12,11 @@ import { PdfRow } from '../documents/PdfRow';
 import type { MediaViewProps } from './mediaPresentations';
 
 export function PdfBlock(props: MediaViewProps): ReactElement {
-  const { mediaId, pageId, onLongPress } = props;
+  const { mediaId, pageId } = props;
   const styles = useStyles();
   const { fileName = '', bytes = 0 } = useMediaRecord(mediaId) ?? {};
   const highlightCount = useHighlights(mediaId).length;
-  const { pageCount, thumbnailBase64 } = usePdfPreview(mediaId) ?? {};
+  const { pageCount = 0, thumbnailBase64 } = usePdfPreview(mediaId) ?? {};
 
   return (
     <Card isPadded={false}>
@@ -24,7 +24,6 @@ export function PdfBlock(props: MediaViewProps): ReactElement {
         <Touchable
           aria-label="Read the PDF"
           onPress={() => openScreen('PdfReader', { mediaId, pageId })}
-          onLongPress={onLongPress}
           style={styles.frame}
         >
           <Image source={{ uri: `data:image/jpeg;base64,${thumbnailBase64}` }} style={styles.thumbnail} />

@@ -16,9 +16,11 @@ interface SegmentOutputProps {
 
 /** Downloads and plays one audio file. It is visible only during the download and after a failure. */
 export function SegmentOutput({ playback, isPlaying, onStop }: SegmentOutputProps): ReactElement | null {
-  const { mediaId, seekTarget } = playback;
+  const { mediaId, nextMediaId, rate, seekTarget } = playback;
   const { AudioOutput } = usePlatform();
   const fileQuery = useMediaFile(mediaId);
+  // The next segment is prefetched, so that playback does not wait for a download at each boundary.
+  useMediaFile(nextMediaId ?? mediaId);
   const fraction = useTransferProgress(mediaId);
   const outputRef = useRef<AudioOutputHandle>(null);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
@@ -44,6 +46,7 @@ export function SegmentOutput({ playback, isPlaying, onStop }: SegmentOutputProp
       ref={outputRef}
       uri={fileQuery.data.uri}
       isPlaying={isPlaying && status === 'loaded'}
+      rate={rate}
       onLoad={durationSec => {
         setStatus('loaded');
         playback.onLoad(durationSec);

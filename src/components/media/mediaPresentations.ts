@@ -11,5 +11,4 @@ export const mediaPresentations: Record<MediaKind, { name: string; addLabel: str
 export interface MediaViewProps {
   mediaId: string;
   pageId: string;
-  onLongPress?(): void;
 }

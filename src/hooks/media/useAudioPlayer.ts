@@ -6,6 +6,8 @@ import { useObservable } from '../core/useObservable';
 /** The segment that is loaded, with the handlers of its output. */
 export interface SegmentPlayback {
   mediaId: string;
+  nextMediaId: string | null;
+  rate: number;
   /** A new object for each seek. */
   seekTarget: SegmentPosition;
   onLoad(durationSec: number): void;
@@ -23,7 +25,10 @@ export interface AudioPlayerController {
   play(): void;
   pause(): void;
   seekTo(positionSec: number): void;
+  cycleRate(): void;
 }
+
+const PLAYBACK_RATES = [1, 1.25, 1.5, 2];
 
 /** Starting one player pauses the other. */
 const activePlayer = createStore<{ playerId: string | null }>(() => ({ playerId: null }));
@@ -34,11 +39,13 @@ export function useAudioPlayer(segments: readonly AudioSegment[]): AudioPlayerCo
   const isPlaying = useObservable(activePlayer, state => state.playerId === playerId);
   const [seekTarget, setSeekTarget] = useState<SegmentPosition | null>(null);
   const [positionSec, setPositionSec] = useState(0);
+  const [rate, setRate] = useState(1);
   const [loadedDurationSec, setLoadedDurationSec] = useState(0);
 
   const lastSegment = segments.at(-1);
   const durationSec = lastSegment ? lastSegment.startSec + (lastSegment.durationSec || loadedDurationSec) : 0;
   const segment = seekTarget && segments[seekTarget.segmentIndex];
+  const nextSegment = seekTarget && segments[seekTarget.segmentIndex + 1];
 
   function seekTo(requestedSec: number): void {
     const targetSec = Math.max(0, Math.min(requestedSec, durationSec || Infinity));
@@ -55,8 +62,11 @@ export function useAudioPlayer(segments: readonly AudioSegment[]): AudioPlayerCo
     if (activePlayer.getState().playerId === playerId) activePlayer.setState({ playerId: null });
   }
 
-  function advanceFrom(segmentIndex: number): void {
-    const nextSegment = segments[segmentIndex + 1];
+  function cycleRate(): void {
+    setRate(PLAYBACK_RATES.find(candidate => candidate > rate) ?? 1);
+  }
+
+  function advanceSegment(): void {
     if (!nextSegment) pause();
     seekTo(nextSegment?.startSec ?? 0);
   }
@@ -64,12 +74,14 @@ export function useAudioPlayer(segments: readonly AudioSegment[]): AudioPlayerCo
   const playback: SegmentPlayback | null = segment
     ? {
         mediaId: segment.mediaId,
+        nextMediaId: nextSegment?.mediaId ?? null,
+        rate,
         seekTarget,
         onLoad: setLoadedDurationSec,
         onProgress: offsetSec => setPositionSec(segment.startSec + offsetSec),
-        onEnd: () => advanceFrom(seekTarget.segmentIndex),
+        onEnd: advanceSegment,
       }
     : null;
 
-  return { positionSec, durationSec, isPlaying, playback, play, pause, seekTo };
+  return { positionSec, durationSec, isPlaying, playback, play, pause, seekTo, cycleRate };
 }

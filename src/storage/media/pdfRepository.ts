@@ -6,6 +6,8 @@ export interface PdfSummary {
   pageId: string;
   fileName: string;
   byteCount: number;
+  /** Zero until this device has indexed the PDF. */
+  pageCount: number;
   highlightCount: number;
 }
 
@@ -13,6 +15,7 @@ export interface PdfSummary {
 export function listPdfs(database: SqlDatabase): Promise<PdfSummary[]> {
   return database.query<PdfSummary>(
     `SELECT blocks.id AS blockId, media.id AS mediaId, blocks.page_id AS pageId, file_name AS fileName, bytes AS byteCount,
+       coalesce((SELECT page_count FROM indexed_pdfs WHERE media_id = media.id), 0) AS pageCount,
        (SELECT count(*) FROM highlights WHERE media_id = media.id AND deleted_at IS NULL) AS highlightCount
      FROM blocks CROSS JOIN media ON media.id = blocks.media_id CROSS JOIN live_pages ON live_pages.id = blocks.page_id
      WHERE blocks.type = 'pdf' AND blocks.deleted_at IS NULL AND media.deleted_at IS NULL

@@ -5,7 +5,7 @@ import type { AudioOutputProps } from '../../players';
 
 /** The system player streams from the file, so a two-hour recording is never decoded into memory. */
 export function SystemAudioOutput(props: AudioOutputProps): ReactElement {
-  const { ref, uri, isPlaying, onLoad, onProgress, onEnd, onInterrupt, onError } = props;
+  const { ref, uri, isPlaying, rate, onLoad, onProgress, onEnd, onInterrupt, onError } = props;
   const videoRef = useRef<VideoRef>(null);
   useImperativeHandle(ref, () => ({ seek: positionSec => videoRef.current?.seek(positionSec) }), []);
 
@@ -14,6 +14,7 @@ export function SystemAudioOutput(props: AudioOutputProps): ReactElement {
       ref={videoRef}
       source={{ uri }}
       paused={!isPlaying}
+      rate={rate}
       playInBackground
       playWhenInactive
       ignoreSilentSwitch="ignore"
