@@ -13,6 +13,15 @@ import type { RouteProps } from '../../navigation/routeTypes';
 import { fetchPodcastFeed } from '../../services/podcasts/podcastAddresses';
 import { startEpisodeSummary } from '../../services/podcasts/startPodcastSummary';
 
+const EMPTY_FEED_TEXTS = {
+  title: 'No episodes in this feed',
+  message: 'None of its entries has audio. It may be a news or blog feed.',
+};
+const NOT_A_FEED_TEXTS = {
+  title: 'This isn’t a podcast feed',
+  message: 'Look for “RSS” on the show’s website. Links to Apple Podcasts and Spotify aren’t feeds.',
+};
+
 function describeWork({ transcripts }: Episode): string {
   return transcripts.length > 0
     ? 'Sheaf will read the published transcript, and download the audio only if that can’t be read.'
@@ -44,15 +53,14 @@ export function PodcastEpisodesScreen({ route }: RouteProps<'PodcastEpisodes'>):
       isScrollable={false}
     >
       <QueryBoundary query={feedQuery}>
-        {({ episodes }) =>
-          episodes.length > 0 ? (
-            <EpisodeList episodes={episodes} onSelect={setSelectedEpisode} />
+        {() =>
+          feed?.episodes.length ? (
+            <EpisodeList episodes={feed.episodes} onSelect={setSelectedEpisode} />
           ) : (
             <EmptyState
+              {...(feed ? EMPTY_FEED_TEXTS : NOT_A_FEED_TEXTS)}
               icon="podcast"
               tone="amber"
-              title="No episodes in this feed"
-              message="None of its entries has audio. It may be a news or blog feed."
               action={{ label: 'Try another address', onPress: goBack }}
             />
           )

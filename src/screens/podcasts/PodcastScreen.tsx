@@ -23,9 +23,14 @@ export function PodcastScreen(): ReactElement {
     <View style={styles.header}>
       {!isConnected && <Banner icon="cloud-off-outline" message="You’re offline. Feeds and links need a connection." />}
       <PodcastSourceForm />
-      {unfinishedJob && <TranscriptionJobCard job={unfinishedJob} />}
+      {unfinishedJob && (
+        <View style={styles.job}>
+          <GroupLabel>{unfinishedJob.title}</GroupLabel>
+          <TranscriptionJobCard job={unfinishedJob} detail="The summary is saved as a page." />
+        </View>
+      )}
       <RecentShowsGroup />
-      {earlierJobs.length > 0 && <GroupLabel>Past summaries</GroupLabel>}
+      {(jobsQuery.isPending || earlierJobs.length > 0) && <GroupLabel>Past summaries</GroupLabel>}
     </View>
   );
 
@@ -53,4 +58,5 @@ export function PodcastScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg, paddingBottom: spacing.sm },
+  job: { gap: spacing.sm },
 });

@@ -10,9 +10,15 @@ interface DownloadOptions extends Omit<DownloadRequest, 'onProgress'> {
   onProgress?(fraction: number): void;
 }
 
+function describeStatus(statusCode: number): string {
+  if ([404, 410].includes(statusCode)) return 'Nothing was found at that address. It may have moved.';
+  if ([401, 403].includes(statusCode)) return 'Sheaf isn’t allowed to download this file.';
+  return 'The file couldn’t be downloaded. Try again later.';
+}
+
 export class DownloadStatusError extends UserFacingError {
   constructor(readonly statusCode: number) {
-    super(`The file couldn’t be downloaded (error ${statusCode}).`);
+    super(describeStatus(statusCode));
   }
 }
 

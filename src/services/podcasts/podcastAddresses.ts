@@ -1,5 +1,4 @@
 import axios from 'axios';
-import { ServerUnreachableError } from '../../api/apiErrors';
 import { UserFacingError } from '../../domain/errors';
 import { removeFileExtension } from '../../domain/media/fileNames';
 import { getMediaKind, getMediaMime } from '../../domain/media/mediaTypes';
@@ -17,7 +16,7 @@ export function getUrlFileName(url: string): string {
 
 async function fetchMime(url: string, signal: AbortSignal): Promise<string> {
   const response = await axios.head(url, { signal, timeout: HEAD_TIMEOUT_MS, validateStatus: null }).catch(() => {
-    throw new ServerUnreachableError();
+    throw new UserFacingError('Can’t reach that address. Check its spelling and your connection.');
   });
   return String(response.headers['content-type'] ?? '').replace(/;.*/, '');
 }
@@ -42,10 +41,11 @@ export async function findAudioEpisode({ closeSignal }: Workspace, url: string):
   };
 }
 
-export async function fetchPodcastFeed(workspace: Workspace, url: string, signal: AbortSignal): Promise<PodcastFeed> {
-  const feed = await parsePodcastFeed(await fetchPodcastText(workspace, url, signal));
-  if (feed) return feed;
-  throw new UserFacingError(
-    'This address isn’t a podcast feed or an audio file. Look for “RSS” on the show’s website.',
-  );
+/** Returns null when the document at `url` is not a feed. */
+export async function fetchPodcastFeed(
+  workspace: Workspace,
+  url: string,
+  signal: AbortSignal,
+): Promise<PodcastFeed | null> {
+  return parsePodcastFeed(await fetchPodcastText(workspace, url, signal));
 }

@@ -35,7 +35,7 @@ async function summarizeEpisode() {
   const item = `<title>Sodium</title><enclosure url="${audioUrl}" type="audio/mpeg"/>
     <podcast:transcript url="${host.url}/1.vtt" type="text/vtt"/>`;
   const feedUrl = host.publishFile('/feed', 'application/rss+xml', buildRssFeed([item]));
-  const { episodes } = await fetchPodcastFeed(workspace, feedUrl, workspace.closeSignal);
+  const { episodes } = (await fetchPodcastFeed(workspace, feedUrl, workspace.closeSignal))!;
   const [jobId = ''] = await Promise.all(episodes.map(episode => startEpisodeSummary(workspace, episode)));
   return waitForJob(workspace, jobId);
 }
