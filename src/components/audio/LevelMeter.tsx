@@ -15,7 +15,10 @@ export function LevelMeter(): ReactElement {
   const colors = useColors();
   const { session, status } = useRecordingSession();
   const levels = useObservable(session.levels.state, state => state.recentLevels);
-  const backgroundColor = status === 'recording' ? colors.rose : colors.border;
+  const colorStyle =
+    status === 'recording'
+      ? { backgroundColor: colors.rose }
+      : { backgroundColor: colors.textSecondary, opacity: 0.35 };
 
   return (
     <View
@@ -28,7 +31,7 @@ export function LevelMeter(): ReactElement {
     >
       {range(-RECENT_LEVEL_COUNT, 0).map(index => {
         const height = Math.max(BAR_WIDTH, (levels.at(index) ?? 0) * METER_HEIGHT);
-        return <View key={index} style={[styles.bar, { height, backgroundColor }]} />;
+        return <View key={index} style={[styles.bar, colorStyle, { height }]} />;
       })}
     </View>
   );

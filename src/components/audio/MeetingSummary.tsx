@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isJobActive } from '../../domain/jobs/jobStatus';
 import type { Recording } from '../../domain/records/recordTypes';
 import type { ActionItemSelection } from '../../hooks/audio/useActionItems';
 import { useToday } from '../../hooks/core/useToday';
@@ -8,6 +9,7 @@ import { RequireAiSource } from '../ai/SetUpAi';
 import { AppText, EmptyState, ListGroup, SectionHeader } from '../common';
 import { ActionItemRow } from './ActionItemRow';
 import { NoSpeechState } from './NoSpeechState';
+import { SummarySkeleton } from './RecordingSkeletons';
 
 interface MeetingSummaryProps {
   recording: Recording;
@@ -28,6 +30,7 @@ export function MeetingSummary({
   const today = useToday();
   const { data: job, isPending } = useJob(recording.jobId);
 
+  if (recording.summary === '' && job && isJobActive(job)) return <SummarySkeleton />;
   if (recording.transcript === '') return <NoSpeechState recording={recording} />;
   if (recording.summary === '') {
     if (isPending || (job && job.status !== 'done')) return null;

@@ -11,7 +11,7 @@ export function NoSpeechState({ recording }: { recording: Recording }): ReactEle
       icon="account-voice-off"
       tone="neutral"
       title="No speech was heard"
-      message="The audio is saved. Next time, try placing this device closer to the speakers."
+      message="The audio is saved. Next time, place this device closer to whoever is talking."
     />
   );
 }

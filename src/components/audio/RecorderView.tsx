@@ -1,20 +1,22 @@
 import { useState, type ReactElement } from 'react';
+import { useWorkspace } from '../../context/WorkspaceContext';
 import { getDraftTitle, recordingKinds, type RecordingDraft } from '../../domain/audio/recordingDraft';
 import { useRecordingSession } from '../../hooks/audio/useRecordingSession';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { goBack } from '../../navigation/navigator';
-import { Banner, Button, ButtonRow, ConfirmSheet, IconButton, Screen, TextField } from '../common';
+import { Banner, Button, ButtonRow, Card, ConfirmSheet, EmptyState, IconButton, Screen, TextField } from '../common';
 import { RecorderCard } from './RecorderCard';
 
 /** The recording in progress. Leaving this screen does not stop it. */
 export function RecorderView({ draft }: { draft: RecordingDraft }): ReactElement {
+  const { runInBackground } = useWorkspace();
   const runOperation = useRunOperation();
   const { session, status, togglePause } = useRecordingSession();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isRecording = status === 'recording';
   const isSaving = status === 'saving';
   const isUnsaved = status === 'unsaved';
-  const finishRecording = (): void => runOperation(() => session.finishRecording());
+  const finishRecording = (): Promise<void> => session.finishRecording();
 
   function discardRecording(): void {
     goBack();
@@ -22,7 +24,7 @@ export function RecorderView({ draft }: { draft: RecordingDraft }): ReactElement
   }
 
   const footer = isUnsaved ? (
-    <Button label="Save again" onPress={finishRecording} />
+    <Button label="Save again" onPress={() => runOperation(finishRecording)} />
   ) : (
     <ButtonRow>
       <Button
@@ -32,7 +34,12 @@ export function RecorderView({ draft }: { draft: RecordingDraft }): ReactElement
         disabled={isSaving}
         onPress={togglePause}
       />
-      <Button icon="stop" label="Stop" isLoading={isSaving} onPress={finishRecording} />
+      <Button
+        icon="stop"
+        label="Stop"
+        isLoading={isSaving}
+        onPress={() => runInBackground('Save a recording', finishRecording)}
+      />
     </ButtonRow>
   );
 
@@ -57,10 +64,14 @@ export function RecorderView({ draft }: { draft: RecordingDraft }): ReactElement
         />
       )}
       {isUnsaved ? (
-        <Banner
-          tone="rose"
-          message="This recording couldn’t be saved, but it’s still here. Free up some space, then save again."
-        />
+        <Card>
+          <EmptyState
+            icon="content-save-alert-outline"
+            tone="rose"
+            title="This recording isn’t saved yet"
+            message="Its audio is still on this device. Free up some space, then save again."
+          />
+        </Card>
       ) : (
         <RecorderCard />
       )}

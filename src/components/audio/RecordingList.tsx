@@ -30,7 +30,7 @@ export function RecordingList({ kind, emptyState, banner }: RecordingListProps):
         <View style={styles.header}>
           {banner}
           {draft ? <ActiveRecordingCard /> : <RecordCard kind={kind} />}
-          {recordings.length > 0 && <GroupLabel>Past recordings</GroupLabel>}
+          {(recordingsQuery.isPending || recordings.length > 0) && <GroupLabel>Past recordings</GroupLabel>}
         </View>
       }
       ListEmptyComponent={<QueryBoundary query={recordingsQuery}>{() => emptyState}</QueryBoundary>}

@@ -17,7 +17,7 @@ function getRowTitle({ kind, pageTitle, excerpt }: RecordingSummary): string {
 }
 
 function StatusBadge({ jobStatus, pageId }: RecordingSummary): ReactElement | null {
-  if (jobStatus === 'failed') return <Badge tone="rose" label="Retry" />;
+  if (jobStatus === 'failed') return <Badge tone="rose" label="Failed" />;
   if (jobStatus && isJobActive({ status: jobStatus })) return <Badge label="Working" />;
   return pageId ? null : <Badge tone="amber" label="Review" />;
 }

@@ -4,7 +4,7 @@ import type { Recording } from '../../domain/records/recordTypes';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { useJob } from '../../hooks/jobs/useJobs';
 import { startTranscription } from '../../services/audio/startTranscription';
-import { Banner } from '../common';
+import { Banner, EmptyState } from '../common';
 import { TranscriptionJobCard } from './TranscriptionJobCard';
 
 /** Shows the recording's unfinished job, or offers to start one. Renders nothing once there is a transcript. */
@@ -24,6 +24,11 @@ export function TranscriptionStatus({
 
   const transcribe = (): void => runOperation(workspace => startTranscription(workspace, recording.id, title));
   return (
-    <Banner message="This recording has no transcript yet." action={{ label: 'Transcribe', onPress: transcribe }} />
+    <EmptyState
+      icon="text-recognition"
+      title="No transcript yet"
+      message="The audio is saved, and Sheaf can turn it into text."
+      action={{ label: 'Transcribe', onPress: transcribe }}
+    />
   );
 }

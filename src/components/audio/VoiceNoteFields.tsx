@@ -40,7 +40,7 @@ export function VoiceNoteFields({ recording, text }: { recording: Recording; tex
           style={styles.transcript}
         />
       )}
-      {text.tidyError && <AiErrorBanner error={text.tidyError} onRetry={text.tidyTranscript} />}
+      {text.tidyError && <AiErrorBanner error={text.tidyError} />}
       {text.transcript.trim() !== '' && <TidyButton text={text} />}
       <TextField
         multiline

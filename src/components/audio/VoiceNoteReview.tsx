@@ -6,7 +6,7 @@ import type { Page, Recording } from '../../domain/records/recordTypes';
 import { useVoiceNoteText } from '../../hooks/audio/useVoiceNoteText';
 import { showOpenToast, showUndoToast } from '../../hooks/core/toasts';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
-import { openPage } from '../../navigation/navigator';
+import { goBack, openPage } from '../../navigation/navigator';
 import { createVoiceNotePage, trashVoiceNote } from '../../services/audio/voiceNotePages';
 import { saveVoiceNote } from '../../services/audio/voiceNotes';
 import { restorePage } from '../../services/pages/trash';
@@ -24,7 +24,7 @@ export function VoiceNoteReview({ recording }: { recording: Recording }): ReactE
 
   /** A double tap must not also close the screen beneath. */
   function closeScreen(): void {
-    if (navigation.isFocused()) navigation.goBack();
+    if (navigation.isFocused()) goBack();
   }
 
   function saveToPage(page: Pick<Page, 'id' | 'title'>): void {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { isJobActive } from '../../domain/jobs/jobStatus';
 import type { Job } from '../../domain/records/recordTypes';
@@ -15,9 +15,11 @@ interface JobProgressCardProps {
   detail?: string;
   /** False when the screen has its own controls for the job. */
   hasActions?: boolean;
+  /** Shown above the job's own actions. */
+  children?: ReactNode;
 }
 
-export function JobProgressCard({ job, detail, hasActions = true }: JobProgressCardProps): ReactElement {
+export function JobProgressCard({ job, detail, hasActions = true, children }: JobProgressCardProps): ReactElement {
   const workspace = useWorkspace();
   const runOperation = useRunOperation();
   const runner = getJobRunner(workspace);
@@ -34,6 +36,7 @@ export function JobProgressCard({ job, detail, hasActions = true }: JobProgressC
           action={{ label: 'Retry', onPress: () => runOperation(() => runner.changeJobs()) }}
         />
       )}
+      {children}
       {hasActions && <JobActions job={job} />}
     </Card>
   );

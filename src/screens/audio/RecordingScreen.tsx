@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { MeetingView } from '../../components/audio/MeetingView';
 import { RecorderView } from '../../components/audio/RecorderView';
+import { RecordingSkeleton } from '../../components/audio/RecordingSkeletons';
 import { VoiceNoteFrame } from '../../components/audio/VoiceNoteFrame';
 import { VoiceNoteReview } from '../../components/audio/VoiceNoteReview';
 import { EmptyState, ListGroup, ListRow, QueryBoundary, Screen } from '../../components/common';
@@ -28,7 +29,9 @@ function SavedRecording({ recordingId }: { recordingId: string }): ReactElement 
   if (!recordingQuery.data) {
     return (
       <Screen titleStyle="inline" title="Recording">
-        <QueryBoundary query={recordingQuery}>{() => <MissingRecordingState />}</QueryBoundary>
+        <QueryBoundary query={recordingQuery} loadingState={<RecordingSkeleton />}>
+          {() => <MissingRecordingState />}
+        </QueryBoundary>
       </Screen>
     );
   }

@@ -4,7 +4,7 @@ import { EmptyState, Screen } from '../../components/common';
 
 export function VoiceNoteScreen(): ReactElement {
   return (
-    <Screen title="Voice note" isScrollable={false}>
+    <Screen title="Voice notes" isScrollable={false}>
       <RecordingList
         kind="voiceNote"
         emptyState={

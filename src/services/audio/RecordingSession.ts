@@ -1,6 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { MAX_RECORDING_DURATION_SEC, type RecordingDraft, type RecordingKind } from '../../domain/audio/recordingDraft';
+import {
+  CHUNK_DURATION_SEC,
+  MAX_RECORDING_DURATION_SEC,
+  type RecordingDraft,
+  type RecordingKind,
+} from '../../domain/audio/recordingDraft';
 import { UserFacingError } from '../../domain/errors';
 import { createId } from '../../domain/records/recordIds';
 import type { ActiveRecorder, RecorderListener } from '../../platform/audioPlatform';
@@ -17,7 +22,6 @@ export interface SessionState {
   notice: StopNotice | null;
 }
 
-const WAVEFORM_SAVE_INTERVAL_SEC = 30;
 const MICROPHONE_BUSY_MESSAGE = 'The microphone isn’t available. End any call or other recording, then try again.';
 
 /** Owns the one recording in progress, so that it continues on every screen. */
@@ -122,7 +126,7 @@ export class RecordingSession {
     this.levels.addLevel(durationSec, level);
     if (durationSec >= MAX_RECORDING_DURATION_SEC) {
       this.finishInBackground('durationLimit');
-    } else if (durationSec - this.waveformSavedAtSec >= WAVEFORM_SAVE_INTERVAL_SEC) {
+    } else if (durationSec - this.waveformSavedAtSec >= CHUNK_DURATION_SEC) {
       this.waveformSavedAtSec = durationSec;
       this.workspace.runInBackground('Save waveform', () => this.updateDraft({ waveform: this.levels.getWaveform() }));
     }

@@ -9,6 +9,7 @@ import { listRecordings } from '../../storage/audio/recordingRepository';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { retryJob } from '../jobs/jobCommands';
 import { captureToInbox } from '../pages/captureToInbox';
+import { readRecording } from './readRecording';
 import { tidyDictation } from './tidyDictation';
 import { trashVoiceNote } from './voiceNotePages';
 import { editVoiceNote, saveVoiceNote } from './voiceNotes';
@@ -30,6 +31,15 @@ it('saves the audio, the transcript and the notes once for a double tap', async 
     { content: { text: 'Canned transcript.' } },
     { content: { text: 'Typed note' } },
   ]);
+});
+
+it('ignores an edit that follows the save, so that search finds only the page’s text', async () => {
+  const { recording } = await recordAndTranscribe(workspace, 'voiceNote');
+  await saveVoiceNote(workspace, recording.id, INBOX_PAGE_ID);
+
+  await editVoiceNote(workspace, recording.id, { transcript: 'Late edit' });
+
+  expect((await readRecording(workspace, recording.id)).transcript).toBe('');
 });
 
 it('keeps markup characters in a transcript literal', async () => {
