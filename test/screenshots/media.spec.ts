@@ -37,6 +37,8 @@ test('media blocks', async ({ device, openSecondDevice }) => {
     buffer: await generatePaddedPdf(6_000_000),
   });
   await addImage(device, await generatePhotoFile(device, { isTilted: true }));
+  await expect(device.getButton('View image')).toBeVisible();
+  await expect(device.getButton('Read the PDF')).toBeVisible();
   await device.getText('Uploading').scrollIntoViewIfNeeded();
   await captureScreen(device, 'media/uploading');
 
@@ -59,6 +61,7 @@ test('media blocks', async ({ device, openSecondDevice }) => {
   await (await download).continue();
   await expect(tablet.getButton('Page 1 of')).toBeVisible();
   await tablet.pressButton('Back');
+  await expect(tablet.getButton('Read the PDF')).toBeVisible();
   await tablet.pressButton('Download and play');
   await tablet.page.getByRole('slider').click();
   await expect

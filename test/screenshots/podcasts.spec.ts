@@ -19,7 +19,10 @@ test('podcast sources', async ({ device, podcastHost }) => {
   await device.setSwitch('Airplane mode', false);
 
   await submitPodcastAddress(device, podcastHost.publishFile('/about', 'text/html', '<html></html>'));
-  await captureWhenShown(device, 'isn’t a podcast feed', 'podcasts/episodes-error');
+  await captureWhenShown(device, 'isn’t a podcast feed', 'podcasts/not-a-feed');
+  await device.pressButton('Back');
+  await submitPodcastAddress(device, `${podcastHost.url}/moved.xml`);
+  await captureWhenShown(device, 'Nothing was found', 'podcasts/episodes-error');
   await device.pressButton('Back');
   await submitPodcastAddress(device, podcastHost.publishFile('/news', 'text/xml', buildRssFeed([])));
   await captureWhenShown(device, 'No episodes in this feed', 'podcasts/episodes-empty');
@@ -55,8 +58,8 @@ test('podcast summaries', async ({ device, podcastHost }) => {
   await captureWhenShown(device, 'Key points', 'podcasts/page');
 
   await device.openScreen('Podcast');
-  await submitPodcastAddress(device, `${podcastHost.url}/removed-episode.mp3`);
-  await captureWhenShown(device, 'error 404', 'podcasts/failed');
+  await submitPodcastAddress(device, `${podcastHost.url}/Grid-storage.mp3`);
+  await captureWhenShown(device, 'Nothing was found', 'podcasts/failed');
   await device.pressButton('Back');
   await expect(device.getText('Past summaries')).toBeVisible();
   await captureScreenAtAllWidths(device, 'podcasts/summaries');

@@ -47,6 +47,8 @@ test('capture', async ({ newDevice: device, login }) => {
 
   await device.openScreen('Capture');
   await captureScreen(device, 'surfaces/capture-empty');
+  await device.getField('Note').fill(`${LONG_TITLE}\n\n${RIGHT_TO_LEFT_TITLE}`);
+  await captureScreen(device, 'surfaces/capture-text');
   await device.getField('Note').fill('https://example.com/grid-batteries');
   await captureScreenAtAllWidths(device, 'surfaces/capture-link');
   await device.setSwitch('Airplane mode', true);
@@ -54,7 +56,6 @@ test('capture', async ({ newDevice: device, login }) => {
   await captureWhenShown(device, 'Link saved', 'surfaces/capture-offline');
   await device.setSwitch('Disk full', true);
   await device.openScreen('Capture', { text: RIGHT_TO_LEFT_TITLE });
-  await captureScreen(device, 'surfaces/capture-text');
   await device.pressButton('Save to Inbox');
   await captureWhenShown(device, 'couldn’t be saved yet', 'surfaces/capture-unsaved');
 });
