@@ -9,6 +9,7 @@ import {
   RestorePreview,
   RestoreReportView,
 } from '../../components/transfer/transferReports';
+import { announceStepEnd } from '../../components/transfer/transferStatus';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useTransfer } from '../../hooks/transfer/useTransfer';
 import { goBack } from '../../navigation/navigator';
@@ -23,7 +24,13 @@ const cancellationMessages: Record<TransferKind, string> = {
 export function TransferScreen(): ReactElement {
   const workspace = useWorkspace();
   const { session, kind, step } = useTransfer();
-  useEffect(() => () => workspace.runInBackground('Dismiss transfer', () => session.dismiss()), [workspace, session]);
+  useEffect(
+    () => () => {
+      if (session.isRunning()) announceStepEnd(session.state);
+      else workspace.runInBackground('Dismiss transfer', () => session.dismiss());
+    },
+    [workspace, session],
+  );
   const title = transferTitles[kind];
   const backAction = { label: 'Go back', onPress: goBack };
 
@@ -62,7 +69,7 @@ export function TransferScreen(): ReactElement {
             tone="rose"
             title={`Couldn’t ${title.toLowerCase()}`}
             message={step.message}
-            action={backAction}
+            action={step.retry ? { label: 'Try again', onPress: () => void step.retry?.() } : backAction}
           />
         </Screen>
       );

@@ -1,6 +1,8 @@
+import { difference } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { getUserMessage, logUnexpectedError } from '../../domain/errors';
+import { getUserMessage, logUnexpectedError, UserFacingError } from '../../domain/errors';
 import type { ImportFormat, ImportPlan } from '../../domain/transfer/importTypes';
+import { renewPageIds } from '../../domain/transfer/renewPageIds';
 import type { LocalFile } from '../../platform/files';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import { createBackup } from './backup/createBackup';
@@ -9,7 +11,7 @@ import { assertCanRestore, restoreBackup } from './backup/restoreBackup';
 import type { ExportReport } from './export/exportFiles';
 import { exportMarkdown, type ExportScope } from './export/exportMarkdown';
 import { planImport } from './import/planImport';
-import { runImport, type ImportReport } from './import/runImport';
+import { runImport, trashImportedPages, type ImportReport } from './import/runImport';
 import {
   getTransferDirectory,
   type TransferContext,
@@ -28,11 +30,17 @@ export type TransferStep =
   | { phase: 'exported'; report: ExportReport }
   | { phase: 'restored'; report: TransferReport }
   | { phase: 'cancelled' }
-  | { phase: 'failed'; message: string };
+  /** `retry` is null for a refusal, which would only repeat. */
+  | { phase: 'failed'; message: string; retry: (() => Promise<void>) | null };
+
+export interface TransferState {
+  kind: TransferKind;
+  step: TransferStep;
+}
 
 /** Runs one import, export or restore at a time. It outlives its screen, so the user can work meanwhile. */
 export class TransferSession {
-  readonly state = createStore<{ kind: TransferKind; step: TransferStep }>(() => ({
+  readonly state = createStore<TransferState>(() => ({
     kind: 'import',
     step: { phase: 'idle' },
   }));
@@ -52,10 +60,13 @@ export class TransferSession {
   }
 
   confirmImport(plan: ImportPlan): Promise<void> {
-    return this.runStep(async context => ({
-      phase: 'imported',
-      report: await runImport(this.workspace, plan, context),
-    }));
+    let attemptedPlan: ImportPlan | null = null;
+    return this.runStep(async context => {
+      // A full disk also keeps a failed attempt from moving to the trash.
+      if (attemptedPlan) await trashImportedPages(this.workspace, attemptedPlan);
+      attemptedPlan = attemptedPlan ? renewPageIds(plan) : plan;
+      return { phase: 'imported', report: await runImport(this.workspace, attemptedPlan, context) };
+    });
   }
 
   previewRestore(file: LocalFile): Promise<void> {
@@ -100,13 +111,14 @@ export class TransferSession {
     await this.deleteTemporaryFiles();
   }
 
-  private isRunning(): boolean {
+  isRunning(): boolean {
     return this.state.getState().step.phase === 'running';
   }
 
-  private async deleteTemporaryFiles(): Promise<void> {
-    const paths = [getTransferDirectory(this.workspace), ...this.pickedFiles.map(file => file.path)];
-    this.pickedFiles = [];
+  private async deleteTemporaryFiles(keptFiles: readonly LocalFile[] = []): Promise<void> {
+    const unusedFiles = difference(this.pickedFiles, keptFiles);
+    const paths = [getTransferDirectory(this.workspace), ...unusedFiles.map(file => file.path)];
+    this.pickedFiles = keptFiles;
     for (const path of paths) await this.workspace.platform.files.deletePath(path);
   }
 
@@ -119,8 +131,7 @@ export class TransferSession {
     this.controller = new AbortController();
     this.state.setState({ kind });
     await this.runStep(async context => {
-      await this.deleteTemporaryFiles();
-      this.pickedFiles = pickedFiles;
+      await this.deleteTemporaryFiles(pickedFiles);
       return operation(context);
     });
   }
@@ -135,7 +146,8 @@ export class TransferSession {
     } catch (error) {
       if (signal.aborted) return setStep({ phase: 'cancelled' });
       logUnexpectedError(this.workspace.platform, 'Run transfer step', error);
-      setStep({ phase: 'failed', message: getUserMessage(error) });
+      const retry = error instanceof UserFacingError ? null : () => this.runStep(operation);
+      setStep({ phase: 'failed', message: getUserMessage(error), retry });
     }
   }
 }

@@ -61,6 +61,11 @@ async function importCards(
   });
 }
 
+export async function trashImportedPages(workspace: Workspace, { rootPage }: ImportPlan): Promise<void> {
+  const storedPage = await findRecord(workspace.database, 'page', rootPage.id);
+  if (storedPage?.deletedAt === null) await trashPage(workspace, rootPage.id);
+}
+
 /** Creates everything in `plan` under one page. When it is cancelled or fails, that page moves to the trash. */
 export async function runImport(
   workspace: Workspace,
@@ -81,7 +86,7 @@ export async function runImport(
     await importCards(workspace, plan, batcher, context);
     await batcher.commitBatch();
   } catch (error) {
-    if (await findRecord(workspace.database, 'page', rootPageId)) await trashPage(workspace, rootPageId);
+    await trashImportedPages(workspace, plan);
     throw error;
   }
 
