@@ -3,10 +3,6 @@ import type { Device } from '../e2e/Device';
 import { selectTab } from '../e2e/trackerSteps';
 import { captureScreen } from './captureScreen';
 
-export function scrollToTabs({ page }: Device) {
-  return page.getByRole('tab', { name: '1W' }).evaluate(element => element.scrollIntoView());
-}
-
 /** Saves `trackers/<name>` once the security's tab `tabName` shows `text`. */
 export async function captureTab(
   device: Device,
@@ -17,6 +13,6 @@ export async function captureTab(
 ) {
   await selectTab(device, tabName);
   await expect(device.getText(text)).toBeVisible();
-  await scrollToTabs(device);
+  await device.page.getByRole('tab', { name: '1W' }).evaluate(element => element.scrollIntoView());
   await capture(device, `trackers/${name}`);
 }

@@ -15,7 +15,7 @@ import {
   selectTab,
 } from '../e2e/trackerSteps';
 import { captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
-import { captureTab, scrollToTabs } from './captureTab';
+import { captureTab } from './captureTab';
 
 const SLOW_JOB_TIMEOUT_MS = 45_000;
 
@@ -83,6 +83,7 @@ test('long watchlist', async ({ device }) => {
 });
 
 test('security', async ({ device }) => {
+  await device.commitChanges([createRecord('page', { title: 'Supply chain thesis' })]);
   await openSecurity(device, apple);
   await expect(device.getText('Sentiment, 30 days')).toBeVisible();
   await captureScreenAtAllWidths(device, 'trackers/security');
@@ -93,13 +94,11 @@ test('security', async ({ device }) => {
   await device.pressButton('Sentiment,');
   await captureWhenShown(device, 'Sentiment trend', 'trackers/sentiment');
   await device.pressButton('Close');
-  await device.pressButton(/Sample \w+ ·/);
+  await device.page.getByRole('button', { name: NEWS_ROW_PATTERN }).first().click();
   await captureWhenShown(device, 'Save to Inbox', 'trackers/story');
   await device.pressButton('Save to another page');
   await captureWhenShown(device, 'Save to a page', 'trackers/story-page-picker');
   await device.pressButton('Close');
-  await scrollToTabs(device);
-  await captureScreen(device, 'trackers/news');
   await device.pressButton('More actions');
   await captureWhenShown(device, 'Remove from watchlist', 'trackers/security-menu');
   await device.pressButton('Close');
@@ -172,7 +171,7 @@ test('pasted transcript', async ({ device }) => {
   await device.pressButton('Save transcript');
   await captureWhenShown(device, /^李明$/, 'trackers/call-pasted');
   await selectTab(device, 'Q&A');
-  await captureWhenShown(device, 'Nothing here', 'trackers/call-without-questions');
+  await captureWhenShown(device, 'No Q&A found', 'trackers/call-without-questions');
 });
 
 test('topics', async ({ device }) => {

@@ -20,7 +20,7 @@ test('importing notes', async ({ device }) => {
     ...Object.fromEntries(range(42).map(index => [`Notes/Cell ${index}.md`, 'See [[Cell 1]]'])),
     'Papers.csv': PAPERS_CSV,
     'Suppliers.csv': 'Name,Country\nAcme,Japan',
-    'survey.pdf': '%PDF',
+    'interview.mp3': 'audio',
     '.obsidian/app.json': '{}',
     'Notes/固态电池 cost model.xlsx': 'PK',
   });
@@ -103,7 +103,9 @@ test('failed transfers', async ({ device }) => {
   await device.setSwitch('Block reads', false);
   await captureWithText(device, 'Couldn’t export', 'export-error');
   await device.setSwitch('Fail reads', false);
-  await device.pressButton('Go back');
+  await device.pressButton('Try again');
+  await captureWithText(device, 'Ready to save', 'exported-empty');
+  await device.pressButton('Back');
 
   await device.getText(/^Import$/).click();
   const notes = buildZipFile('Notes.zip', { 'Kilns.md': 'Text', 'Glazes.md': 'Text' });

@@ -67,7 +67,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  tabs: { flexDirection: 'row', gap: 20 },
+  tabs: { flexDirection: 'row', gap: spacing.lg },
   tab: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -53,7 +53,12 @@ export function EarningsCallScreen({ route: { params: call } }: RouteProps<'Earn
           />
           <SegmentedControl<keyof Transcript> options={partOptions} value={part} onChange={setPart} />
           {transcript[part].length === 0 && (
-            <EmptyState icon="comment-question-outline" tone="neutral" title="Nothing here" message={emptyMessage} />
+            <EmptyState
+              icon="comment-question-outline"
+              tone="neutral"
+              title={part === 'presentation' ? 'No presentation found' : 'No Q&A found'}
+              message={emptyMessage}
+            />
           )}
         </ReadingList>
       )}

@@ -29,15 +29,19 @@ export function TopicFormScreen({ route }: RouteProps<'TopicForm'>): ReactElemen
   return (
     <Screen
       title={topic ? 'Edit topic' : 'New topic'}
-      footer={<Button label="Save topic" isLoading={form.isSubmitting} onPress={form.submit} />}
+      footer={
+        <>
+          <FormError message={form.formErrorMessage} />
+          <Button label="Save topic" isLoading={form.isSubmitting} onPress={form.submit} />
+        </>
+      }
     >
-      <FormError message={form.formErrorMessage} />
       <FormTextField
         control={form.control}
         name="keywordsText"
         label="Keywords"
         placeholder="heat pumps, grid batteries"
-        hint="Separate them with commas. A story needs only one of them."
+        hint="Separate with commas. A story needs just one."
         autoCapitalize="none"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('name')}

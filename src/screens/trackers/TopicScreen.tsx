@@ -27,6 +27,7 @@ function TopicFeedScreen({ topic }: { topic: Topic }): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const items = feedData.data?.items ?? [];
   const unreadItems = listUnreadItems(topic, items);
+  const openForm = (): void => openScreen('TopicForm', { topic });
 
   function markRead(readItems: readonly NewsItem[]): void {
     const itemIds = readItems.map(item => item.id);
@@ -72,6 +73,7 @@ function TopicFeedScreen({ topic }: { topic: Topic }): ReactElement {
             news={news}
             unreadItems={unreadItems}
             emptyMessage="Nothing matches so far. Try broader keywords or more sources."
+            emptyAction={{ label: 'Edit topic', variant: 'secondary', onPress: openForm }}
             onOpenItem={item => markRead([item])}
           />
         )}
@@ -80,7 +82,7 @@ function TopicFeedScreen({ topic }: { topic: Topic }): ReactElement {
         <MenuSheet
           title={getTopicTitle(topic)}
           items={[
-            { title: 'Edit topic', icon: 'pencil-outline', onPress: () => openScreen('TopicForm', { topic }) },
+            { title: 'Edit topic', icon: 'pencil-outline', onPress: openForm },
             { title: 'Delete topic', icon: 'trash-can-outline', isDestructive: true, onPress: deleteWithUndo },
           ]}
           onClose={() => setIsMenuOpen(false)}

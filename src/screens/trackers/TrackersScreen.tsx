@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import { z } from 'zod';
 import { DestinationScreen, EmptyState, ListGroup, QueryBoundary, SegmentedControl } from '../../components/common';
@@ -9,6 +9,7 @@ import { SampleDataBadge } from '../../components/trackers/SampleDataBadge';
 import { TopicRow } from '../../components/trackers/topics/TopicRow';
 import { AddSymbolSheet } from '../../components/trackers/watchlist/AddSymbolSheet';
 import { WatchlistView } from '../../components/trackers/watchlist/WatchlistView';
+import { IsInListPaneContext } from '../../context/ListPaneContext';
 import { usePreference } from '../../hooks/core/usePreference';
 import { useMarketRefresh } from '../../hooks/trackers/useMarketRefresh';
 import { useMarketSources, useTopics, useWatchlist } from '../../hooks/trackers/useTrackerQueries';
@@ -72,6 +73,7 @@ export function TrackersScreen(): ReactElement {
   const { value: kind, setValue: setKind } = usePreference(kindPreference);
   const [isAddingSymbol, setIsAddingSymbol] = useState(false);
   const refreshProps = useMarketRefresh();
+  const isInListPane = useContext(IsInListPaneContext);
   const isConfigured = useMarketSources().data?.isConfigured ?? true;
   const addButtons = {
     watchlist: { label: 'Add symbol', onPress: () => setIsAddingSymbol(true) },
@@ -82,7 +84,7 @@ export function TrackersScreen(): ReactElement {
     <DestinationScreen
       title="Trackers"
       titleAccessory={<SampleDataBadge />}
-      actions={<SearchButton />}
+      actions={!isInListPane && <SearchButton />}
       refreshControl={<RefreshControl {...refreshProps} />}
       floatingButton={isConfigured ? addButtons[kind] : undefined}
     >

@@ -26,6 +26,6 @@ export function SpeakerTurnView({ turn: { speaker, text } }: { turn: SpeakerTurn
 const styles = StyleSheet.create({
   turn: { gap: spacing.sm, paddingVertical: spacing.md },
   speaker: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
   text: { lineHeight: 25 },
 });

@@ -86,7 +86,7 @@ const useStyles = createThemedStyles(colors => ({
   period: { flexGrow: 1 },
   cell: { justifyContent: 'center', paddingHorizontal: spacing.md, borderTopWidth: 1, borderColor: colors.border },
   headerCell: { borderTopWidth: 0 },
-  valueCell: { alignItems: 'flex-end', paddingLeft: spacing.xs },
+  valueCell: { alignItems: 'flex-end', paddingLeft: 6 },
   total: { fontFamily: fonts.semibold },
   derivedMark: { position: 'absolute', right: spacing.xs },
 }));

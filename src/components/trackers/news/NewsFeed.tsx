@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import type { NewsItem, NewsList, SecurityReference } from '../../../domain/trackers/marketTypes';
@@ -11,13 +11,21 @@ import { useNewsItemSheet } from './useNewsItemSheet';
 interface NewsFeedProps {
   news: NewsList;
   emptyMessage: string;
+  emptyAction?: ComponentProps<typeof EmptyState>['action'];
   security?: SecurityReference;
   /** Turns on the unread marks. */
   unreadItems?: readonly NewsItem[];
   onOpenItem?(item: NewsItem): void;
 }
 
-export function NewsFeed({ news, emptyMessage, security, unreadItems, onOpenItem }: NewsFeedProps): ReactElement {
+export function NewsFeed({
+  news,
+  emptyMessage,
+  emptyAction,
+  security,
+  unreadItems,
+  onOpenItem,
+}: NewsFeedProps): ReactElement {
   const nowMs = useCurrentTime();
   const { openItem, sheets } = useNewsItemSheet(security);
 
@@ -32,7 +40,13 @@ export function NewsFeed({ news, emptyMessage, security, unreadItems, onOpenItem
         <Banner message={`Not up to date: ${news.failedSources.join(', ')}`} />
       )}
       {news.items.length === 0 ? (
-        <EmptyState icon="newspaper-variant-outline" tone="amber" title="No news yet" message={emptyMessage} />
+        <EmptyState
+          icon="newspaper-variant-outline"
+          tone="amber"
+          title="No news yet"
+          message={emptyMessage}
+          action={emptyAction}
+        />
       ) : (
         <ShowMore items={news.items}>
           {items => (

@@ -27,7 +27,7 @@ export function SentimentCard({ security }: { security: SecurityReference }): Re
             {trend.average === null ? 'No recent news' : describeAverageSentiment(trend.average)}
           </AppText>
         </View>
-        <SentimentBars days={trend.days} width={126} height={40} />
+        <SentimentBars days={trend.days} width={112} height={40} />
       </Touchable>
       {isSheetOpen && <SentimentSheet trendData={trendData} onClose={() => setIsSheetOpen(false)} />}
     </Card>
@@ -35,6 +35,6 @@ export function SentimentCard({ security }: { security: SecurityReference }): Re
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: 14, paddingVertical: 13 },
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 14, paddingVertical: 13 },
   texts: { flex: 1 },
 });

@@ -48,7 +48,7 @@ export function WatchlistRow({ security, isNarrow, onOpenMenu }: WatchlistRowPro
         <AppText variant="rowTitle" numberOfLines={1}>
           {security.symbol}
         </AppText>
-        <AppText variant="caption" color={isOutdated ? 'amber' : 'textSecondary'} numberOfLines={1}>
+        <AppText variant="caption" color={isOutdated ? 'amber' : 'textSecondary'} numberOfLines={1} style={styles.name}>
           {isOutdated ? formatAsOf(quote, getTime()) : security.name}
         </AppText>
       </View>
@@ -80,5 +80,7 @@ const useStyles = createThemedStyles(colors => ({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 14 },
   highlighted: { backgroundColor: colors.primaryTint },
   names: { flex: 1 },
+  // A right-to-left name stays under its symbol.
+  name: { textAlign: 'left' },
   figures: { minWidth: 84, alignItems: 'flex-end' },
 }));
