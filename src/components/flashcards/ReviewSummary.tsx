@@ -7,7 +7,8 @@ import { useToday } from '../../hooks/core/useToday';
 import { useDecks } from '../../hooks/flashcards/useFlashcardQueries';
 import { goBack } from '../../navigation/navigator';
 import type { ReviewSession } from '../../services/flashcards/reviewSession';
-import { Button, EmptyState } from '../common';
+import { Button, EmptyState, ErrorState } from '../common';
+import { CardSkeleton } from './CardSkeleton';
 import { RoundSummary } from './RoundSummary';
 import { StudyScreen } from './StudyScreen';
 
@@ -25,7 +26,18 @@ export function ReviewSummary({
   const today = useToday();
   const decksQuery = useDecks();
   // Cached counts predate this session's grades.
-  if (decksQuery.isFetching && !decksQuery.isFetchedAfterMount) return <StudyScreen title="Review" actions={actions} />;
+  const isLoading = decksQuery.isFetching && !decksQuery.isFetchedAfterMount;
+  if (isLoading || decksQuery.isError) {
+    return (
+      <StudyScreen title="Review" actions={actions}>
+        {isLoading ? (
+          <CardSkeleton />
+        ) : (
+          <ErrorState error={decksQuery.error} onRetry={() => void decksQuery.refetch()} />
+        )}
+      </StudyScreen>
+    );
+  }
 
   const decks = (decksQuery.data ?? []).filter(deck => deckName === null || deck.name === deckName);
   const dueCount = sumBy(decks, deck => deck.dueCount);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmptyState, QueryBoundary } from '../../components/common';
-import { CardView } from '../../components/flashcards/CardView';
+import { CardSkeleton } from '../../components/flashcards/CardSkeleton';
 import { QuizRound } from '../../components/flashcards/QuizRound';
 import { StudyScreen } from '../../components/flashcards/StudyScreen';
 import { useStudyRound } from '../../hooks/flashcards/useFlashcardQueries';
@@ -15,7 +15,7 @@ export function QuizScreen({ route }: RouteProps<'Quiz'>): ReactElement {
 
   return (
     <StudyScreen title="Quiz">
-      <QueryBoundary query={query} loadingState={<CardView front="" />}>
+      <QueryBoundary query={query} loadingState={<CardSkeleton />}>
         {() => (
           <EmptyState
             icon="cards-outline"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { QueryBoundary } from '../../components/common';
-import { CardView } from '../../components/flashcards/CardView';
+import { CardSkeleton } from '../../components/flashcards/CardSkeleton';
 import { ReviewRound } from '../../components/flashcards/ReviewRound';
 import { StudyScreen } from '../../components/flashcards/StudyScreen';
 import { useStudyRound } from '../../hooks/flashcards/useFlashcardQueries';
@@ -12,7 +12,7 @@ export function ReviewScreen({ route }: RouteProps<'Review'>): ReactElement {
   if (query.data) return <ReviewRound key={roundId} initialSession={query.data} onContinue={startNextRound} />;
   return (
     <StudyScreen title="Review">
-      <QueryBoundary query={query} loadingState={<CardView front="" />}>
+      <QueryBoundary query={query} loadingState={<CardSkeleton />}>
         {() => null}
       </QueryBoundary>
     </StudyScreen>
