@@ -11,7 +11,7 @@ import type { AiClient, AiMessage, TextRequest, TextResult } from './AiClient';
 import { AiError } from './AiError';
 import { SCHEMA_INSTRUCTION, type Prompt, type PromptVariables } from './definePrompt';
 import { extractJsonObject, removeThinking } from './modelOutput';
-import { estimateTokens } from './tokenBudget';
+import { approximateTokenCount } from './tokenBudget';
 
 export interface ChainOptions extends Pick<TextRequest, 'signal' | 'onText'> {
   /** Earlier turns, which go between the system and user messages. */
@@ -50,7 +50,7 @@ function convertMessage({ type, text }: BaseMessage): AiMessage {
 }
 
 function estimateMessageTokens(messages: readonly AiMessage[]): number {
-  return sumBy(messages, ({ content }) => estimateTokens(content));
+  return sumBy(messages, ({ content }) => approximateTokenCount(content));
 }
 
 /** Runs the chain of `prompt` and `callModel`. */

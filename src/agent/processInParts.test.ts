@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { processInParts } from './processInParts';
-import { estimateTokens } from './tokenBudget';
+import { approximateTokenCount } from './tokenBudget';
 
 const limits = { contextTokens: 4096, maxOutputTokens: 1024 };
 const MAX_PART_TOKENS = 60;
@@ -22,7 +22,9 @@ function expectForAllTexts(checkParts: (parts: string[], text: string) => void) 
 it('loses no text', () => expectForAllTexts((parts, text) => expect(parts.join('')).toBe(text)));
 
 it('keeps every part within the limit', () =>
-  expectForAllTexts(parts => expect(Math.max(...parts.map(estimateTokens))).toBeLessThanOrEqual(MAX_PART_TOKENS)));
+  expectForAllTexts(parts =>
+    expect(Math.max(...parts.map(approximateTokenCount))).toBeLessThanOrEqual(MAX_PART_TOKENS),
+  ));
 
 it('does not split a surrogate pair', async () => {
   const parts = await splitText(`a${'😀'.repeat(200)}`);

@@ -1,7 +1,7 @@
 import { deriveId } from '../domain/records/recordIds';
 import { findSplitIndex } from '../domain/text/findSplitIndex';
 import { AiError } from './AiError';
-import { BYTES_PER_TOKEN, estimateTokens, getInputTokenBudget, type ModelLimits } from './tokenBudget';
+import { BYTES_PER_TOKEN, approximateTokenCount, getInputTokenBudget, type ModelLimits } from './tokenBudget';
 
 export interface TextPart {
   text: string;
@@ -23,7 +23,7 @@ const MIN_PART_TOKENS = 50;
 /** Returns the length of the first part of `text`, which has at most `maxTokens`. */
 function findPartLength(text: string, maxTokens: number): number {
   let length = Math.min(text.length, maxTokens * BYTES_PER_TOKEN);
-  while (estimateTokens(text.slice(0, length)) > maxTokens) length = Math.floor(length * 0.9);
+  while (approximateTokenCount(text.slice(0, length)) > maxTokens) length = Math.floor(length * 0.9);
   return findSplitIndex(text, length);
 }
 

@@ -9,7 +9,7 @@ export const BYTES_PER_TOKEN = 3;
 /** Covers a prompt's instructions and its JSON schema. */
 const PROMPT_OVERHEAD_TOKENS = 800;
 
-export function estimateTokens(text: string): number {
+export function approximateTokenCount(text: string): number {
   return Math.ceil(getByteLength(text) / BYTES_PER_TOKEN);
 }
 
@@ -25,6 +25,6 @@ export function takeWithinBudget<Item>(
   getText: (item: Item) => string,
 ): Item[] {
   let tokenCount = 0;
-  const overflowIndex = items.findIndex(item => (tokenCount += estimateTokens(getText(item))) > tokenBudget);
+  const overflowIndex = items.findIndex(item => (tokenCount += approximateTokenCount(getText(item))) > tokenBudget);
   return items.slice(0, overflowIndex === -1 ? undefined : overflowIndex);
 }

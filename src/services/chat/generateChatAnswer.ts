@@ -4,7 +4,7 @@ import { AiError } from '../../agent/AiError';
 import { generateText } from '../../agent/chains';
 import { formatPassages, selectPassages } from '../../agent/formatPassages';
 import { chatPrompt, NO_ANSWER_MARKER } from '../../agent/prompts/chatPrompt';
-import { estimateTokens, getInputTokenBudget, takeWithinBudget } from '../../agent/tokenBudget';
+import { approximateTokenCount, getInputTokenBudget, takeWithinBudget } from '../../agent/tokenBudget';
 import { removeCitations, removeImages, resolveCitations } from '../../domain/ai/citations';
 import type { ChatAnswer, ChatSettings } from '../../domain/chat/chatMessages';
 import type { ChatMessage } from '../../domain/records/recordTypes';
@@ -60,9 +60,9 @@ export async function generateChatAnswer(workspace: Workspace, request: AnswerRe
   if (retrievedPassages.length === 0) return notFoundAnswer;
 
   const roleInstructions = (await findRole(workspace.database, settings.roleId))?.instructions ?? '';
-  const tokenBudget = getInputTokenBudget(client) - estimateTokens(question + roleInstructions);
+  const tokenBudget = getInputTokenBudget(client) - approximateTokenCount(question + roleInstructions);
   const history = buildHistory(earlierMessages, tokenBudget * MAX_HISTORY_SHARE);
-  const historyTokens = sumBy(history, ({ content }) => estimateTokens(content));
+  const historyTokens = sumBy(history, ({ content }) => approximateTokenCount(content));
   const readSources = await addExcerpts(workspace, selectPassages(retrievedPassages, tokenBudget - historyTokens));
   if (readSources.length === 0) throw new AiError('input_too_long');
 

@@ -5,7 +5,7 @@ import { generateText } from '../../agent/chains';
 import { wrapAsData } from '../../agent/definePrompt';
 import { processInParts, type TextPart } from '../../agent/processInParts';
 import { condensePrompt } from '../../agent/prompts/condensePrompt';
-import { estimateTokens, getInputTokenBudget } from '../../agent/tokenBudget';
+import { approximateTokenCount, getInputTokenBudget } from '../../agent/tokenBudget';
 import type { JobContext } from './JobDefinition';
 
 interface CondenseOptions {
@@ -44,9 +44,9 @@ export async function condenseToFit(
     );
   }
 
-  while (estimateTokens(currentText) > tokenBudget) {
+  while (approximateTokenCount(currentText) > tokenBudget) {
     const notes = (await processInParts(client, currentText, condensePart)).join('\n\n');
-    if (estimateTokens(notes) >= estimateTokens(currentText)) throw new AiError('input_too_long');
+    if (approximateTokenCount(notes) >= approximateTokenCount(currentText)) throw new AiError('input_too_long');
     currentText = notes;
   }
   return currentText;

@@ -2,7 +2,12 @@ import { sortBy } from 'es-toolkit';
 import { AiError, type AiErrorCode } from '../../agent/AiError';
 import { wrapAsData } from '../../agent/definePrompt';
 import { splitIntoParts } from '../../agent/processInParts';
-import { estimateTokens, getInputTokenBudget, takeWithinBudget, type ModelLimits } from '../../agent/tokenBudget';
+import {
+  approximateTokenCount,
+  getInputTokenBudget,
+  takeWithinBudget,
+  type ModelLimits,
+} from '../../agent/tokenBudget';
 import { ApiError } from '../../api/apiErrors';
 import { fetchWebArticle } from '../../api/webApi';
 import type { WebLink } from '../../domain/research/webSources';
@@ -46,7 +51,7 @@ function selectSections(limits: ModelLimits, text: string, query: string): strin
     ...part,
     rank: -countMatchedWords(part.text, terms),
   }));
-  const tokenBudget = Math.min(getInputTokenBudget(limits) - estimateTokens(query), MAX_PROMPT_TOKENS);
+  const tokenBudget = Math.min(getInputTokenBudget(limits) - approximateTokenCount(query), MAX_PROMPT_TOKENS);
   const bestSections = takeWithinBudget(sortBy(sections, ['rank']), tokenBudget, section => section.text);
   return sortBy(bestSections, ['index'])
     .map(section => section.text.trim())

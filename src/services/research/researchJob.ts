@@ -5,7 +5,7 @@ import { AiError } from '../../agent/AiError';
 import { generateObject, generateText } from '../../agent/chains';
 import { formatPassages, selectPassages } from '../../agent/formatPassages';
 import { researchGapsPrompt, researchPlanPrompt, researchReportPrompt } from '../../agent/prompts/researchPrompts';
-import { estimateTokens, getInputTokenBudget } from '../../agent/tokenBudget';
+import { approximateTokenCount, getInputTokenBudget } from '../../agent/tokenBudget';
 import { deriveResultPageId } from '../../domain/jobs/deriveResultPageId';
 import { formatReport } from '../../domain/research/formatReport';
 import { researchInputSchema, researchPlanSchema } from '../../domain/research/researchSteps';
@@ -27,7 +27,7 @@ function normalizeQuestions(questions: readonly string[]): string[] {
 
 function fitPassages(client: AiClient, passages: readonly WebPassage[], questions: string): PromptPassage[] {
   const promptPassages = passages.map(source => ({ ...source, pageTitle: source.title, text: source.passage }));
-  return selectPassages(promptPassages, getInputTokenBudget(client) - estimateTokens(questions));
+  return selectPassages(promptPassages, getInputTokenBudget(client) - approximateTokenCount(questions));
 }
 
 async function planQuestions({ runStep, getAiClient, signal }: JobContext, question: string): Promise<string[]> {

@@ -3,7 +3,7 @@ import { AiError } from '../../agent/AiError';
 import { generateText } from '../../agent/chains';
 import { formatPassages, selectPassages } from '../../agent/formatPassages';
 import { synthesisPrompt } from '../../agent/prompts/synthesisPrompt';
-import { estimateTokens, getInputTokenBudget } from '../../agent/tokenBudget';
+import { approximateTokenCount, getInputTokenBudget } from '../../agent/tokenBudget';
 import { removeImages, resolveCitations } from '../../domain/ai/citations';
 import { noteSourceSchema } from '../../domain/chat/chatMessages';
 import { UserFacingError } from '../../domain/errors';
@@ -25,7 +25,7 @@ async function writeDraft(context: JobContext, concept: string): Promise<z.infer
   if (!retrieval.isRelevant) throw new UserFacingError(`Your notes don’t mention “${concept}” yet.`);
 
   const relevantPassages = retrieval.passages.filter(({ isRelevant }) => isRelevant);
-  const tokenBudget = getInputTokenBudget(client) - estimateTokens(concept);
+  const tokenBudget = getInputTokenBudget(client) - approximateTokenCount(concept);
   const sources = await addExcerpts(workspace, selectPassages(relevantPassages, tokenBudget));
   const output = await generateText(
     client,

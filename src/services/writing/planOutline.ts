@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { generateObject } from '../../agent/chains';
 import { outlinePrompt } from '../../agent/prompts/writingPrompts';
-import { estimateTokens, getInputTokenBudget } from '../../agent/tokenBudget';
+import { approximateTokenCount, getInputTokenBudget } from '../../agent/tokenBudget';
 import { removeUnknownUrls } from '../../domain/ai/removeUnknownUrls';
 import { createId } from '../../domain/records/recordIds';
 import { truncateToLine } from '../../domain/text/truncateToLine';
@@ -30,7 +30,7 @@ async function generateOutline(context: JobContext, project: Project): Promise<O
   const sourcePassages = await retrieveSourcePassages(context, project, `${project.title} ${project.brief}`);
   const variables = {
     brief,
-    passages: formatSourcePassages(sourcePassages, getInputTokenBudget(client) - estimateTokens(brief)),
+    passages: formatSourcePassages(sourcePassages, getInputTokenBudget(client) - approximateTokenCount(brief)),
     chapterCount: Math.min(
       suggestChapterCount(project.targetWordCount),
       Math.floor(client.maxOutputTokens / TOKENS_PER_CHAPTER),

@@ -1,6 +1,6 @@
 import { wrapAsData } from '../../agent/definePrompt';
 import { formatPassages, selectPassages } from '../../agent/formatPassages';
-import { estimateTokens, takeWithinBudget } from '../../agent/tokenBudget';
+import { approximateTokenCount, takeWithinBudget } from '../../agent/tokenBudget';
 import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
 import { truncateToLine } from '../../domain/text/truncateToLine';
 import type { OutlineChapter } from '../../domain/writing/outline';
@@ -74,11 +74,13 @@ export function formatSourcePassages(passages: readonly RetrievedPassage[], toke
 /** Fits `material` in `tokenBudget`. The brief stays whole, and the latest summaries take precedence. */
 export function formatBackground(material: ChapterMaterial, tokenBudget: number): string {
   const { brief, outlineLines, earlierSummaries, passages } = material;
-  const freeTokens = Math.min(tokenBudget, MAX_BACKGROUND_TOKENS) - estimateTokens(brief);
+  const freeTokens = Math.min(tokenBudget, MAX_BACKGROUND_TOKENS) - approximateTokenCount(brief);
   const sectionTokens = freeTokens * SECTION_SHARE;
   // One estimate of all lines is much cheaper than one for each, and they usually fit.
   const fitLines = (lines: string[]): string[] =>
-    estimateTokens(lines.join('\n')) <= sectionTokens ? lines : takeWithinBudget(lines, sectionTokens, line => line);
+    approximateTokenCount(lines.join('\n')) <= sectionTokens
+      ? lines
+      : takeWithinBudget(lines, sectionTokens, line => line);
 
   const outline = wrapAsData('outline', fitLines(outlineLines).join('\n'));
   const earlier = wrapAsData(
@@ -87,6 +89,6 @@ export function formatBackground(material: ChapterMaterial, tokenBudget: number)
       .reverse()
       .join('\n'),
   );
-  const notes = formatSourcePassages(passages, freeTokens - estimateTokens(outline + earlier));
+  const notes = formatSourcePassages(passages, freeTokens - approximateTokenCount(outline + earlier));
   return [brief, outline, earlier, notes].join('\n\n');
 }
