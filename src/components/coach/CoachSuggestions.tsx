@@ -18,7 +18,7 @@ export function CoachSuggestions({ coach }: { coach: Coach }): ReactElement {
       <SetUpAiBanner message="Suggestions need AI." />
       <AiTaskStatus task={task} label="Reading your text" />
       {task.state.status === 'done' && suggestions.length === 0 && (
-        <Banner tone="green" icon="check-circle-outline" message="No suggestions left from this check." />
+        <Banner tone="green" icon="check-circle-outline" message="No suggestions left to review." />
       )}
       {suggestions.length > 0 && <GroupLabel>{formatCount(suggestions.length, 'suggestion')}</GroupLabel>}
       {suggestions.slice(0, MAX_VISIBLE_SUGGESTION_COUNT).map(suggestion => (

@@ -1,9 +1,9 @@
 import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
-import { fonts, spacing, type Tone } from '../../constants/theme';
-import { createThemedStyles } from '../../context/ThemeContext';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type Tone } from '../../constants/theme';
 import { getSpanEnd, type Suggestion } from '../../domain/coach/suggestions';
+import { EditPreview } from '../ai/EditPreview';
 import { AppText, Badge, Button, ButtonRow, Card } from '../common';
 
 interface SuggestionCardProps {
@@ -34,10 +34,7 @@ function getContext(suggestion: Suggestion): { before: string; after: string } {
 }
 
 export function SuggestionCard({ suggestion, onAccept, onDismiss }: SuggestionCardProps): ReactElement {
-  const styles = useStyles();
   const { kind, original, replacement, reason } = suggestion;
-  const { before, after } = getContext(suggestion);
-  const description = replacement === '' ? `Remove “${original}”` : `Replace “${original}” with “${replacement}”`;
 
   return (
     <Card>
@@ -47,15 +44,7 @@ export function SuggestionCard({ suggestion, onAccept, onDismiss }: SuggestionCa
           {reason}
         </AppText>
       </View>
-      <View accessible role="group" aria-label={description}>
-        <AppText style={styles.passage}>
-          {before}
-          <Text style={styles.original}>{original}</Text>
-          {replacement !== '' && ' '}
-          <Text style={styles.replacement}>{replacement}</Text>
-          {after}
-        </AppText>
-      </View>
+      <EditPreview original={original} replacement={replacement} {...getContext(suggestion)} />
       <ButtonRow>
         <Button isCompact variant="plain" label="Dismiss" onPress={onDismiss} />
         <Button isCompact variant="secondary" icon="check" label="Accept" onPress={onAccept} />
@@ -64,10 +53,7 @@ export function SuggestionCard({ suggestion, onAccept, onDismiss }: SuggestionCa
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   reason: { flex: 1 },
-  passage: { lineHeight: 25 },
-  original: { color: colors.rose, backgroundColor: colors.roseTint, textDecorationLine: 'line-through' },
-  replacement: { color: colors.green, backgroundColor: colors.greenTint, fontFamily: fonts.medium },
-}));
+});

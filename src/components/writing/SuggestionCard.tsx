@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { radius, spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../context/ThemeContext';
+import { StyleSheet, View } from 'react-native';
 import { getInlinePlainText } from '../../domain/inline/parseInline';
 import { openPage } from '../../navigation/navigator';
 import type { LocatedSuggestion } from '../../services/writing/suggestionCommands';
+import { EditPreview } from '../ai/EditPreview';
 import { AppText, Button, ButtonRow, Card, IconButton } from '../common';
 
 interface SuggestionCardProps {
@@ -14,7 +13,6 @@ interface SuggestionCardProps {
 }
 
 export function SuggestionCard({ suggestion, onAccept, onReject }: SuggestionCardProps): ReactElement {
-  const styles = useStyles();
   const { page, blockId, reason, isOutdated } = suggestion;
   const original = getInlinePlainText(suggestion.original);
   const replacement = getInlinePlainText(suggestion.replacement);
@@ -37,44 +35,21 @@ export function SuggestionCard({ suggestion, onAccept, onReject }: SuggestionCar
           />
         )}
       </View>
-      <View style={styles.versions}>
-        <AppText
-          aria-label={`Now: ${original}`}
-          variant="secondary"
-          color="rose"
-          style={[styles.version, styles.original]}
-        >
-          {original}
-        </AppText>
-        {replacement !== '' && (
-          <AppText
-            aria-label={`Suggested: ${replacement}`}
-            variant="secondary"
-            color="green"
-            style={[styles.version, styles.replacement]}
-          >
-            {replacement}
-          </AppText>
-        )}
-      </View>
+      <EditPreview original={original} replacement={replacement} />
       {isOutdated && (
         <AppText variant="caption" color="amber">
-          You’ve changed this passage since, so your wording stays.
+          This passage has changed since, so your wording stays.
         </AppText>
       )}
       <ButtonRow>
-        <Button isCompact variant="secondary" label={isOutdated ? 'Dismiss' : 'Reject'} onPress={onReject} />
-        {!isOutdated && <Button isCompact label="Accept" onPress={onAccept} />}
+        <Button isCompact variant="plain" label={isOutdated ? 'Dismiss' : 'Reject'} onPress={onReject} />
+        {!isOutdated && <Button isCompact variant="secondary" icon="check" label="Accept" onPress={onAccept} />}
       </ButtonRow>
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   headings: { flex: 1 },
-  versions: { overflow: 'hidden', borderRadius: radius.tile },
-  version: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  original: { backgroundColor: colors.roseTint, textDecorationLine: 'line-through' },
-  replacement: { backgroundColor: colors.greenTint },
-}));
+});

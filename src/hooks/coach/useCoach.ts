@@ -44,10 +44,15 @@ export function useCoach(segments: readonly TextSegment[], applyEdit: ApplyEdit)
   function acceptSuggestion(suggestion: Suggestion): void {
     dismissSuggestion(suggestion);
     runUndoable('Suggestion applied', async workspace => {
-      const inverse = await applyEdit(workspace, suggestion);
-      return async () => {
-        await applyEdit(workspace, inverse);
-      };
+      try {
+        const inverse = await applyEdit(workspace, suggestion);
+        return async () => {
+          await applyEdit(workspace, inverse);
+        };
+      } catch (error) {
+        setStoredSuggestions(current => [suggestion, ...current]);
+        throw error;
+      }
     });
   }
 
