@@ -5,7 +5,7 @@ import type { Job } from '../../domain/records/recordTypes';
 import { readWritingInput } from '../../domain/writing/writingTasks';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { openPage, openScreen } from '../../navigation/navigator';
-import { cancelJob, retryJob, takeOverJob } from '../../services/jobs/jobCommands';
+import { cancelJob, retryJob, setJobOvernight, takeOverJob } from '../../services/jobs/jobCommands';
 import { useAiFixAction } from '../ai/useAiFixAction';
 import { Button, ButtonRow, type ButtonProps } from '../common';
 
@@ -21,15 +21,19 @@ function useJobActions(job: Job): ButtonProps[] {
 
   if (isJobActive(job)) {
     const cancelAction = buildAction('Cancel', cancelJob);
-    return job.deviceId === deviceId ? [cancelAction] : [cancelAction, buildAction('Run here', takeOverJob)];
+    if (job.deviceId !== deviceId) return [cancelAction, buildAction('Run here', takeOverJob)];
+    if (job.status !== 'waiting') return [cancelAction];
+    const runNowAction = buildAction('Run now', (workspace, jobId) => setJobOvernight(workspace, jobId, false));
+    return [cancelAction, { ...runNowAction, variant: 'primary', icon: 'play' }];
   }
   if (canRetryJob(job)) {
     const retryAction = buildAction(job.status === 'failed' ? 'Retry' : 'Resume', retryJob);
     return fixAction ? [retryAction, { ...fixAction, variant: 'primary' }] : [retryAction];
   }
   const projectId = readWritingInput(job)?.projectId;
-  if (projectId) return [{ label: 'Open project', onPress: () => openScreen('WritingProject', { projectId }) }];
-  return resultPageId ? [{ label: 'Open page', onPress: () => openPage(resultPageId) }] : [];
+  if (projectId)
+    return [{ variant: 'primary', label: 'Open project', onPress: () => openScreen('WritingProject', { projectId }) }];
+  return resultPageId ? [{ variant: 'primary', label: 'Open page', onPress: () => openPage(resultPageId) }] : [];
 }
 
 export function JobActions({ job }: { job: Job }): ReactElement | null {

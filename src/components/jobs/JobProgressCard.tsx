@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWorkspace } from '../../context/WorkspaceContext';
-import { isJobActive } from '../../domain/jobs/jobStatus';
 import type { Job } from '../../domain/records/recordTypes';
-import { useObservable } from '../../hooks/core/useObservable';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { useIsJobStalled } from '../../hooks/jobs/useJobs';
 import { getJobRunner } from '../../services/jobs/JobRunner';
 import { Banner, Card } from '../common';
 import { JobActions } from './JobActions';
@@ -20,12 +18,8 @@ interface JobProgressCardProps {
 }
 
 export function JobProgressCard({ job, detail, hasActions = true, children }: JobProgressCardProps): ReactElement {
-  const workspace = useWorkspace();
   const runOperation = useRunOperation();
-  const runner = getJobRunner(workspace);
-  const isStalled =
-    useObservable(runner.isStalled, state => state) && isJobActive(job) && job.deviceId === workspace.deviceId;
-
+  const isStalled = useIsJobStalled(job);
   return (
     <Card>
       <JobStatusView job={job} detail={detail} />
@@ -33,7 +27,7 @@ export function JobProgressCard({ job, detail, hasActions = true, children }: Jo
         <Banner
           tone="rose"
           message="Progress can’t be saved. Check that this device has free space."
-          action={{ label: 'Retry', onPress: () => runOperation(() => runner.changeJobs()) }}
+          action={{ label: 'Retry', onPress: () => runOperation(workspace => getJobRunner(workspace).changeJobs()) }}
         />
       )}
       {children}

@@ -50,9 +50,11 @@ export function StepsCard({ title, steps, isInitiallyExpanded = true }: StepsCar
         <AppText variant="rowTitle" style={styles.fill}>
           {title}
         </AppText>
-        <AppText variant="caption" color="textSecondary" isNumeric>
-          {doneCount} done
-        </AppText>
+        {doneCount > 0 && (
+          <AppText variant="caption" color="textSecondary" isNumeric>
+            {doneCount} done
+          </AppText>
+        )}
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />
       </Touchable>
       {isExpanded && (

@@ -1,5 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { isJobActive } from '../../domain/jobs/jobStatus';
 import type { Job } from '../../domain/records/recordTypes';
+import { getJobRunner } from '../../services/jobs/JobRunner';
 import {
   listActiveJobs,
   listCompletedSteps,
@@ -8,6 +11,7 @@ import {
   type JobFilter,
 } from '../../storage/jobs/jobRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
+import { useObservable } from '../core/useObservable';
 import { useReplicaQuery } from '../core/useReplicaQuery';
 
 /** The data is null when `jobId` is null or the job was removed. */
@@ -44,4 +48,11 @@ export function useCompletedSteps(jobId: string): UseQueryResult<CompletedStep[]
     read: ({ database }) => listCompletedSteps(database, jobId),
     dependsOn: change => change.entity === 'jobCheckpoint' && change.record.jobId === jobId,
   });
+}
+
+/** True when `job` is active on this device and its progress cannot be stored. */
+export function useIsJobStalled(job: Job): boolean {
+  const workspace = useWorkspace();
+  const isRunnerStalled = useObservable(getJobRunner(workspace).isStalled, isStalled => isStalled);
+  return isRunnerStalled && isJobActive(job) && job.deviceId === workspace.deviceId;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, EmptyState, ListGroup, ListRow, QueryBoundary, Screen } from '../../components/common';
+import { EmptyState, ListGroup, ListRow, QueryBoundary, Screen } from '../../components/common';
 import { JobProgressCard } from '../../components/jobs/JobProgressCard';
 import { JobStepsCard } from '../../components/jobs/JobStepsCard';
 import { jobTypes } from '../../constants/jobTypes';
@@ -7,25 +7,22 @@ import { formatRelativeTime } from '../../domain/dates/formatDates';
 import { isJobActive } from '../../domain/jobs/jobStatus';
 import type { Job } from '../../domain/records/recordTypes';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
-import { useJob } from '../../hooks/jobs/useJobs';
+import { useIsJobStalled, useJob } from '../../hooks/jobs/useJobs';
 import { goBack } from '../../navigation/navigator';
 import type { RouteProps } from '../../navigation/routeTypes';
-import { removeJob, setJobOvernight } from '../../services/jobs/jobCommands';
+import { removeJob } from '../../services/jobs/jobCommands';
 
 function JobDetails({ job }: { job: Job }): ReactElement {
   const runOperation = useRunOperation();
+  const isStalled = useIsJobStalled(job);
   return (
     <>
-      <JobProgressCard job={job} />
-      {job.status === 'waiting' && (
-        <Button
-          icon="play"
-          label="Run now"
-          onPress={() => runOperation(workspace => setJobOvernight(workspace, job.id, false))}
-        />
-      )}
+      <JobProgressCard job={job} detail={formatRelativeTime(job.updatedAt)} />
       <JobStepsCard job={job} />
-      {job.status === 'running' && (
+      {job.status === 'waiting' && (
+        <EmptyState title="Set for tonight" message="It runs while its device is plugged in and on Wi-Fi." />
+      )}
+      {job.status === 'running' && !isStalled && (
         <EmptyState title="On it" message="You can leave this screen. Every finished step is saved." />
       )}
       {!isJobActive(job) && (
@@ -47,10 +44,7 @@ export function JobScreen({ route }: RouteProps<'Job'>): ReactElement {
   const job = jobQuery.data;
 
   return (
-    <Screen
-      title={job ? jobTypes[job.type].label : 'Job'}
-      subtitle={job?.createdAt ? formatRelativeTime(job.createdAt) : undefined}
-    >
+    <Screen title={job?.title ?? 'Job'} subtitle={job ? jobTypes[job.type].label : undefined}>
       <QueryBoundary query={jobQuery}>
         {loadedJob =>
           loadedJob ? (

@@ -4,6 +4,7 @@ import { JobRow } from '../../components/jobs/JobRow';
 import { isJobActive } from '../../domain/jobs/jobStatus';
 import type { Job } from '../../domain/records/recordTypes';
 import { useJobs } from '../../hooks/jobs/useJobs';
+import { openScreen } from '../../navigation/navigator';
 
 const tabs = [
   { value: 'all', label: 'All' },
@@ -35,6 +36,7 @@ export function JobsScreen(): ReactElement {
             <EmptyState
               title={emptyTitle}
               message="Start a summary, some research or a writing run, and follow its progress here."
+              action={{ label: 'Summarize a page', onPress: () => openScreen('Summarizer') }}
             />
           )
         }

@@ -15,6 +15,8 @@ import { formatBlocksAsMarkdown } from '../pages/markdownPages';
 import type { Workspace } from '../workspace/Workspace';
 
 const READING_PROGRESS_SHARE = 0.8;
+/** The progress during the only call for a page that fits one prompt. */
+const SINGLE_CALL_PROGRESS = 0.3;
 
 const inputSchema = z.object({ pageId: z.string(), blockId: z.string() });
 
@@ -31,13 +33,14 @@ export const summaryJob = defineJob(inputSchema, async (context, { pageId, block
   if (source.trim() === '') throw new UserFacingError('This page has no text to summarize yet.');
   const sourceFingerprint = getFingerprint(source);
 
-  const pageText = await condenseToFit(context, await readPageText(workspace, pageId), {
+  const fullText = await readPageText(workspace, pageId);
+  const pageText = await condenseToFit(context, fullText, {
     key: 'read',
     purpose: 'a short summary of the whole document',
     onProgress: fraction => setProgress(fraction * READING_PROGRESS_SHARE),
   });
 
-  setProgress(READING_PROGRESS_SHARE);
+  setProgress(pageText === fullText ? SINGLE_CALL_PROGRESS : READING_PROGRESS_SHARE);
   const text = await runStep(`write:${sourceFingerprint}`, 'Writing the summary', z.string(), async () =>
     removeImages(
       await generateText(await getAiClient(), summaryPrompt, { page: wrapAsData('page', pageText) }, { signal }),
