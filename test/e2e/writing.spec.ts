@@ -53,7 +53,7 @@ test('a project goes from a brief to a shared manuscript', async ({ device }) =>
   await waitForJobResult(device.getText('Next: the editing pass'));
   await device.pressButton('Run now');
   await device.pressButton('Review 2 suggestions');
-  await device.pressButton('Accept');
+  await device.pressButton(/^Accept$/);
   await expect(device.getText('1 suggestion left')).toBeVisible();
   await device.pressButton('Reject all');
   await device.pressButton('Back to project');

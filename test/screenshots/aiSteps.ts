@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import type { Device } from '../e2e/Device';
 import { captureWhenShown } from './captureScreen';
 
@@ -11,4 +12,8 @@ export async function captureFailedSave(device: Device, buttonName: string, name
   await device.pressButton(buttonName);
   await captureWhenShown(device, /space/, name);
   await device.setSwitch('Disk full', false);
+}
+
+export function waitForToastToHide(device: Device) {
+  return expect(device.getButton(/^Undo$/)).toBeHidden();
 }

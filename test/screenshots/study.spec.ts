@@ -4,7 +4,7 @@ import { formatCalendarDay } from '../../src/domain/dates/formatDates';
 import { connectProvider, enableOnDeviceAi, expect, test } from '../e2e/aiFixtures';
 import type { Device } from '../e2e/Device';
 import { buildCardChanges } from '../support/flashcards';
-import { captureFailedSave, chooseOption } from './aiSteps';
+import { captureFailedSave, chooseOption, waitForToastToHide } from './aiSteps';
 import { captureReadStates, captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
 
 const NOTES = [
@@ -78,6 +78,7 @@ test('decks and cards', async ({ device }) => {
   await captureWhenShown(device, 'Rename deck', 'flashcards/deck-rename');
   await device.pressButton('Save');
   await device.pressButton('Where do dendrites grow');
+  await waitForToastToHide(device);
   await captureWhenShown(device, 'Preview', 'flashcards/card-editor');
   await device.pressButton('Deck Solid-state cells');
   await captureWhenShown(device, 'Choose a deck', 'flashcards/deck-picker');
@@ -115,7 +116,7 @@ test('review and quiz', async ({ device }) => {
   await addDecks(device);
   await captureReadStates(device, 'flashcards/review', () => device.openScreen('Review', { deckName: 'Batteries' }));
   await captureWhenShown(device, '1 of 2', 'flashcards/review-question');
-  await device.pressButton('Show answer');
+  await device.getText('Where do dendrites grow').click();
   await captureAllWidthsWhenShown(device, 'How well did you remember?', 'flashcards/review-answer');
   await device.pressButton('0 Blank');
   await device.pressButton('Undo last grade');
@@ -250,6 +251,7 @@ test('coach', async ({ device }) => {
   await device.pressButton('Accept');
   await device.pressButton('Open page');
   await captureWhenShown(device, /dry rooms because sulfides/, 'coach/page-edited');
+  await waitForToastToHide(device);
   await device.openScreen('PageCoach', { pageId: (await device.addPage({ title: 'Blank' })).pageId });
   await captureWhenShown(device, 'Nothing to check yet', 'coach/page-empty');
 });

@@ -13,7 +13,7 @@ import {
   waitForJobResult,
 } from '../e2e/writingSteps';
 import { buildPageChanges } from '../support/records';
-import { captureFailedSave } from './aiSteps';
+import { captureFailedSave, waitForToastToHide } from './aiSteps';
 import { captureReadStates, captureScreen, captureScreenAtAllWidths } from './captureScreen';
 
 async function captureJobResult(device: Device, text: string | RegExp, name: string) {
@@ -75,6 +75,7 @@ test('the sample project, from an overnight run to the finished text', async ({ 
   await device.setSwitch('Restrict background work', true);
   await device.setSwitch('Deny permissions', true);
   await device.setSwitch('Airplane mode', true);
+  await captureJobResult(device, /offline/i, 'writing/list-offline');
   await device.pressButton('The Long Night');
   await captureJobResult(device, 'Turn off battery optimisation', 'writing/project-denied-offline');
   await device.setSwitch('Airplane mode', false);
@@ -103,6 +104,7 @@ test('the sample project, from an overnight run to the finished text', async ({ 
   await device.pressButton('Accept all');
   await captureJobResult(device, 'All reviewed', 'writing/suggestions-empty');
   await device.pressButton('Back to project');
+  await waitForToastToHide(device);
   await captureJobResult(device, 'Finished', 'writing/project-done');
   await device.pressButton('Edit brief');
   await device.getText('Sub-pages and nested tags').scrollIntoViewIfNeeded();
@@ -110,6 +112,7 @@ test('the sample project, from an overnight run to the finished text', async ({ 
   await device.pressButton('Role');
   await captureJobResult(device, 'Storyteller', 'roles/picker');
   await device.pressButton('Close');
+  await device.getField('Tone').fill('Warm');
   await captureFailedSave(device, 'Save brief', 'writing/brief-save-failed');
 });
 
@@ -161,8 +164,10 @@ test('a large project with a conflict, a deleted chapter and an outdated suggest
   await device.pressButton('Review 1 suggestion');
   await captureJobResult(device, 'your wording stays', 'writing/suggestions-outdated');
   await device.pressButton('Back');
-  await device.pressButton('Use other');
-  await captureJobResult(device, 'Outline updated', 'writing/project-large');
+  await device.pressButton('Keep current');
+  await expect(device.getText('Outline edited on two devices')).toBeHidden();
+  await waitForToastToHide(device);
+  await captureScreen(device, 'writing/project-large');
   await device.commitChanges([deleteRecord('page', pageId)]);
   await captureJobResult(device, 'This project was deleted', 'writing/project-deleted');
 });
@@ -216,7 +221,13 @@ test('Ground this', async ({ device }) => {
 
   await captureSheet(BATTERY_CLAIM, 'This tool needs AI', 'research/ground-no-ai');
   await enableOnDeviceAi(device);
-  await captureSheet(BATTERY_CLAIM, /^Checked \d pages/, 'research/ground');
+  await groundClaim(device, BATTERY_CLAIM);
+  await waitForJobResult(device.getText(/^Checked \d pages/));
+  await device.pressButton(/^How grid batteries/);
+  await captureScreenAtAllWidths(device, 'research/ground');
+  await device.pressButton('Add 1 footnote');
+  await expect(device.page.getByRole('dialog')).toBeHidden();
+  await captureJobResult(device, 'How grid batteries', 'research/ground-cited');
   await captureSheet('Otters juggle pebbles.', 'No sources found', 'research/ground-empty');
   await device.setSwitch('Slow AI', true);
   await captureSheet(BATTERY_CLAIM, /^Reading \d pages/, 'research/ground-loading');

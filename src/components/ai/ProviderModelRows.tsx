@@ -12,7 +12,7 @@ const CONTEXT_SIZE_OPTIONS = [4096, 8192, 16_384, 32_768, 65_536, 131_072];
 
 const modelRows = {
   text: { field: 'modelId', title: 'Text', icon: 'text', tone: 'violet' },
-  embedding: { field: 'embeddingModelId', title: 'Embeddings', icon: 'graph-outline', tone: 'teal' },
+  embedding: { field: 'embeddingModelId', title: 'Search by meaning', icon: 'graph-outline', tone: 'teal' },
   transcription: { field: 'transcriptionModelId', title: 'Speech', icon: 'microphone-outline', tone: 'rose' },
 } as const;
 
@@ -35,7 +35,14 @@ export function ProviderModelRows({ providerId, form }: { providerId: ProviderId
     const { field, ...rowProps } = modelRows[kind];
     if (!isOffered) return <ListRow {...rowProps} value="Not offered" />;
     const openPicker = (): void => submitSetup(setup => setPicker({ kind, setup }));
-    return <ListRow {...rowProps} value={settings[field] ?? 'Choose'} onPress={openPicker} />;
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={settings[field]}
+        value={settings[field] ? undefined : 'Choose'}
+        onPress={openPicker}
+      />
+    );
   }
 
   return (
@@ -58,7 +65,7 @@ export function ProviderModelRows({ providerId, form }: { providerId: ProviderId
       {picker && (
         <ModelPickerSheet
           {...picker}
-          title={`${modelRows[picker.kind].title} model`}
+          title={`Model for ${modelRows[picker.kind].title.toLowerCase()}`}
           selectedModelId={settings[modelRows[picker.kind].field]}
           onSelect={(model, allModels) => selectModel(picker.kind, model, allModels)}
           onClose={() => setPicker(null)}

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { Pressable, StyleSheet, type ScrollView } from 'react-native';
 import type { Grade } from '../../domain/flashcards/scheduleReview';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { gradeCard, undoReview, type ReviewSession } from '../../services/flashcards/reviewSession';
@@ -22,6 +22,10 @@ export function ReviewRound({ initialSession, onContinue }: ReviewRoundProps): R
   const [{ session, isRevealed }, setState] = useState({ session: initialSession, isRevealed: false });
   const scrollRef = useRef<ScrollView>(null);
   const { currentCard: card, reviews, cardCount } = session;
+
+  function revealAnswer(): void {
+    if (!isRevealed) setState({ session, isRevealed: true });
+  }
 
   function saveGrade(grade: Grade): void {
     runOperation(async workspace => {
@@ -49,16 +53,22 @@ export function ReviewRound({ initialSession, onContinue }: ReviewRoundProps): R
         isRevealed ? (
           <GradeButtons schedule={card} onGrade={saveGrade} />
         ) : (
-          <Button label="Show answer" onPress={() => setState({ session, isRevealed: true })} />
+          <Button label="Show answer" onPress={revealAnswer} />
         )
       }
     >
-      <CardView
-        front={card.front}
-        back={isRevealed ? card.back : undefined}
-        sourcePageId={card.sourcePageId}
-        onAnswerLayout={offset => scrollRef.current?.scrollTo({ y: Math.max(0, offset - VISIBLE_QUESTION_HEIGHT) })}
-      />
+      <Pressable accessible={false} onPress={revealAnswer} style={styles.card}>
+        <CardView
+          front={card.front}
+          back={isRevealed ? card.back : undefined}
+          sourcePageId={card.sourcePageId}
+          onAnswerLayout={offset => scrollRef.current?.scrollTo({ y: Math.max(0, offset - VISIBLE_QUESTION_HEIGHT) })}
+        />
+      </Pressable>
     </StudyScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

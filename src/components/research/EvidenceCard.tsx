@@ -5,7 +5,7 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { getHostName } from '../../domain/text/getHostName';
 import { useOpenUrl } from '../../hooks/core/useOpenUrl';
 import type { Evidence } from '../../services/research/groundClaim';
-import { AppText, Badge, Card, Checkbox, IconButton } from '../common';
+import { AppText, Badge, Card, Checkbox, IconButton, Touchable } from '../common';
 
 interface EvidenceCardProps {
   evidence: Evidence;
@@ -42,14 +42,14 @@ export function EvidenceCard({ evidence, isChosen, onToggle }: EvidenceCardProps
             onPress={() => openUrl(url)}
           />
         </View>
-        <View style={styles.texts}>
+        <Touchable onPress={() => onToggle()} style={styles.texts}>
           <AppText variant="rowTitle" numberOfLines={2}>
             {title}
           </AppText>
           <AppText variant="secondary" color="textSecondary">
             “{passage}”
           </AppText>
-        </View>
+        </Touchable>
       </View>
     </Card>
   );

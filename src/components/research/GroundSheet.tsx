@@ -8,7 +8,7 @@ import { useGrounding, type Grounding } from '../../hooks/research/useGrounding'
 import { AiErrorBanner } from '../ai/AiErrorBanner';
 import { SearchSuggestions } from '../ai/SearchSuggestions';
 import { openAiSettings, SetUpAiState } from '../ai/SetUpAi';
-import { AppText, Button, ListGroup, ListRow, Sheet, useSheet } from '../common';
+import { AppText, Button, ListGroup, ListRow, ListSkeleton, Sheet, useSheet } from '../common';
 import { StepStatusIcon } from '../jobs/StepsCard';
 import { CheckLinkForm } from './CheckLinkForm';
 import { EvidenceCard } from './EvidenceCard';
@@ -25,9 +25,12 @@ function GroundingStatus({ grounding }: { grounding: Grounding }): ReactElement 
   if (isSearching || pendingCount > 0) {
     const title = isSearching ? 'Searching the web' : `Reading ${formatCount(pendingCount, 'page')}`;
     return (
-      <ListGroup>
-        <ListRow leading={<StepStatusIcon status="running" />} title={title} />
-      </ListGroup>
+      <>
+        <ListGroup>
+          <ListRow leading={<StepStatusIcon status="running" />} title={title} />
+        </ListGroup>
+        {evidence.length === 0 && <ListSkeleton rowCount={3} />}
+      </>
     );
   }
   if (error) return <AiErrorBanner error={error} onRetry={grounding.retryFailures} />;

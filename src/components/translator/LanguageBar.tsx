@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { getSourceLanguage, swapLanguages, type TranslatorDraft } from '../../domain/translator/translatorDraft';
-import { AppText, Card, IconButton, Touchable } from '../common';
+import { AppText, Card, Icon, IconButton, Touchable } from '../common';
 import { LanguageSheet } from './LanguageSheet';
 
 interface LanguageBarProps {
@@ -16,9 +16,12 @@ function LanguageButton({ caption, name, onPress }: { caption: string; name: str
       <AppText variant="caption" color="textSecondary" isCentered>
         {caption}
       </AppText>
-      <AppText variant="button" color="primary" numberOfLines={1} isCentered>
-        {name}
-      </AppText>
+      <View style={styles.nameRow}>
+        <AppText variant="button" color="primary" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        <Icon name="chevron-down" size={16} color="primary" />
+      </View>
     </Touchable>
   );
 }
@@ -68,4 +71,6 @@ export function LanguageBar({ draft, onChange }: LanguageBarProps): ReactElement
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center' },
   button: { flex: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  nameRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
+  name: { flexShrink: 1 },
 });

@@ -35,7 +35,7 @@ export function LanguageSheet({
           <ListRow
             key={language}
             title={language}
-            value={nativeLanguageNames[language]}
+            value={language === 'English' ? undefined : nativeLanguageNames[language]}
             isChecked={language === selectedLanguage}
             onPress={() => sheet.close(() => onSelect(language))}
           />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useProjectDetail } from '../../hooks/writing/useProjects';
-import { goBack } from '../../navigation/navigator';
+import { openScreen } from '../../navigation/navigator';
 import type { ProjectDetail } from '../../services/writing/readProjectDetail';
 import { EmptyState, QueryBoundary, Screen } from '../common';
 
@@ -15,7 +15,7 @@ export function ProjectBoundary({ projectId, children }: ProjectBoundaryProps): 
   const detailQuery = useProjectDetail(projectId);
   if (detailQuery.data) return children(detailQuery.data);
   return (
-    <Screen>
+    <Screen title="Project">
       <QueryBoundary query={detailQuery}>
         {() => (
           <EmptyState
@@ -23,7 +23,7 @@ export function ProjectBoundary({ projectId, children }: ProjectBoundaryProps): 
             tone="neutral"
             title="This project was deleted"
             message="Restore its page from the trash to bring it back."
-            action={{ label: 'Go back', onPress: goBack }}
+            action={{ label: 'Open trash', onPress: () => openScreen('Trash') }}
           />
         )}
       </QueryBoundary>

@@ -14,6 +14,8 @@ export const outlineSchema = z.array(z.object({ id: z.string(), title: z.string(
 export type OutlineChapter = z.infer<typeof outlineSchema>[number];
 
 export const outlineFieldsSchema = z.object({
+  /** The outline that the form started from. Another device can have changed it since. */
+  baseChapters: outlineSchema,
   chapters: z
     .array(
       z.object({

@@ -19,7 +19,7 @@ export function useProjectDetail(projectId: string): UseQueryResult<ProjectDetai
   return useReplicaQuery({
     queryKey: ['writingProject', projectId],
     read: workspace => readProjectDetail(workspace, projectId),
-    dependsOn: ['writingProject', 'page', 'block', 'job'],
+    dependsOn: ['writingProject', 'outlineEdit', 'page', 'block', 'job'],
     enabled: useIsFocused(),
   });
 }

@@ -18,7 +18,7 @@ export function AiSettingsScreen(): ReactElement {
   const runOperation = useRunOperation();
   const [isChoosingTimeout, setIsChoosingTimeout] = useState(false);
 
-  function saveSettings(changes: Partial<AiSettings>): void {
+  function changeAiSettings(changes: Partial<AiSettings>): void {
     runOperation(workspace => updateAiSettings(workspace, () => changes));
   }
 
@@ -34,7 +34,12 @@ export function AiSettingsScreen(): ReactElement {
             onPress={() => setIsChoosingTimeout(true)}
           />
           {settings.sourceId !== null && (
-            <ListRow isDestructive icon="power" title="Turn AI off" onPress={() => saveSettings({ sourceId: null })} />
+            <ListRow
+              isDestructive
+              icon="power"
+              title="Turn AI off"
+              onPress={() => changeAiSettings({ sourceId: null })}
+            />
           )}
         </ListGroup>
       )}
@@ -45,7 +50,7 @@ export function AiSettingsScreen(): ReactElement {
           items={TIMEOUT_OPTIONS_SECONDS.map(timeoutSeconds => ({
             title: formatTimeout(timeoutSeconds),
             isChecked: timeoutSeconds === settings?.timeoutSeconds,
-            onPress: () => saveSettings({ timeoutSeconds }),
+            onPress: () => changeAiSettings({ timeoutSeconds }),
           }))}
           onClose={() => setIsChoosingTimeout(false)}
         />

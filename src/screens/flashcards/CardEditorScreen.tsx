@@ -36,7 +36,7 @@ export function CardEditorScreen({ route }: RouteProps<'CardEditor'>): ReactElem
     defaultValues: card ?? { front: '', back: '', deckName, sourcePageId: null },
     onSubmit: saveCard,
   });
-  useFormRecovery(`card:${card?.id ?? 'new'}`, form);
+  useFormRecovery(card ? `card:${card.id}` : `newCard:${deckName}`, form);
   const fields = form.watch();
   const previewFront = useDebouncedValue(fields.front, PREVIEW_DELAY_MS);
   const previewBack = useDebouncedValue(fields.back, PREVIEW_DELAY_MS);

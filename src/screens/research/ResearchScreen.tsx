@@ -10,16 +10,16 @@ import type { RouteProps } from '../../navigation/routeTypes';
 const MAX_RECENT_JOBS = 10;
 
 export function ResearchScreen({ route }: RouteProps<'Research'>): ReactElement {
-  const { data: jobs = [] } = useJobs({ type: 'research' });
+  const { data: jobs = [] } = useJobs({ type: 'research', limit: MAX_RECENT_JOBS });
 
   return (
-    <Screen title="Research" subtitle="Searches the web and writes a report with footnotes.">
+    <Screen title="Research" subtitle="Reads the web and writes a cited report.">
       <RequireAiSource message="It reads web pages and writes a report that cites them.">
         <ResearchForm initialQuestion={route.params?.question ?? ''} />
       </RequireAiSource>
       {jobs.length > 0 && (
         <ListGroup label="Recent">
-          {jobs.slice(0, MAX_RECENT_JOBS).map(job => (
+          {jobs.map(job => (
             <JobRow key={job.id} job={job} onPress={() => openScreen('ResearchRun', { jobId: job.id })} />
           ))}
         </ListGroup>

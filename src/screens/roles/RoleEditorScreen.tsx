@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, DiscardGuard, FormError, FormTextField, IconButton, Screen } from '../../components/common';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useFormRecovery } from '../../hooks/core/useFormRecovery';
@@ -56,8 +57,13 @@ export function RoleEditorScreen({ route }: RouteProps<'RoleEditor'>): ReactElem
         label="Instructions"
         placeholder="Judge ideas as a sceptical funding panel would."
         hint="Describe the tone, the format and what to look out for."
+        style={styles.instructions}
       />
       <DiscardGuard hasChanges={form.formState.isDirty && !form.isSubmitting} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  instructions: { minHeight: 200 },
+});

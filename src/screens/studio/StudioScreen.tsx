@@ -6,6 +6,7 @@ import { SearchButton } from '../../components/search/SearchButton';
 import { ChatHeroCard } from '../../components/studio/ChatHeroCard';
 import { LatestJobCard } from '../../components/studio/LatestJobCard';
 import { studioToolGroups, type StudioTool } from '../../components/studio/studioTools';
+import { SyncBanner } from '../../components/sync/SyncBanner';
 import { aiSources } from '../../constants/aiSources';
 import { sizes } from '../../constants/theme';
 import { sourceLabels } from '../../domain/ai/aiSettings';
@@ -37,6 +38,7 @@ export function StudioScreen(): ReactElement {
         </>
       }
     >
+      <SyncBanner />
       <SetUpAiBanner message="Some tools need an AI source." />
       <ChatHeroCard />
       <LatestJobCard />

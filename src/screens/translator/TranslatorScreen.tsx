@@ -4,7 +4,7 @@ import { AiTaskStatus } from '../../components/ai/AiTaskStatus';
 import { RequireAiSource } from '../../components/ai/SetUpAi';
 import { TypedTextField } from '../../components/ai/TypedTextField';
 import { Button, ListGroup, Screen } from '../../components/common';
-import { JobRow } from '../../components/jobs/JobRow';
+import { JobResultRow } from '../../components/jobs/JobRow';
 import { PagePickerSheet } from '../../components/pages/PagePickerSheet';
 import { SaveAsPageButton } from '../../components/pages/SaveAsPageButton';
 import { LanguageBar } from '../../components/translator/LanguageBar';
@@ -21,7 +21,7 @@ const MAX_LISTED_JOB_COUNT = 5;
 export function TranslatorScreen(): ReactElement {
   const { draft, isLoaded, getDraft, updateDraft, task, translation, partialText } = useTranslator();
   const { isConfigured } = useAiSource();
-  const jobs = useJobs({ type: 'translation' }).data ?? [];
+  const jobs = useJobs({ type: 'translation', limit: MAX_LISTED_JOB_COUNT }).data ?? [];
   const [isPickingPage, setIsPickingPage] = useState(false);
   const [pickedPageId, setPickedPageId] = useState<string | null>(null);
   const translatedText = translation?.text ?? partialText;
@@ -56,8 +56,8 @@ export function TranslatorScreen(): ReactElement {
         )}
         {jobs.length > 0 && (
           <ListGroup label="Page translations">
-            {jobs.slice(0, MAX_LISTED_JOB_COUNT).map(job => (
-              <JobRow key={job.id} job={job} />
+            {jobs.map(job => (
+              <JobResultRow key={job.id} job={job} />
             ))}
           </ListGroup>
         )}

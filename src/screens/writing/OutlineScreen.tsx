@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -31,12 +31,13 @@ function createEmptyChapter(): OutlineChapter {
 
 function OutlineForm({ project }: { project: Project }): ReactElement {
   const workspace = useWorkspace();
-  // The form keeps its values when another device changes the outline.
-  const [baseChapters] = useState(project.chapters);
   const form = useServerForm({
     schema: outlineFieldsSchema,
-    defaultValues: { chapters: baseChapters.length > 0 ? baseChapters : [createEmptyChapter()] },
-    onSubmit: ({ chapters }) => saveOutline(workspace, project.id, chapters, baseChapters).then(goBack),
+    defaultValues: {
+      baseChapters: project.chapters,
+      chapters: project.chapters.length > 0 ? project.chapters : [createEmptyChapter()],
+    },
+    onSubmit: ({ chapters, baseChapters }) => saveOutline(workspace, project.id, chapters, baseChapters).then(goBack),
   });
   const { control } = form;
   const { fields, append, insert, move, remove } = useFieldArray({ control, name: 'chapters' });

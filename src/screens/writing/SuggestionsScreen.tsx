@@ -22,14 +22,14 @@ export function SuggestionsScreen({ route }: RouteProps<'WritingSuggestions'>): 
   const allSuggestions = suggestionsQuery.data ?? [];
   const suggestionCount = allSuggestions.length;
 
-  function handleAccept(suggestions: LocatedSuggestion[]): void {
+  function acceptWithUndo(suggestions: LocatedSuggestion[]): void {
     const ids = suggestions.map(({ id }) => id);
     runUndoable(ids.length === 1 ? 'Change made' : 'Changes made', workspace =>
       acceptSuggestions(workspace, projectId, ids),
     );
   }
 
-  function handleReject(suggestions: LocatedSuggestion[]): void {
+  function rejectWithUndo(suggestions: LocatedSuggestion[]): void {
     const ids = suggestions.map(({ id }) => id);
     runUndoable(`${formatCount(ids.length, 'suggestion')} rejected`, workspace =>
       rejectSuggestions(workspace, projectId, ids),
@@ -38,12 +38,12 @@ export function SuggestionsScreen({ route }: RouteProps<'WritingSuggestions'>): 
 
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" label="Reject all" onPress={() => handleReject(allSuggestions)} />
+      <Button variant="secondary" label="Reject all" onPress={() => rejectWithUndo(allSuggestions)} />
       <Button
         icon="check-all"
         label="Accept all"
         disabled={allSuggestions.every(({ isOutdated }) => isOutdated)}
-        onPress={() => handleAccept(allSuggestions)}
+        onPress={() => acceptWithUndo(allSuggestions)}
       />
     </ButtonRow>
   );
@@ -52,7 +52,7 @@ export function SuggestionsScreen({ route }: RouteProps<'WritingSuggestions'>): 
     <Screen
       title="Editing pass"
       subtitle={suggestionCount > 0 ? `${formatCount(suggestionCount, 'suggestion')} left` : undefined}
-      footer={suggestionCount > 1 && footer}
+      footer={suggestionCount > 0 && footer}
     >
       <QueryBoundary
         query={suggestionsQuery}
@@ -70,8 +70,8 @@ export function SuggestionsScreen({ route }: RouteProps<'WritingSuggestions'>): 
               <SuggestionCard
                 key={suggestion.id}
                 suggestion={suggestion}
-                onAccept={() => handleAccept([suggestion])}
-                onReject={() => handleReject([suggestion])}
+                onAccept={() => acceptWithUndo([suggestion])}
+                onReject={() => rejectWithUndo([suggestion])}
               />
             ))}
             {suggestionCount > MAX_VISIBLE_SUGGESTIONS && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { DestinationScreen, EmptyState, QueryBoundary } from '../../components/common';
 import { SearchButton } from '../../components/search/SearchButton';
+import { SyncBanner } from '../../components/sync/SyncBanner';
 import { ProjectCard } from '../../components/writing/ProjectCard';
 import { useProjects } from '../../hooks/writing/useProjects';
 import { openDetail } from '../../navigation/navigator';
@@ -16,6 +17,7 @@ export function WritingScreen(): ReactElement {
       actions={<SearchButton />}
       floatingButton={projectsQuery.data?.length ? newProjectAction : undefined}
     >
+      <SyncBanner />
       <QueryBoundary
         query={projectsQuery}
         emptyState={

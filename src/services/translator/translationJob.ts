@@ -44,7 +44,7 @@ export const translationJob = defineJob(inputSchema, async (context, { pageId, t
   const batches = splitIntoBatches(passages, getSourceTokenBudget(client), passage => passage);
   const translationsByPassage = new Map<string, string>();
   for (const [index, batch] of batches.entries()) {
-    const label = `Translating part ${index + 1} of ${batches.length}`;
+    const label = batches.length > 1 ? `Translating part ${index + 1} of ${batches.length}` : 'Translating the page';
     const translations = await runStep(deriveId('translationBatch', ...batch), label, z.array(z.string()), () =>
       translatePassages({ client, targetLanguage, signal }, batch),
     );

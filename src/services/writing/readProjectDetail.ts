@@ -1,4 +1,4 @@
-import { keyBy, sumBy } from 'es-toolkit';
+import { groupBy, keyBy, sumBy } from 'es-toolkit';
 import { getBlockPlainText } from '../../domain/blocks/blockText';
 import { getPageTitle } from '../../domain/pages/pageText';
 import type { Job, OutlineEdit } from '../../domain/records/recordTypes';
@@ -9,10 +9,10 @@ import { listConflictingEdits } from '../../domain/writing/outlineEdits';
 import { writingModes, type ChapterStep, type Project } from '../../domain/writing/project';
 import { getChapterStepKey, type Proposal } from '../../domain/writing/writingTasks';
 import { listCompletedSteps, listJobs } from '../../storage/jobs/jobRepository';
-import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { findRecord } from '../../storage/replica/recordQueries';
 import {
   findProject,
+  listChapterBlocks,
   listChapterPages,
   listOutlineEdits,
   listProjectStepKeys,
@@ -44,6 +44,7 @@ export interface ProjectDetail {
 
 async function readChapters({ database }: Workspace, project: Project, draftJob: Job | null): Promise<ChapterDetail[]> {
   const pagesById = keyBy(await listChapterPages(database, project), ({ id }) => id);
+  const blocksByPageId = groupBy(await listChapterBlocks(database, project), ({ pageId }) => pageId);
   const stepKeys = await listProjectStepKeys(database, project);
   const completedSteps = draftJob ? await listCompletedSteps(database, draftJob.id) : [];
 
@@ -51,7 +52,7 @@ async function readChapters({ database }: Workspace, project: Project, draftJob:
     if (project.chapterPageIds.includes(chapter.id)) {
       const page = pagesById[chapter.id];
       if (!page) return { ...chapter, status: 'deleted' };
-      const wordCount = sumBy(await listPageBlocks(database, page.id), block => countWords(getBlockPlainText(block)));
+      const wordCount = sumBy(blocksByPageId[page.id] ?? [], block => countWords(getBlockPlainText(block)));
       const isRevised = stepKeys.some(key => key.startsWith(getChapterStepKey(chapter.id, 'revision')));
       return { ...chapter, status: 'written', title: getPageTitle(page), wordCount, isRevised };
     }

@@ -1,5 +1,5 @@
 import { getPageTitle } from '../../domain/pages/pageText';
-import type { OutlineEdit, Page } from '../../domain/records/recordTypes';
+import type { Block, OutlineEdit, Page } from '../../domain/records/recordTypes';
 import { readOutline } from '../../domain/writing/outline';
 import type { Project } from '../../domain/writing/project';
 import type { SqlDatabase, SqlRow } from '../../platform/storage';
@@ -40,6 +40,12 @@ export function findLivePages(database: SqlDatabase, pageIds: readonly string[])
 export function listChapterPages(database: SqlDatabase, { chapters }: Pick<Project, 'chapters'>): Promise<Page[]> {
   const chapterIds = chapters.map(({ id }) => id);
   return findLivePages(database, chapterIds);
+}
+
+/** Returns the blocks of all written chapters, in no order. */
+export function listChapterBlocks(database: SqlDatabase, { chapterPageIds }: Project): Promise<Block[]> {
+  const sql = 'SELECT * FROM blocks WHERE page_id IN (SELECT value FROM json_each(?)) AND deleted_at IS NULL';
+  return queryRecords(database, 'block', sql, [JSON.stringify(chapterPageIds)]);
 }
 
 /** Returns the keys of the completed steps of all the project's jobs. */
