@@ -34,6 +34,12 @@ describe('decks', () => {
     ]);
   });
 
+  it('orders the numbers in deck names by value', async () => {
+    await storeCards(workspace, [{ deckName: 'Lecture 10' }, { deckName: 'lecture 2' }]);
+
+    expect(await readDecks()).toMatchObject([{ name: 'lecture 2' }, { name: 'Lecture 10' }]);
+  });
+
   it('stops counting a graded card as due', async () => {
     await storeCards(workspace, [{ interval: 10_000, repetitions: 2 }, {}]);
 

@@ -1,4 +1,5 @@
-import { partition } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
+import { getTextSortKey } from '../../domain/databases/buildRow';
 import type { DeckScope } from '../../domain/flashcards/cardFields';
 import type { Deck } from '../../domain/flashcards/describeCards';
 import type { Flashcard } from '../../domain/records/recordTypes';
@@ -28,13 +29,15 @@ async function countRows(database: SqlDatabase, sql: string, parameters: SqlValu
   return row?.rowCount ?? 0;
 }
 
-export function listDecks(database: SqlDatabase, today: string): Promise<Deck[]> {
-  return database.query<Deck>(
+/** Returns the decks by name, with the unnamed one last. */
+export async function listDecks(database: SqlDatabase, today: string): Promise<Deck[]> {
+  const decks = await database.query<Deck>(
     `SELECT deck_name AS name, sum(card_count) AS cardCount, sum(card_count * (due <= ?)) AS dueCount, min(due) AS firstDue
      FROM flashcard_counts WHERE source_page_id NOT IN trashed_page_ids
-     GROUP BY deck_name ORDER BY deck_name = '', deck_name COLLATE NOCASE`,
+     GROUP BY deck_name`,
     [today],
   );
+  return sortBy(decks, [({ name }) => name === '', ({ name }) => getTextSortKey(name)]);
 }
 
 /**
