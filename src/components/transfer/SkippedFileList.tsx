@@ -18,12 +18,12 @@ export function SkippedFileList({
   if (files.length === 0) return null;
   return (
     <ListGroup label={label}>
-      {files.slice(0, rowCount).map(({ path, reason }, index) => (
+      {files.slice(0, rowCount).map(({ path, reason, isPartial }, index) => (
         <ListRow
           key={index}
           icon="file-alert-outline"
           tone="amber"
-          title={formatDisplayPath(path)}
+          title={`${isPartial ? 'Part of ' : ''}${formatDisplayPath(path)}`}
           subtitle={reason}
           lineCount={6}
         />

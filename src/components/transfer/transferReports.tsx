@@ -24,10 +24,16 @@ export function ImportReportView({ report }: { report: ImportReport }): ReactEle
     goBack();
   }
 
+  function openResult(): void {
+    const { note, database, flashcard } = report.counts;
+    if (flashcard && !note && !database) replaceScreen('Flashcards');
+    else replaceScreen('Page', { pageId: report.rootPageId });
+  }
+
   const footer = (
     <ButtonRow>
       <Button variant="secondary" label="Undo import" onPress={() => runOperation(undoImport)} />
-      <Button label="Open" onPress={() => replaceScreen('Page', { pageId: report.rootPageId })} />
+      <Button label="Open" onPress={openResult} />
     </ButtonRow>
   );
   return (

@@ -11,7 +11,7 @@ it('announces an import that fails while its screen is closed', async () => {
   renderInWorkspace(await openTestWorkspace(), <View />);
   announceStepEnd(state);
 
-  act(() => state.setState({ step: { phase: 'failed', message: 'No space', retry: null } }));
+  await act(async () => state.setState({ step: { phase: 'failed', message: 'No space', retry: null } }));
 
   expect(await screen.findByText('Import stopped')).toBeOnTheScreen();
 });

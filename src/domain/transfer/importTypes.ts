@@ -16,6 +16,8 @@ export interface SkippedFile {
   path: string;
   /** A sentence for the user. */
   reason: string;
+  /** True when the rest of the file is imported. */
+  isPartial?: boolean;
 }
 
 export type NoteDialect = 'markdown' | 'notion' | 'logseq';

@@ -80,7 +80,8 @@ async function scanFiles(
     await bodyFile.flushIfFull();
   });
   await bodyFile.flush();
-  for (const { path, omissions } of content.decks) skippedFiles.push(...omissions.map(reason => ({ path, reason })));
+  for (const { path, omissions } of content.decks)
+    skippedFiles.push(...omissions.map(reason => ({ path, reason, isPartial: true })));
   return content;
 }
 
