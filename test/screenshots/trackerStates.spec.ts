@@ -11,7 +11,7 @@ import {
   openWatchlist,
   selectTab,
 } from '../e2e/trackerSteps';
-import { captureReadStates, captureScreen, captureWhenShown } from './captureScreen';
+import { captureReadStates, captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
 import { captureTab } from './captureTab';
 
 /** Overrides `fields` in the server's responses from `/market/<routeName>`. */
@@ -59,6 +59,35 @@ test('a security without data', async ({ device }) => {
   await captureTab(device, 'Analysts', 'No analyst ratings', 'analysts-empty');
   await captureTab(device, 'Filings', 'No filings', 'filings-empty');
   await captureTab(device, 'Earnings', 'No earnings calls', 'earnings-empty');
+});
+
+test('a filing with its own headings and a wide table', async ({ device }) => {
+  const text = [
+    'Sales by region were as follows (in millions):',
+    ' | 2026 | Change | 2025 | Change | 2024',
+    'Americas | $123,600 | 3% | $120,000 | (4)% | $125,000',
+    'Rest of the world | 20,800 | 4% | 20,000 |  | ',
+    'Three things drove the change:',
+    '• | Prices rose in the second half of the year, after two years without an increase.',
+    '• | A new plant opened in March.',
+    '• | The dollar weakened.',
+  ].join('\n');
+  const labels = [
+    'Opening pages',
+    'About the company',
+    'Segment operations',
+    'RISK FACTORS',
+    'Note 1 Basis of presentation',
+  ];
+  await patchResponses(device, 'filings/*', {
+    sections: labels.map(label => ({ part: '', item: '', title: '', label, text })),
+  });
+  await openWatchlist(device, [apple]);
+  await device.pressButton('AAPL annual report');
+  await captureWhenShown(device, 'Segment operations', 'trackers/filing-own-headings');
+  await device.pressButton('Segment operations');
+  await expect(device.getText('Americas')).toBeVisible();
+  await captureScreenAtAllWidths(device, 'trackers/filing-wide-table');
 });
 
 test('failing sources', async ({ device }) => {

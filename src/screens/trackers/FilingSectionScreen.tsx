@@ -2,11 +2,12 @@ import { upperFirst } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
 import { buildFilingDocumentRequest } from '../../api/marketApi';
 import { AppText, Screen } from '../../components/common';
-import { FilingLine } from '../../components/trackers/documents/FilingLine';
+import { FilingPartView } from '../../components/trackers/documents/FilingPartView';
 import { ReadingList } from '../../components/trackers/documents/ReadingList';
 import { MarketBoundary } from '../../components/trackers/MarketBoundary';
 import { TextSkeleton } from '../../components/trackers/TextSkeleton';
 import { getReportName } from '../../domain/trackers/filings';
+import { parseFilingText } from '../../domain/trackers/filingText';
 import { formatMarketDate } from '../../domain/trackers/formatMarketDates';
 import { useMarketData } from '../../hooks/trackers/useMarketData';
 import type { RouteProps } from '../../navigation/routeTypes';
@@ -15,7 +16,7 @@ export function FilingSectionScreen({ route }: RouteProps<'FilingSection'>): Rea
   const { security, filing, sectionIndex } = route.params;
   const documentData = useMarketData(buildFilingDocumentRequest(security, filing.accessionNumber));
   const section = documentData.data?.sections[sectionIndex];
-  const lines = useMemo(() => section?.text.split('\n') ?? [], [section]);
+  const parts = useMemo(() => (section ? parseFilingText(section.text) : []), [section]);
 
   return (
     <Screen
@@ -27,7 +28,11 @@ export function FilingSectionScreen({ route }: RouteProps<'FilingSection'>): Rea
     >
       <MarketBoundary marketData={documentData} loadingState={<TextSkeleton />}>
         {() => (
-          <ReadingList items={lines} renderItem={line => <FilingLine line={line} />}>
+          <ReadingList
+            items={parts}
+            getItemType={part => part.kind}
+            renderItem={part => <FilingPartView part={part} />}
+          >
             <AppText role="heading" variant="sheetTitle">
               {section?.title || section?.label}
             </AppText>

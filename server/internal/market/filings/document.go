@@ -22,7 +22,7 @@ const (
 
 var (
 	paginationPattern = regexp.MustCompile(`(?i)^(?:\d{1,3}|(?:back to )?(?:table of )?contents|part (?:IV|I{1,3})\b[ .:|–—-]*(?:(?:financial|other) information)?|[^|]{0,60}\| (?:Q\d )?\d{4} form 10-[KQ] \| \d{1,3})$`)
-	signaturesPattern = regexp.MustCompile(`(?i)^signatures?\.?$`)
+	signaturesPattern = regexp.MustCompile(`(?i)^[ |]*signatures?\.?[ |]*$`)
 )
 
 // Document is the primary document of a filing.
@@ -45,12 +45,12 @@ func ParseDocument(body []byte, filing api.Filing) (Document, error) {
 	document := Document{LinkedFileNames: getLinkedFileNames(content.Links, filing.URL)}
 	// Some annual and quarterly reports use headings of their own, and name the items only in an index at the end.
 	if len(headings) == 0 {
-		document.addOwnSections(lines)
+		document.addOwnSections(findOwnHeadings(lines), content.AlignedLines)
 	} else if preamble := lines[:headings[0].lineIndex]; countBytes(preamble) > maxCoverBytes {
-		document.addOwnSections(preamble)
+		document.addOwnSections(findOwnHeadings(preamble), content.AlignedLines[:len(preamble)])
 	}
 	for index, itemHeading := range headings {
-		itemLines := getBody(headings, index, lines)
+		itemLines := getBody(headings, index, content.AlignedLines)
 		var appendix []string
 		if signaturesIndex := slices.IndexFunc(itemLines, signaturesPattern.MatchString); signaturesIndex >= 0 && index == len(headings)-1 {
 			itemLines, appendix = itemLines[:signaturesIndex], itemLines[signaturesIndex:]
@@ -73,9 +73,7 @@ func (d *Document) addItemSection(definition itemDefinition, title string, lines
 	})
 }
 
-// addOwnSections splits lines at the titles that their contents table lists. Without such a table, they are one section.
-func (d *Document) addOwnSections(lines []string) {
-	headings := findOwnHeadings(lines)
+func (d *Document) addOwnSections(headings []ownHeading, lines []string) {
 	if len(headings) == 0 {
 		d.addUnnumberedSection("Main text", lines)
 		return

@@ -80,7 +80,7 @@ func ParseExhibit(body []byte, fileName string) api.FilingSection {
 	if match := submissionHeader.FindSubmatch(body); match != nil {
 		declaredNumber, body = string(match[1]), body[len(match[0]):]
 	}
-	lines := htmltext.Extract(body).Lines
+	lines := htmltext.Extract(body).AlignedLines
 	number := cmp.Or(declaredNumber, findExhibitNumber(fileName), findExhibitNumber(getElement(lines, 0)))
 	return api.FilingSection{Item: "EX-" + number, Label: strings.TrimSpace("Exhibit " + number), Text: joinBodyLines(lines)}
 }

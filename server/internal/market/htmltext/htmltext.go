@@ -4,6 +4,7 @@ package htmltext
 import (
 	"bytes"
 	"regexp"
+	"strconv"
 	"strings"
 
 	"golang.org/x/net/html"
@@ -11,6 +12,7 @@ import (
 
 var (
 	blockTags   = newSet("p div br li ul ol dl dt dd h1 h2 h3 h4 h5 h6 hr section article header footer blockquote center caption figcaption text")
+	cellTags    = newSet("td th")
 	hiddenTags  = newSet("script style title template noscript iframe ix:header")
 	hidingStyle = regexp.MustCompile(`(?i)display\s*:\s*none`)
 )
@@ -19,6 +21,8 @@ var (
 type Document struct {
 	// Lines has one entry for each paragraph or table row, with single ASCII spaces. " | " separates cells.
 	Lines []string
+	// AlignedLines is Lines with the empty cells that put the rows of each table in columns.
+	AlignedLines []string
 	// Links has the href of each anchor.
 	Links []string
 }
@@ -31,14 +35,14 @@ func ExtractText(fragment string) string {
 // Extract uses the tokenizer and builds no tree, so its time is linear in the size of source.
 func Extract(source []byte) Document {
 	tokenizer := html.NewTokenizer(bytes.NewReader(source))
-	var writer lineWriter
+	writer := lineWriter{alignedRowsByLineIndex: map[int]string{}}
 	var links []string
 	for {
 		switch tokenType := tokenizer.Next(); tokenType {
 		case html.ErrorToken:
 			// A bytes.Reader has no other error than io.EOF.
-			writer.endRow()
-			return Document{Lines: writer.lines, Links: links}
+			writer.endTable()
+			return Document{Lines: writer.lines, AlignedLines: writer.getAlignedLines(), Links: links}
 		case html.TextToken:
 			writer.writeText(tokenizer.Text())
 		case html.StartTagToken:
@@ -52,11 +56,17 @@ func Extract(source []byte) Document {
 				links = append(links, readAttribute(tokenizer, "href"))
 			}
 			writer.writeTag(tag, true)
+			if cellTags[tag] {
+				writer.startCell(readSpans(tokenizer))
+			}
 		case html.EndTagToken, html.SelfClosingTagToken:
 			// In XHTML, <title/> has no content, but the tokenizer would read the rest of the document as its text.
 			tokenizer.NextIsNotRawText()
 			name, _ := tokenizer.TagName()
 			writer.writeTag(string(name), false)
+			if tokenType == html.SelfClosingTagToken && cellTags[string(name)] {
+				writer.startCell(readSpans(tokenizer))
+			}
 		case html.CommentToken, html.DoctypeToken:
 		}
 	}
@@ -70,6 +80,22 @@ func readAttribute(tokenizer *html.Tokenizer, name string) string {
 		}
 		if !hasMore {
 			return ""
+		}
+	}
+}
+
+// readSpans returns 1 for a span that is missing or not a positive number.
+func readSpans(tokenizer *html.Tokenizer) (columnSpan, rowSpan int) {
+	for {
+		key, value, hasMore := tokenizer.TagAttr()
+		switch string(key) {
+		case "colspan":
+			columnSpan, _ = strconv.Atoi(string(value))
+		case "rowspan":
+			rowSpan, _ = strconv.Atoi(string(value))
+		}
+		if !hasMore {
+			return max(1, columnSpan), max(1, rowSpan)
 		}
 	}
 }

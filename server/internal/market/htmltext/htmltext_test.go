@@ -27,10 +27,41 @@ func TestExtract(t *testing.T) {
 	}
 }
 
+func TestAlignedLines(t *testing.T) {
+	for name, testCase := range map[string]struct {
+		source        string
+		expectedLines []string
+	}{
+		"puts a header above its figures": {
+			`<tr><td><td colspan=2>2027<td><td colspan=2>2026<tr><td>Sales<td>$<td>8<td><td>$<td>9`, []string{" | 2027 | 2026", "Sales | $8 | $9"},
+		},
+		"counts a self-closing cell": {
+			`<tr><td colspan="3"/><td>2027<tr><td colspan="3">Sales<td>8`, []string{" | 2027", "Sales | 8"},
+		},
+		"keeps the gap of a missing figure": {
+			`<tr><td>Tiles<td>8<td>9<tr><td>Kilns<td>7<td>`, []string{"Tiles | 8 | 9", "Kilns | 7 | "},
+		},
+		"skips the position that a rowspan covers": {
+			`<tr><td rowspan=2>Plant<td>Area<tr><td>(acres)`, []string{"Plant | Area", " | (acres)"},
+		},
+		"aligns each table separately": {
+			`<table><tr><td>a<td>1</table><table><tr><td><td><td>b<td>2</table>`, []string{"a | 1", "b | 2"},
+		},
+	} {
+		t.Run(name, func(t *testing.T) {
+			require.Equal(t, testCase.expectedLines, Extract([]byte(testCase.source)).AlignedLines)
+		})
+	}
+}
+
 func FuzzExtract(f *testing.F) {
 	f.Add([]byte("<table><tr><td><table><td>a</table>\xff</tr><pre>\n<div style='display:none'>"))
+	f.Add([]byte("<tr><td rowspan=2 colspan=3>a<td>$<td>1<tr><td>b<td colspan=999>)<tr><td>c"))
+	separatorRemover := strings.NewReplacer(" ", "", "|", "")
 	f.Fuzz(func(t *testing.T, source []byte) {
-		for _, line := range Extract(source).Lines {
+		document := Extract(source)
+		for index, line := range document.Lines {
+			require.Equal(t, separatorRemover.Replace(line), separatorRemover.Replace(document.AlignedLines[index]))
 			require.True(t, line != "" && utf8.ValidString(line) && !strings.Contains(line, "\n"), "line %q", line)
 		}
 	})

@@ -20,8 +20,10 @@ type lineWriter struct {
 	lines          []string
 	paragraph      []byte
 	isPreformatted bool
-	// cells holds the paragraphs of each cell of the open table row.
-	cells [][]string
+	// cells holds the cells of the open row of table.
+	cells                  []tableCell
+	table                  table
+	alignedRowsByLineIndex map[int]string
 }
 
 func (w *lineWriter) writeText(text []byte) {
@@ -39,19 +41,27 @@ func (w *lineWriter) writeText(text []byte) {
 
 func (w *lineWriter) writeTag(tag string, isStart bool) {
 	switch {
-	case blockTags[tag]:
+	case blockTags[tag] || cellTags[tag]:
 		w.endParagraph()
-	case tag == "tr" || tag == "table":
+	case tag == "tr":
 		w.endRow()
-	case tag == "td" || tag == "th":
-		w.endParagraph()
 		if isStart {
-			w.cells = append(w.cells, nil)
+			w.table.rowIndex++
 		}
+	case tag == "table":
+		w.endTable()
 	case tag == "pre":
 		w.endParagraph()
 		w.isPreformatted = isStart
 	}
+}
+
+func (w *lineWriter) startCell(columnSpan, rowSpan int) {
+	startIndex := 0
+	if len(w.cells) > 0 {
+		startIndex = w.cells[len(w.cells)-1].endIndex
+	}
+	w.cells = append(w.cells, w.table.createCell(startIndex, columnSpan, rowSpan))
 }
 
 func (w *lineWriter) endParagraph() {
@@ -60,7 +70,7 @@ func (w *lineWriter) endParagraph() {
 	switch lastIndex := len(w.cells) - 1; {
 	case text == "":
 	case lastIndex >= 0:
-		w.cells[lastIndex] = append(w.cells[lastIndex], text)
+		w.cells[lastIndex].paragraphs = append(w.cells[lastIndex].paragraphs, text)
 	default:
 		w.lines = append(w.lines, text)
 	}
@@ -69,31 +79,30 @@ func (w *lineWriter) endParagraph() {
 func (w *lineWriter) endRow() {
 	w.endParagraph()
 	if slices.ContainsFunc(w.cells, isLayoutCell) {
-		w.lines = append(w.lines, slices.Concat(w.cells...)...)
-	} else if row := joinCells(w.cells); row != "" {
-		w.lines = append(w.lines, row)
+		for _, cell := range w.cells {
+			w.lines = append(w.lines, cell.paragraphs...)
+		}
+	} else if cells := mergeSigns(w.cells); len(cells) > 0 {
+		w.table.rows = append(w.table.rows, tableRow{lineIndex: len(w.lines), cells: cells})
+		w.lines = append(w.lines, joinCells(cells))
 	}
 	w.cells = w.cells[:0]
 }
 
-func isLayoutCell(paragraphs []string) bool {
-	return len(paragraphs) > 1 && len(strings.Join(paragraphs, " ")) > maxDataCellBytes
+func (w *lineWriter) endTable() {
+	w.endRow()
+	w.table.writeAlignedRows(w.alignedRowsByLineIndex)
+	w.table = table{}
 }
 
-// joinCells reattaches the currency signs, closing parentheses and percent signs that filings put in cells of their own.
-func joinCells(cells [][]string) string {
-	var row strings.Builder
-	previousText := ""
-	for _, paragraphs := range cells {
-		text := strings.Join(paragraphs, " ")
-		if text == "" {
-			continue
-		}
-		if strings.Trim(previousText, "$€£¥(") != "" && strings.Trim(text, ")%") != "" {
-			row.WriteString(" | ")
-		}
-		row.WriteString(text)
-		previousText = text
+func (w *lineWriter) getAlignedLines() []string {
+	lines := slices.Clone(w.lines)
+	for lineIndex, row := range w.alignedRowsByLineIndex {
+		lines[lineIndex] = row
 	}
-	return row.String()
+	return lines
+}
+
+func isLayoutCell(cell tableCell) bool {
+	return len(cell.paragraphs) > 1 && len(cell.getText()) > maxDataCellBytes
 }
