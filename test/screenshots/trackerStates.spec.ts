@@ -79,7 +79,7 @@ test('a filing with its own headings and a wide table', async ({ device }) => {
     'RISK FACTORS',
     'Note 1 Basis of presentation',
   ];
-  await patchResponses(device, 'filings/*', {
+  await patchResponses(device, 'filings/*/sections', {
     sections: labels.map(label => ({ part: '', item: '', title: '', label, text })),
   });
   await openWatchlist(device, [apple]);

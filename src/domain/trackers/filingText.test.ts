@@ -18,6 +18,10 @@ it('starts another table where the number of cells changes', () => {
   expect(parseFilingText('a | 1\nb | 1 | 2').map(part => part.kind)).toEqual(['table', 'table']);
 });
 
+it('reads a bullet and its text as a paragraph', () => {
+  expect(parseFilingText('• | Prices rose.')).toEqual([{ kind: 'paragraph', text: '• Prices rose.' }]);
+});
+
 it('treats a column of figures under a text header as numeric', () => {
   const rows = [
     ['', 'Change', 'Cause'],

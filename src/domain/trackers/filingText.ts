@@ -12,6 +12,8 @@ export interface FilingColumn {
 }
 
 const SUBHEADING_PATTERN = /^[A-Z][^.:;]{2,70}$/;
+/** Filings lay out a list item as a row of two cells. */
+const LIST_MARKER_PATTERN = /^([•●▪◦·]|\(\w\)) \| (?=[^|\n]*$)/gm;
 const FIGURE_PATTERN = /^[$€£¥(\d—–-][^a-z]*$/i;
 /** A table is one item of a virtualized list, and a fund's schedule can have thousands of rows. */
 const MAX_TABLE_ROW_COUNT = 80;
@@ -31,7 +33,7 @@ function parseLines(lines: readonly string[]): FilingPart[] {
 export function parseFilingText(text: string): FilingPart[] {
   const lineGroups: string[][] = [];
   let previousCellCount = 0;
-  for (const line of text.split('\n')) {
+  for (const line of text.replace(LIST_MARKER_PATTERN, '$1 ').split('\n')) {
     const cellCount = line.split(CELL_SEPARATOR).length;
     if (cellCount !== previousCellCount) lineGroups.push([]);
     lineGroups.at(-1)?.push(line);

@@ -24,7 +24,14 @@ export function FilingTable({ rows }: { rows: string[][] }): ReactElement {
   useLayoutEffect(() => scrollView.current?.scrollTo({ x: 0, animated: false }), [rows]);
 
   return (
-    <ScrollView ref={scrollView} horizontal focusable style={styles.scroller} contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      focusable
+      persistentScrollbar
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
       <View style={[styles.table, { width: sumBy(columnStyles, style => style.width) }]}>
         {rows.map((cells, rowIndex) => (
           <View key={rowIndex} accessible style={styles.row}>
