@@ -19,6 +19,21 @@ it('schedules a notification for the end time', async () => {
   ]);
 });
 
+it('schedules a missing notification when the app returns to the foreground', async () => {
+  const workspace = await openTestWorkspace();
+  const { lifecycle, notifications } = workspace.platform;
+  startFocusTimer(workspace);
+  await changeFocusTimer(workspace, startTimer);
+  notifications.scheduled.clear();
+
+  lifecycle.setState({ isForeground: true });
+  await waitUntil(() => notifications.scheduled.size > 0);
+
+  expect([...notifications.scheduled.values()]).toMatchObject([
+    { timeMs: getFocusTimer(workspace).getState().endsAtMs },
+  ]);
+});
+
 it('cancels the notification on pause', async () => {
   const workspace = await openRunningTimer();
 

@@ -66,6 +66,12 @@ async function showTimerStatus(workspace: Workspace, timer: FocusTimer): Promise
   });
 }
 
+/** The user may have allowed notifications or exact alarms in the system's settings since the timer started. */
+async function rescheduleEndNotification(workspace: Workspace): Promise<void> {
+  const { endsAtMs } = await getFocusTimer(workspace).read();
+  if (endsAtMs !== null && endsAtMs > workspace.platform.getTime()) await getNotificationScheduler(workspace)();
+}
+
 /** Restores the stored timer, keeps its live status current, and ends each phase on time. */
 export function startFocusTimer(workspace: Workspace): void {
   const { platform, closeSignal } = workspace;
@@ -87,4 +93,8 @@ export function startFocusTimer(workspace: Workspace): void {
   });
   workspace.onClose(storedTimer.subscribe(requestRefresh));
   workspace.onClose(() => clearTimeout(endTimeout));
+  scheduleRefreshes(workspace, {
+    operation: 'Reschedule the timer notification',
+    refresh: () => rescheduleEndNotification(workspace),
+  });
 }
