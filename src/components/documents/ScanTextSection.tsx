@@ -20,6 +20,13 @@ export function ScanTextSection({ page, pageNumber }: { page: ScanPage; pageNumb
   return (
     <View style={styles.section}>
       <SectionHeader title={`Page ${pageNumber}`} />
+      {page.cleanedText !== null && (
+        <SegmentedControl
+          options={versionOptions}
+          value={page.usesCleanedText ? 'cleaned' : 'recognized'}
+          onChange={version => updatePage({ usesCleanedText: version === 'cleaned' })}
+        />
+      )}
       <View style={styles.columns}>
         <View style={styles.column}>
           <TextField
@@ -43,13 +50,6 @@ export function ScanTextSection({ page, pageNumber }: { page: ScanPage; pageNumb
           </View>
         )}
       </View>
-      {page.cleanedText !== null && (
-        <SegmentedControl
-          options={versionOptions}
-          value={page.usesCleanedText ? 'cleaned' : 'recognized'}
-          onChange={version => updatePage({ usesCleanedText: version === 'cleaned' })}
-        />
-      )}
     </View>
   );
 }
