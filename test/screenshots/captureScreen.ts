@@ -9,6 +9,8 @@ const viewports = {
 };
 
 const SETTLE_DELAY_MS = 200;
+/** An open sheet moves only after the window's size has settled. */
+const RESIZE_DELAY_MS = 500;
 
 async function saveScreenshot({ page }: Device, fileName: string) {
   await page.waitForTimeout(SETTLE_DELAY_MS);
@@ -33,6 +35,7 @@ export async function captureScreenAtAllWidths(device: Device, name: string) {
   await captureScreen(device, name);
   for (const size of ['narrow', 'tablet', 'desktop'] as const) {
     await device.page.setViewportSize(viewports[size]);
+    await device.page.waitForTimeout(RESIZE_DELAY_MS);
     await saveScreenshot(device, `${name}.${size}`);
   }
   await device.page.setViewportSize(viewports.phone);
