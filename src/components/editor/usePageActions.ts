@@ -17,10 +17,14 @@ export interface PageAction {
   title: string;
   icon: IconName;
   tone?: Tone;
+  /** The label of the action's group in the page menu. */
+  group?: string;
   /** Shows the action as a header button instead of in the page menu. */
   isInHeader?: boolean;
   run(): unknown;
 }
+
+const aiActionStyle = { tone: 'violet', group: 'AI' } as const;
 
 /** The editor's actions for the header, the page menu and the command palette. Each saves the page before it runs. */
 export function usePageActions(page: Page): PageAction[] {
@@ -53,23 +57,28 @@ export function usePageActions(page: Page): PageAction[] {
     {
       title: 'Summarize',
       icon: 'creation-outline',
-      tone: 'violet',
+      ...aiActionStyle,
       run: isConfigured ? () => summarizePage(workspace, pageId) : openAiSettings,
     },
-    { title: 'Ask about this page', icon: 'chat-outline', tone: 'violet', run: () => openScreen('Chat', { pageId }) },
+    { title: 'Ask about this page', icon: 'chat-outline', ...aiActionStyle, run: () => openScreen('Chat', { pageId }) },
     {
       title: 'Translate',
       icon: 'translate',
-      tone: 'violet',
+      ...aiActionStyle,
       run: isConfigured
         ? () => openSheet(onClose => createElement(TranslatePageSheet, { pageId, onClose }))
         : openAiSettings,
     },
-    { title: 'Check the writing', icon: 'spellcheck', tone: 'violet', run: () => openScreen('PageCoach', { pageId }) },
+    {
+      title: 'Check the writing',
+      icon: 'spellcheck',
+      ...aiActionStyle,
+      run: () => openScreen('PageCoach', { pageId }),
+    },
     {
       title: 'Make flashcards',
       icon: 'cards-outline',
-      tone: 'teal',
+      ...aiActionStyle,
       run: () => openScreen('GenerateCards', { pageId }),
     },
   ];

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { PageSummary } from '../../domain/pages/flattenPageTree';
 import { getPageTitle } from '../../domain/pages/pageText';
-import { usePagesByTitle } from '../../hooks/pages/usePageQueries';
+import { usePage, usePagesByTitle } from '../../hooks/pages/usePageQueries';
 import { EmptyState, ListGroup, ListRow, QueryBoundary, SearchField, Sheet, useSheet, type MenuItem } from '../common';
 import { PageIconTile } from './PageIconTile';
 
@@ -13,6 +13,21 @@ interface PagePickerSheetProps {
   /** Runs after the sheet has closed. */
   onSelect(page: Pick<PageSummary, 'id' | 'title'>): void;
   onClose(): void;
+}
+
+/** Names the parent, which distinguishes pages with the same title. */
+function PageChoice({ page, onPress }: { page: PageSummary; onPress(): void }): ReactElement {
+  const { data: parent } = usePage(page.parentId ?? '');
+  return (
+    <ListRow
+      leading={<PageIconTile page={page} />}
+      title={getPageTitle(page)}
+      subtitle={parent && getPageTitle(parent)}
+      lineCount={1}
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
 }
 
 export function PagePickerSheet({
@@ -29,18 +44,18 @@ export function PagePickerSheet({
   function renderPages(pages: PageSummary[]): ReactElement {
     if (pages.length === 0)
       return (
-        <EmptyState icon="file-search-outline" title="No pages found" message="Try another word from the title." />
+        <EmptyState
+          icon="file-search-outline"
+          title="No pages found"
+          message={
+            searchText.trim() === '' ? 'Pages that you create are listed here.' : 'Try another word from the title.'
+          }
+        />
       );
     return (
       <ListGroup>
         {pages.map(page => (
-          <ListRow
-            key={page.id}
-            leading={<PageIconTile page={page} />}
-            title={getPageTitle(page)}
-            hasChevron={false}
-            onPress={() => sheet.close(() => onSelect(page))}
-          />
+          <PageChoice key={page.id} page={page} onPress={() => sheet.close(() => onSelect(page))} />
         ))}
       </ListGroup>
     );

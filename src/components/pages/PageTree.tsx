@@ -5,12 +5,12 @@ import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
 import { useDetailRoute } from '../../hooks/core/useDetailRoute';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { useInboxCount, useOpenInbox } from '../../hooks/pages/useInbox';
-import { useSetPageExpanded } from '../../hooks/pages/usePageTree';
+import { useRevealPage, useSetPageExpanded } from '../../hooks/pages/usePageTree';
 import { openDetail } from '../../navigation/navigator';
 import { reorderPage } from '../../services/pages/movePage';
-import { CardList, type MenuItem } from '../common';
+import { CardList } from '../common';
 import { PageTreeItem } from './PageTreeItem';
-import { usePageMenu, type MenuPage } from './usePageMenu';
+import { usePageMenu, type MenuPage, type PageMenuItem } from './usePageMenu';
 
 interface PageTreeProps {
   rows: PageTreeRow[];
@@ -43,8 +43,9 @@ export function PageTree({ rows, isFiltered, footer }: PageTreeProps): ReactElem
   const isInListPane = useContext(IsInListPaneContext);
   const detailRoute = useDetailRoute();
   const openPageId = detailRoute?.name === 'Page' ? detailRoute.params.pageId : null;
+  useRevealPage(openPageId);
 
-  function getReorderItems(page: MenuPage): (MenuItem | false)[] {
+  function getReorderItems(page: MenuPage): (PageMenuItem | false)[] {
     const siblingIds = rows.filter(row => row.page.parentId === page.parentId).map(row => row.page.id);
     return [
       page.id !== siblingIds[0] && {
@@ -72,7 +73,8 @@ export function PageTree({ rows, isFiltered, footer }: PageTreeProps): ReactElem
         itemCount={page.childCount}
         isHighlighted={isHighlighted}
         onOpen={() => openDetail('Page', { pageId: page.id })}
-        onToggle={isFiltered ? undefined : () => setPageExpanded(page.id, !isExpanded)}
+        isFlat={isFiltered}
+        onToggle={() => setPageExpanded(page.id, !isExpanded)}
         onOpenMenu={() => openMenu(page)}
       />
     );

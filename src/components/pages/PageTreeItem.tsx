@@ -14,6 +14,8 @@ interface PageTreeItemProps {
   /** The number at the end of the row; hidden when 0. */
   itemCount: number;
   isHighlighted: boolean;
+  /** True in a flat list, whose rows need no space for the expand button. */
+  isFlat?: boolean;
   onOpen(): void;
   onToggle?(): void;
   onOpenMenu?(): void;
@@ -27,6 +29,7 @@ export function PageTreeItem({
   row,
   itemCount,
   isHighlighted,
+  isFlat,
   onOpen,
   onToggle,
   onOpenMenu,
@@ -52,8 +55,8 @@ export function PageTreeItem({
         isHighlighted && styles.highlighted,
       ]}
     >
-      <View style={styles.buttonSlot}>
-        {onToggle && page.childCount > 0 && (
+      <View style={isFlat ? styles.edgePadding : styles.buttonSlot}>
+        {!isFlat && onToggle && page.childCount > 0 && (
           <IconButton
             icon={isExpanded ? 'chevron-down' : 'chevron-right'}
             label={`${isExpanded ? 'Collapse' : 'Expand'} ${title}`}
@@ -79,7 +82,7 @@ export function PageTreeItem({
           </AppText>
         )}
       </Touchable>
-      <View style={hasMenuSlot ? styles.buttonSlot : styles.endPadding}>
+      <View style={hasMenuSlot ? styles.buttonSlot : styles.edgePadding}>
         {hasMenuSlot && onOpenMenu && (
           <IconButton
             icon="dots-horizontal"
@@ -99,7 +102,7 @@ const useStyles = createThemedStyles(colors => ({
   paneRow: { borderRadius: radius.field },
   highlighted: { backgroundColor: colors.primaryTint },
   buttonSlot: { width: sizes.touchTarget },
-  endPadding: { width: spacing.md },
+  edgePadding: { width: 14 },
   link: { flex: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
 }));

@@ -1,4 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { compact } from 'es-toolkit';
+import { useState, type ComponentType, type ReactNode } from 'react';
+import type { IconName } from '../../constants/icons';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { INBOX_PAGE_ID } from '../../domain/pages/inbox';
 import { getPageTitle } from '../../domain/pages/pageText';
@@ -16,10 +18,19 @@ import { PagePickerSheet } from './PagePickerSheet';
 
 export type MenuPage = Pick<Page, 'id' | 'parentId' | 'title' | 'icon' | 'isDatabase' | 'isPinned'>;
 
+export type PageMenuItem = MenuItem & { title: string; icon: IconName; group?: string };
+
+export interface PageMenuSheetProps {
+  title: string;
+  items: readonly PageMenuItem[];
+  onClose(): void;
+}
+
 interface PageMenuOptions {
   /** Items of the calling screen, listed before "Move to trash". */
-  getExtraItems?(page: MenuPage): (MenuItem | false)[];
-  footnote?: string;
+  getExtraItems?(page: MenuPage): (PageMenuItem | false)[];
+  /** Replaces the plain list of items. */
+  Menu?: ComponentType<PageMenuSheetProps>;
   onTrashed?(): void;
 }
 
@@ -32,7 +43,7 @@ interface PageMenu {
 type SheetName = 'menu' | 'rename' | 'icon' | 'move';
 
 /** The actions that every page has, with the sheets that they open. */
-export function usePageMenu({ getExtraItems, footnote, onTrashed }: PageMenuOptions = {}): PageMenu {
+export function usePageMenu({ getExtraItems, Menu = MenuSheet, onTrashed }: PageMenuOptions = {}): PageMenu {
   const workspace = useWorkspace();
   const runOperation = useRunOperation();
   const runUndoable = useRunUndoable();
@@ -57,7 +68,7 @@ export function usePageMenu({ getExtraItems, footnote, onTrashed }: PageMenuOpti
     });
   }
 
-  function getItems(page: MenuPage): (MenuItem | false)[] {
+  function getItems(page: MenuPage): (PageMenuItem | false)[] {
     const extraItems = getExtraItems?.(page) ?? [];
     if (page.id === INBOX_PAGE_ID) return extraItems;
     return [
@@ -78,7 +89,7 @@ export function usePageMenu({ getExtraItems, footnote, onTrashed }: PageMenuOpti
   function renderSheet(name: SheetName, page: MenuPage): ReactNode {
     switch (name) {
       case 'menu':
-        return <MenuSheet title={getPageTitle(page)} items={getItems(page)} footnote={footnote} onClose={closeSheet} />;
+        return <Menu title={getPageTitle(page)} items={compact(getItems(page))} onClose={closeSheet} />;
       case 'rename':
         return (
           <TextPromptSheet
@@ -95,12 +106,16 @@ export function usePageMenu({ getExtraItems, footnote, onTrashed }: PageMenuOpti
         return (
           <PagePickerSheet
             title="Move to"
-            extraChoice={{
-              title: 'Top level',
-              icon: 'arrow-collapse-up',
-              tone: 'neutral',
-              onPress: () => moveToParent(page, null),
-            }}
+            extraChoice={
+              page.parentId === null
+                ? undefined
+                : {
+                    title: 'Top level',
+                    icon: 'arrow-collapse-up',
+                    tone: 'neutral',
+                    onPress: () => moveToParent(page, null),
+                  }
+            }
             excludedPageId={page.id}
             onSelect={parent => moveToParent(page, parent.id)}
             onClose={closeSheet}

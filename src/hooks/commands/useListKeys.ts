@@ -10,7 +10,7 @@ interface ListKeyOptions {
   resetKey?: string;
 }
 
-function buildKeyCommand(key: string, run: () => void): Command {
+export function buildKeyCommand(key: string, run: () => void): Command {
   const shortcut = { key, modifiers: 'none' } as const;
   return { id: `list.${key}`, title: key, icon: 'keyboard-outline', group: 'Lists', isHidden: true, shortcut, run };
 }

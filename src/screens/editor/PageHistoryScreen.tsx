@@ -3,11 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, EmptyState, ListSkeleton, MenuSheet, Screen } from '../../components/common';
 import { RevisionCard } from '../../components/editor/page/RevisionCard';
+import { getPageTitle } from '../../domain/pages/pageText';
 import type { Block } from '../../domain/records/recordTypes';
 import { showToast } from '../../hooks/core/toasts';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { useDeletedBlocks, useRevisions } from '../../hooks/editor/useEditorQueries';
+import { usePage } from '../../hooks/pages/usePageQueries';
 import type { RouteProps } from '../../navigation/routeTypes';
 import { mergeHistory, restoreVersion, type Revision } from '../../services/editor/blockVersions';
 
@@ -16,6 +18,7 @@ export function PageHistoryScreen({ route }: RouteProps<'PageHistory'>): ReactEl
   const insets = useSafeAreaInsets();
   const runOperation = useRunOperation();
   const runUndoable = useRunUndoable();
+  const { data: page } = usePage(pageId);
   const revisionsQuery = useRevisions(pageId);
   const { data: deletedBlocks = [] } = useDeletedBlocks(pageId);
   const [choice, setChoice] = useState<{ revision: Revision; block: Block } | null>(null);
@@ -40,7 +43,12 @@ export function PageHistoryScreen({ route }: RouteProps<'PageHistory'>): ReactEl
   }
 
   return (
-    <Screen title="Page history" isScrollable={false}>
+    <Screen
+      title="Page history"
+      subtitle={page ? getPageTitle(page) : undefined}
+      titleStyle="inline"
+      isScrollable={false}
+    >
       {revisionsQuery.isError && (
         <Banner
           icon="cloud-off-outline"

@@ -13,6 +13,7 @@ import {
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { addBlock, convertTargets, deleteTargets, selectBlocks } from './blockCommands';
 import { EditorSession } from './EditorSession';
+import { focusAdjacentBlock } from './focusAdjacentBlock';
 
 const child = { content: { text: 'child' }, indentLevel: 1 };
 const toggle = { type: 'toggle' as const, content: { text: 'toggle' } };
@@ -72,6 +73,14 @@ it('keeps the cells of a table that is converted to text', async () => {
   convertTargets(editor.session, 'quote');
 
   expect(editor.getOutline()).toEqual(['quote: a | b']);
+});
+
+it('moves the caret past a divider to the end of the previous text', async () => {
+  const editor = await openTestEditor(['a', { type: 'divider', content: {} }, 'b']);
+
+  focusAdjacentBlock(editor.session, 'previous');
+
+  expect(editor.session.state.getState().caret).toEqual({ blockId: editor.getBlock(0).id, start: 1, end: 1 });
 });
 
 it('hides the children of a folded toggle', async () => {

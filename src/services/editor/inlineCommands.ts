@@ -60,7 +60,8 @@ export function startSuggestion(session: EditorSession, marker: '[[' | '#'): voi
   const selection = getInlineSelection(session);
   if (!selection) return;
   const { caret, source } = selection;
-  const space = marker === '#' && /\S/.test(source.charAt(caret.start - 1)) ? ' ' : '';
+  // A tag always needs a space before it. A link needs none in an unspaced script or after a bracket.
+  const space = (marker === '#' ? /\S/ : /\w/).test(source.charAt(caret.start - 1)) ? ' ' : '';
   replaceText(session, caret, space + marker + source.slice(caret.start, caret.end));
 }
 

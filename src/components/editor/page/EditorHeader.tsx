@@ -1,13 +1,11 @@
-import { partition, sumBy } from 'es-toolkit';
-import { useState, type ReactElement } from 'react';
+import { partition } from 'es-toolkit';
+import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { sizes } from '../../../constants/theme';
 import { useEditor } from '../../../context/EditorContext';
-import { getBlockPlainText } from '../../../domain/blocks/blockText';
 import { getPageTitle } from '../../../domain/pages/pageText';
 import type { Page } from '../../../domain/records/recordTypes';
-import { countWords } from '../../../domain/text/countWords';
-import { formatCount } from '../../../domain/text/formatCount';
+import { useArrowKeys } from '../../../hooks/editor/useArrowKeys';
 import { useEditorState } from '../../../hooks/editor/useEditorState';
 import { useEndEditing } from '../../../hooks/editor/useEndEditing';
 import { goBack, openPage } from '../../../navigation/navigator';
@@ -15,6 +13,7 @@ import { AppText, IconButton, MenuSheet, ScreenHeader, Touchable } from '../../c
 import { PageIconTile } from '../../pages/PageIconTile';
 import { usePageMenu } from '../../pages/usePageMenu';
 import { DetailLeadingButton } from '../../shell/DetailLeadingButton';
+import { PageMenuSheet } from '../sheets/PageMenuSheet';
 import { useEditorCommands } from '../useEditorCommands';
 import { usePageActions } from '../usePageActions';
 
@@ -44,19 +43,16 @@ export function EditorHeader({ page, ancestors }: { page: Page; ancestors: reado
   const [headerActions, menuActions] = partition(pageActions, action => action.isInHeader === true);
   // While typing, the toolbar has Undo.
   const showsUndo = useEditorState(({ canUndo, caret }) => canUndo && !caret) && !isReadOnly;
-  const [statistics, setStatistics] = useState('');
   const { openMenu, menuSheet } = usePageMenu({
-    footnote: statistics,
+    Menu: PageMenuSheet,
     onTrashed: goBack,
     getExtraItems: () => menuActions.map(action => ({ ...action, onPress: action.run })),
   });
   useEditorCommands(pageActions);
+  useArrowKeys();
   useEndEditing();
 
   function openPageMenu(): void {
-    const texts = session.document.listBlocks().map(getBlockPlainText);
-    const characterCount = sumBy(texts, text => text.length);
-    setStatistics(`${formatCount(sumBy(texts, countWords), 'word')} · ${formatCount(characterCount, 'character')}`);
     Keyboard.dismiss();
     session.setCaret(null);
     openMenu(page);

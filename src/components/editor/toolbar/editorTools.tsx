@@ -91,9 +91,9 @@ export const editorTools = {
     run: ({ openSheet }) => openSheet(onClose => <ConvertSheet onClose={onClose} />),
   },
   todo: {
-    title: 'Todo',
+    title: 'Make a todo',
     icon: 'checkbox-marked-outline',
-    run: ({ session }) => convertTargets(session, session.getActiveBlock()?.type === 'todo' ? 'text' : 'todo'),
+    run: ({ session }) => convertTargets(session, 'todo'),
   },
   dueDate: {
     title: 'Due date',
@@ -147,6 +147,7 @@ export const editorTools = {
     title: 'Redo',
     icon: 'redo',
     shortcut: { key: 'z', modifiers: 'commandShift' },
+    canRun: ({ session }) => session.state.getState().canRedo,
     run: ({ session }) => session.redo(),
   },
 } satisfies Record<string, EditorTool>;
