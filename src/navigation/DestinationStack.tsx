@@ -44,11 +44,7 @@ export function DestinationStack({ route }: { route: { name: DestinationName } }
             <Stack.Screen name="Root">
               {() =>
                 hasListPane ? (
-                  <EmptyState
-                    icon={icon}
-                    title={emptyDetailTitle}
-                    message="Choose something from the list to see it here."
-                  />
+                  <EmptyState icon={icon} title={emptyDetailTitle} message="Choose from the list to see it here." />
                 ) : (
                   <RootScreen />
                 )

@@ -29,7 +29,7 @@ export function AppText({
       style={[
         typography[variant],
         { color: colors[color] },
-        isCentered && styles.centered,
+        isCentered ? styles.centered : styles.leftAligned,
         isNumeric && styles.numeric,
         style,
       ]}
@@ -38,6 +38,7 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  leftAligned: { textAlign: 'left' },
   centered: { textAlign: 'center' },
   numeric: { fontVariant: ['tabular-nums'] },
 });

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UnfiledVoiceNotesCard } from '../../components/audio/UnfiledVoiceNotesCard';
-import { DestinationScreen, ListSkeleton, QueryBoundary } from '../../components/common';
+import { DestinationScreen, QueryBoundary } from '../../components/common';
 import { CaptureBar } from '../../components/home/CaptureBar';
 import { HomeEmptyState } from '../../components/home/HomeEmptyState';
 import { HomeGreeting } from '../../components/home/HomeGreeting';
+import { HomeSkeleton } from '../../components/home/HomeSkeleton';
 import { RecentPagesSection } from '../../components/home/RecentPagesSection';
 import { TodaySection } from '../../components/home/TodaySection';
 import { RunningJobsSection } from '../../components/jobs/RunningJobsSection';
@@ -15,12 +16,14 @@ import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { spacing } from '../../constants/theme';
 import { formatCalendarDay } from '../../domain/dates/formatDates';
 import { useCurrentTime } from '../../hooks/core/useCurrentTime';
+import { useLayout } from '../../hooks/core/useLayout';
 import { useRecentPages } from '../../hooks/pages/usePageQueries';
 import { useDayEvents } from '../../hooks/surfaces/useDayEvents';
 import { useIsAwaitingFirstPull } from '../../hooks/sync/useSyncStatus';
 
 export function HomeScreen(): ReactElement {
   const nowMs = useCurrentTime();
+  const { hasFixedSidebar } = useLayout();
   const recentPagesQuery = useRecentPages();
   const isAwaitingFirstPull = useIsAwaitingFirstPull();
   const hasEvents = useDayEvents(formatCalendarDay(nowMs)).length > 0;
@@ -34,10 +37,12 @@ export function HomeScreen(): ReactElement {
   return (
     <DestinationScreen
       actions={
-        <>
-          <SyncIndicator />
-          <SearchButton />
-        </>
+        !hasFixedSidebar && (
+          <>
+            <SyncIndicator />
+            <SearchButton />
+          </>
+        )
       }
       footer={<CaptureBar />}
     >
@@ -46,7 +51,11 @@ export function HomeScreen(): ReactElement {
         <SyncBanner />
         <RunningTimerCard />
         <UnfiledVoiceNotesCard />
-        <QueryBoundary query={recentPagesQuery} emptyState={isAwaitingFirstPull ? <ListSkeleton /> : emptyState}>
+        <QueryBoundary
+          query={recentPagesQuery}
+          loadingState={<HomeSkeleton />}
+          emptyState={isAwaitingFirstPull ? <HomeSkeleton /> : emptyState}
+        >
           {recentPages => (
             <>
               <RecentPagesSection pages={recentPages} nowMs={nowMs} />

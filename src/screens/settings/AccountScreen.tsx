@@ -11,14 +11,29 @@ import {
 } from '../../components/common';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { formatRelativeTime } from '../../domain/dates/formatDates';
+import { getUserMessage } from '../../domain/errors';
 import { useAccountSessions, useRevokeSession } from '../../hooks/settings/useAccount';
 import { openScreen } from '../../navigation/navigator';
+
+const DEVICES_LABEL = 'Signed-in devices';
 
 export function AccountScreen(): ReactElement {
   const { account } = useWorkspace();
   const sessionsQuery = useAccountSessions();
   const revokeSession = useRevokeSession();
   const [revokedSessionId, setRevokedSessionId] = useState<string | null>(null);
+  const errorState = (
+    <ListGroup label={DEVICES_LABEL}>
+      <ListRow
+        icon="cloud-off-outline"
+        tone="amber"
+        title="Devices didn’t load"
+        subtitle={getUserMessage(sessionsQuery.error)}
+        lineCount={4}
+        control={<Button isCompact variant="plain" label="Retry" onPress={() => void sessionsQuery.refetch()} />}
+      />
+    </ListGroup>
+  );
 
   return (
     <Screen title="Account">
@@ -32,9 +47,9 @@ export function AccountScreen(): ReactElement {
           onPress={() => openScreen('ChangePassword')}
         />
       </ListGroup>
-      <QueryBoundary query={sessionsQuery} loadingState={<ListSkeleton rowCount={2} />}>
+      <QueryBoundary query={sessionsQuery} loadingState={<ListSkeleton rowCount={2} />} errorState={errorState}>
         {sessions => (
-          <ListGroup label="Signed-in devices">
+          <ListGroup label={DEVICES_LABEL}>
             {sessions.map(({ id, deviceName, lastUsedAt, isCurrent }) => (
               <ListRow
                 key={id}

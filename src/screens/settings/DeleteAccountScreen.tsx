@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { currentPasswordFieldProps } from '../../components/account/fieldProps';
-import { AppText, Button, FormError, FormTextField, Screen } from '../../components/common';
+import { AppText, Button, FormError, FormTextField, ListGroup, ListRow, Screen } from '../../components/common';
 import { passwordSchema } from '../../domain/account/accountFields';
 import { useServerForm } from '../../hooks/core/useServerForm';
 import { useDeleteAccount } from '../../hooks/settings/useAccount';
+import { openScreen } from '../../navigation/navigator';
 
 const schema = z.object({ password: passwordSchema });
 
@@ -32,6 +33,14 @@ export function DeleteAccountScreen(): ReactElement {
         This erases every page, recording and file from the server and from this device. It can’t be undone, so export
         anything you want to keep first.
       </AppText>
+      <ListGroup>
+        <ListRow
+          icon="tray-arrow-up"
+          tone="green"
+          title="Export my notebook"
+          onPress={() => openScreen('ImportExport')}
+        />
+      </ListGroup>
       <FormError message={form.formErrorMessage} />
       <FormTextField
         control={form.control}
