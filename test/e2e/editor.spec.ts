@@ -66,8 +66,9 @@ test('a long-press drag scrolls to the end of the page and moves a block with it
   await expectOutline(device, pageId, [...fillers.map(text => `text: ${text}`), 'text: parent', '  text: child']);
 });
 
-test('selected blocks are copied and paste as blocks', async ({ device }) => {
+test('blocks that are selected while typing are copied and paste as blocks', async ({ device }) => {
   const { pageId } = await openSeededPage(device, {}, [{ type: 'h2', content: { text: 'Title' } }, 'skipped', 'body']);
+  await device.getText('skipped').click();
 
   await liftBlock(device, 'Title');
   await device.page.mouse.up();

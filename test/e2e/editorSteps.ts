@@ -64,9 +64,22 @@ async function addMediaBlock(
   await device.getField('Caption').fill(`${kindLabel} of the cell`);
 }
 
+async function generateChartImage({ page }: Device) {
+  const dataUrl = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 700, height: 300 });
+    const context = canvas.getContext('2d') as CanvasRenderingContext2D;
+    context.fillStyle = '#DDF4F6';
+    context.fillRect(0, 0, 700, 300);
+    context.fillStyle = '#0B7280';
+    [240, 220, 190, 170, 120, 90].forEach((height, index) => context.fillRect(65 + index * 100, 300, 70, -height));
+    return canvas.toDataURL();
+  });
+  return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
+}
+
 /** Adds an image, a PDF, an audio and a video block, each with the caption "<kind> of the cell". */
 export async function addMediaBlocks(device: Device) {
-  const png = await device.page.screenshot({ clip: { x: 0, y: 0, width: 390, height: 160 } });
+  const png = await generateChartImage(device);
   await addMediaBlock(device, 'Image', { name: 'cell.png', mimeType: 'image/png', buffer: png });
   await addMediaBlock(device, 'PDF', {
     name: 'survey.pdf',

@@ -1,3 +1,4 @@
+import { signOut } from './accountSteps';
 import { expect, test } from './fixtures';
 
 test('a new account goes through onboarding to an empty Home', async ({ newDevice: device, login }) => {
@@ -37,9 +38,7 @@ test('an emailed code resets the password and opens the notebook', async ({ devi
   const serverUrl = await device.page.evaluate(() => window.sheaf.getWorkspace().account.serverUrl);
   await device.addPage({ title: 'Field notes' });
   await device.synchronize();
-  await device.openDestination('Settings');
-  await device.pressButton('Sign out');
-  await device.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(device);
 
   await device.pressButton('Sign in');
   await device.pressButton('I forgot my password');

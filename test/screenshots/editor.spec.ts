@@ -5,7 +5,8 @@ import { createRecord, deleteRecord, updateRecord } from '../../src/domain/recor
 import type { Device } from '../e2e/Device';
 import { addMediaBlocks, liftBlock, openSeededPage } from '../e2e/editorSteps';
 import { expect, test } from '../e2e/fixtures';
-import { captureScreen, captureScreenAtAllWidths } from './captureScreen';
+import { captureReadStates, captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
+import { blockRequests, captureSheet, closeSheet } from './shellSteps';
 
 function buildDraft(
   type: BlockDraft['type'],
@@ -52,30 +53,29 @@ async function openBatteryPage(device: Device) {
   await expect(device.getText('1 page links here')).toBeVisible();
 }
 
-async function captureSheet(device: Device, buttonName: string | RegExp, name: string) {
-  await device.pressButton(buttonName);
-  await expect(device.getButton(/^Close$/)).toBeInViewport();
-  await captureScreen(device, `editor/${name}`);
-  await device.pressButton(/^Close$/);
-}
-
 test('page, toolbar and sheets', async ({ device }) => {
   await openBatteryPage(device);
   await captureScreenAtAllWidths(device, 'editor/page');
-  await captureSheet(device, 'Page actions', 'page-menu');
-  await captureSheet(device, 'Edit tags', 'tags');
-  await captureSheet(device, '1 Cell cost survey,', 'footnote');
+  await captureSheet(device, 'Page actions', 'editor/page-menu');
+  await captureSheet(device, 'Edit tags', 'editor/tags');
+  await captureSheet(device, '1 Cell cost survey,', 'editor/footnote');
 
   await device.getText('figures').click();
-  await captureScreen(device, 'editor/typing');
-  await captureSheet(device, 'Add a block', 'block-menu');
-  await captureSheet(device, 'Turn into', 'turn-into');
-  await captureSheet(device, 'Due date', 'due-date');
+  await captureScreenAtAllWidths(device, 'editor/typing');
+  await device.pressButton('Add a block');
+  await captureWhenShown(device, 'Basics', 'editor/block-menu');
+  await device.getField('Search blocks').fill('zeolite');
+  await captureWhenShown(device, 'No such block', 'editor/block-menu-empty');
+  await closeSheet(device);
+  await captureSheet(device, 'Block actions', 'editor/block-actions');
+  await captureSheet(device, 'Turn into', 'editor/turn-into');
+  await captureSheet(device, 'Due date', 'editor/due-date');
   await device.pressButton('Link to a page');
   await device.page.keyboard.type('De');
   await expect(device.getButton('Create “De”')).toBeVisible();
   await device.pressButton('Formatting');
   await captureScreen(device, 'editor/link-suggestions');
+  await captureSheet(device, 'Web link', 'editor/web-link');
   await device.pressButton('Hide keyboard');
 
   await liftBlock(device, 'Next steps');
@@ -85,6 +85,56 @@ test('page, toolbar and sheets', async ({ device }) => {
   await liftBlock(device, 'Order separator samples');
   await device.page.mouse.move(210, 350, { steps: 3 });
   await captureScreen(device, 'editor/drag');
+});
+
+test('typing aids', async ({ device }) => {
+  const { keyboard } = device.page;
+  await openBatteryPage(device);
+  await captureSheet(device, 'Callout style:', 'editor/callout-style');
+  await captureSheet(device, /Python/, 'editor/code-language');
+  await device.getText('steps').click();
+  await keyboard.type('\n/');
+  await captureScreenAtAllWidths(device, 'editor/slash-menu');
+  await keyboard.type('head');
+  await captureScreen(device, 'editor/slash-menu-filtered');
+  await device.pressButton('Heading 3');
+  await keyboard.type('Reading #en');
+  await captureWhenShown(device, /^energy$/, 'editor/tag-suggestions');
+  await keyboard.press('Shift+Home');
+  await captureWhenShown(device, 'Ground this', 'editor/text-selection');
+  await device.pressButton('Footnote');
+  await device.pressButton('Save');
+  await captureWhenShown(device, 'Write a note or add a source.', 'editor/footnote-error');
+  await closeSheet(device);
+  await device.pressButton('Hide keyboard');
+  await device.pressButton('Dendrite growth');
+  await captureSheet(device, 'Energy storage /', 'editor/ancestors');
+});
+
+test('loading, failed reads and a failed save', async ({ device }) => {
+  const { pageId } = await device.addPage({ title: 'Lab meeting' }, ['Repeat the run.']);
+  await expect(device.getButton('Lab meeting')).toBeVisible();
+  await captureReadStates(device, 'editor/page', () => device.openScreen('Page', { pageId }));
+  await device.getText('run.').click();
+  await device.setSwitch('Disk full', true);
+  await device.page.keyboard.type(' Book the dry room.');
+  await captureWhenShown(device, 'Not saved yet', 'editor/failed-save');
+  await device.setSwitch('Disk full', false);
+  await expect(device.getText('Not saved yet')).toBeHidden();
+  await device.pressButton('Back');
+  await captureReadStates(device, 'editor/blocks', () => device.openScreen('Page', { pageId }));
+});
+
+test('right-to-left and CJK text', async ({ device }) => {
+  await openSeededPage(device, { title: 'ملاحظات عن تخزين الطاقة', tags: ['طاقة', '研究/电池'] }, [
+    'يسمح الفاصل الخزفي باستخدام أنود من معدن الليثيوم، مما يرفع **كثافة الطاقة** في الخلية.',
+    buildDraft('bullet', 'קיבולת התא אחרי ארבעים מחזורים'),
+    buildDraft('todo', 'اطلب عينات الفاصل', { checked: false }),
+    buildDraft('h2', '固态电池的下一步'),
+    '陶瓷隔膜使锂金属负极成为可能，从而提高**能量密度**。リチウムの樹枝状結晶が課題です。',
+    buildDraft('quote', '계면이 곧 소자이다.'),
+  ]);
+  await captureWhenShown(device, '계면이', 'editor/scripts');
 });
 
 test('every block kind', async ({ device }) => {
@@ -133,20 +183,49 @@ test('every block kind', async ({ device }) => {
   await device.getText('Garnet').click();
   await captureScreen(device, 'editor/kinds');
   await device.page.setViewportSize({ width: 390, height: 844 });
-  await captureSheet(device, 'Supplier call', 'schedule');
-  await captureSheet(device, 'Change embed', 'embed');
+  await captureSheet(device, 'Supplier call', 'editor/schedule');
+  await captureSheet(device, 'Change embed', 'editor/embed');
+  await device.getText('A missing page').click();
+  await captureWhenShown(device, 'No page has this title yet.', 'editor/missing-link');
+  await closeSheet(device);
 
   await device.page.setViewportSize({ width: 390, height: 1200 });
   await openSeededPage(device, { title: 'Media' });
   await addMediaBlocks(device);
   await device.pressButton('Hide keyboard');
   await captureScreen(device, 'editor/media-kinds');
+  await device.page.setViewportSize({ width: 390, height: 844 });
+  await device.pressButton('Continue writing');
+  await device.pressButton('Block actions');
+  await device.pressButton('Select blocks');
+  await expect(device.getText('1 selected')).toBeVisible();
+  await device.pressButton('Block actions');
+  await device.pressButton('Select all');
+  await expect(device.getText('5 selected')).toBeVisible();
+  await device.pressButton('Block actions');
+  await captureWhenShown(device, 'Turn into', 'editor/selection-actions');
+  await device.pressButton('Turn into');
+  await captureWhenShown(device, 'stay as they are', 'editor/turn-into-with-files');
+});
+
+test('blocks without content or an AI source', async ({ device }) => {
+  const types = ['h2', 'todo', 'math', 'image', 'embed', 'aiSummary'] as const;
+  await openSeededPage(
+    device,
+    { title: 'Draft' },
+    types.map(type => buildDraft(type, '')),
+  );
+  await captureWhenShown(device, 'Set up AI', 'editor/empty-kinds');
 });
 
 test('empty page, conflict, history and trash', async ({ device }) => {
-  await openSeededPage(device, {});
+  await device.openScreen('Page', { pageId: 'missing' });
+  await captureWhenShown(device, 'This page isn’t here', 'editor/missing');
+  const emptyPage = await openSeededPage(device, {});
   await expect(device.getButton('Start writing')).toBeVisible();
   await captureScreen(device, 'editor/empty');
+  await device.openScreen('PageHistory', { pageId: emptyPage.pageId });
+  await captureWhenShown(device, 'Nothing to restore', 'editor/history-empty');
 
   const { pageId, blockIds } = await openSeededPage(device, { title: 'Lab meeting' }, [
     'Repeat the run.',
@@ -167,11 +246,21 @@ test('empty page, conflict, history and trash', async ({ device }) => {
     }),
   ]);
   await expect(device.getButton('Keep both')).toBeVisible();
-  await captureScreen(device, 'editor/conflict');
+  await captureScreenAtAllWidths(device, 'editor/conflict');
 
+  const unblockRequests = await blockRequests(device, /revisions/);
   await device.openScreen('PageHistory', { pageId });
+  await captureScreen(device, 'editor/history-loading');
+  unblockRequests();
   await expect(device.getText(/^Edited$/)).toBeVisible();
-  await captureScreen(device, 'editor/history');
+  await captureScreenAtAllWidths(device, 'editor/history');
+  await device
+    .getText(/^Edited$/)
+    .locator('../..')
+    .getByRole('button', { name: 'Restore' })
+    .click();
+  await captureWhenShown(device, 'Restore this version', 'editor/history-restore');
+  await closeSheet(device);
   await device.pressButton('Back');
   await device.setSwitch('Airplane mode', true);
   await device.openScreen('PageHistory', { pageId });
