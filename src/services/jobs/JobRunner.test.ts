@@ -187,6 +187,16 @@ describe('overnight', () => {
     expect(await waitForJob(workspace, jobId)).toMatchObject({ status: 'waiting', error: null });
   });
 
+  it('repeats each request that a suspension broke', async () => {
+    const { workspace, ai } = await openWorkspaceWithAi();
+    setConditions(workspace, {});
+    ai.respondTo(condensePrompt, new AiError('timeout'), 'Notes', new AiError('unreachable'), 'Notes');
+
+    const job = await waitForJob(workspace, await startLongJob(workspace, { overnight: true }));
+
+    expect(job.status).toBe('done');
+  });
+
   it('runs on battery after "Run now"', async () => {
     const { workspace } = await openWorkspaceWithAi();
     const jobId = await startLongJob(workspace, { overnight: true });
@@ -197,31 +207,21 @@ describe('overnight', () => {
   });
 });
 
-describe('a job whose progress cannot be stored', () => {
-  async function stallJob() {
-    const { workspace, ai } = await openWorkspaceWithAi();
-    const runner = getJobRunner(workspace);
-    const commitAction = jest.spyOn(workspace.store, 'commitAction');
-    jest.spyOn(workspace.platform, 'logError').mockImplementation();
-    ai.respondTo(
-      condensePrompt,
-      () => {
-        commitAction.mockRejectedValue(new Error('disk full'));
-        return 'Notes';
-      },
-      'Notes',
-    );
-    const jobId = await startLongJob(workspace);
-    await waitUntil(() => runner.isStalled.getState());
-    commitAction.mockRestore();
-    return { workspace, runner, jobId };
+it('finishes a job that a full disk stalled, once there is space', async () => {
+  const { workspace, ai } = await openWorkspaceWithAi();
+  const runner = getJobRunner(workspace);
+  const commitAction = jest.spyOn(workspace.store, 'commitAction');
+  jest.spyOn(workspace.platform, 'logError').mockImplementation();
+  function failWrites() {
+    commitAction.mockRejectedValue(new Error('disk full'));
+    return 'Notes';
   }
+  ai.respondTo(condensePrompt, failWrites, 'Notes');
+  const jobId = await startLongJob(workspace);
+  await waitUntil(() => runner.isStalled.getState());
+  commitAction.mockRestore();
 
-  it('finishes when it is retried with free space', async () => {
-    const { workspace, runner, jobId } = await stallJob();
+  await runner.changeJobs();
 
-    await runner.changeJobs();
-
-    expect(await waitForJob(workspace, jobId)).toMatchObject({ status: 'done' });
-  });
+  expect(await waitForJob(workspace, jobId)).toMatchObject({ status: 'done' });
 });
