@@ -199,6 +199,7 @@ test('Summarizer', async ({ device }) => {
 });
 
 test('Roles', async ({ device }) => {
+  await device.openDestination('Studio');
   await captureReadStates(device, 'roles/list', () => device.openScreen('Roles'));
   await device.pressButton('New role');
   await device.getField('Name').fill('Grant reviewer');

@@ -58,6 +58,8 @@ async function addDecks(device: Device) {
   );
 }
 
+test.beforeEach(({ device }) => device.openDestination('Studio'));
+
 test('decks and cards', async ({ device }) => {
   await captureReadStates(device, 'flashcards/decks', () => device.openScreen('Flashcards'));
   await captureWhenShown(device, 'Remember what you read', 'flashcards/decks-empty');

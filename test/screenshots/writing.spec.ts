@@ -173,6 +173,7 @@ test('a large project with a conflict, a deleted chapter and an outdated suggest
 });
 
 test('the Research Assistant', async ({ device }) => {
+  await device.openDestination('Studio');
   await device.openScreen('Research');
   await captureJobResult(device, 'This tool needs AI', 'research/no-ai');
   await enableOnDeviceAi(device);

@@ -44,12 +44,7 @@ export function BriefForm({ title, submitLabel, recoveryKey, initialFields, onSu
         label="Topic"
         placeholder="What is it about, and what should readers take from it?"
       />
-      <FormTextField
-        control={control}
-        name="audience"
-        label="Audience"
-        placeholder="Optional, such as curious beginners"
-      />
+      <FormTextField control={control} name="audience" label="Audience" placeholder="Optional, such as beginners" />
       <FormTextField control={control} name="tone" label="Tone" placeholder="Optional, such as plain and warm" />
       <FormTextField control={control} name="wordCountText" label="Length in words" inputMode="numeric" />
       <ModeField mode={mode} onChange={setMode} />

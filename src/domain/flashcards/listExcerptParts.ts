@@ -15,6 +15,9 @@ const MAX_SOURCE_LENGTH = 800;
 const MAX_EXCERPT_LENGTH = 160;
 const MAX_FORMULA_COUNT = 4;
 
+/** An em space, so that the formulas of adjacent blocks do not read as one. */
+const BLOCK_SEPARATOR: ExcerptPart = { text: '\u2003', isMath: false };
+
 /** A formula of several rows, such as a matrix, is too tall for a line of a list. */
 function buildMathPart(tex: string): ExcerptPart {
   return tex.includes('\\\\') ? { text: '[formula]', isMath: false } : { text: tex, isMath: true };
@@ -35,7 +38,7 @@ function listBlockParts(block: BlockBody): ExcerptPart[] {
 /** Returns the start of a card's side as one line of text and formulas. */
 export function listExcerptParts(markdown: string): ExcerptPart[] {
   const parts = parseMarkdown(markdown.slice(0, MAX_SOURCE_LENGTH))
-    .flatMap(block => [buildTextPart(' '), ...listBlockParts(block)])
+    .flatMap(block => [BLOCK_SEPARATOR, ...listBlockParts(block)])
     .slice(1);
   let length = 0;
   let formulaCount = 0;
