@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit';
 import { createRecord } from '../../src/domain/records/recordChanges';
 import { enableOnDeviceAi } from '../e2e/aiFixtures';
-import type { Device } from '../e2e/Device';
 import { expect, test } from '../e2e/fixtures';
 import {
   apple,
