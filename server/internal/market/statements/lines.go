@@ -34,7 +34,7 @@ var statementDefinitions = []statementDefinition{
 		defineTotal("grossProfit", "Gross profit", `GrossProfit`),
 		defineAmount("researchAndDevelopment", "Research and development", `ResearchAndDevelopmentExpense
 			ResearchAndDevelopmentExpenseExcludingAcquiredInProcessCost`),
-		defineAmount("sellingGeneralAndAdministrative", "Selling, general and admin.", `SellingGeneralAndAdministrativeExpense`),
+		defineAmount("sellingGeneralAndAdministrative", "SG&A expenses", `SellingGeneralAndAdministrativeExpense`),
 		defineAmount("salesAndMarketing", "Sales and marketing", `SellingAndMarketingExpense`),
 		defineAmount("generalAndAdministrative", "General and admin.", `GeneralAndAdministrativeExpense AdministrativeExpense`),
 		defineTotal("operatingIncome", "Operating income", `OperatingIncomeLoss ProfitLossFromOperatingActivities`),

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { fonts, spacing } from '../../../constants/theme';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { formatMarketDate } from '../../../domain/trackers/formatMarketDates';
 import type { Statement, StatementLine } from '../../../domain/trackers/marketTypes';
 import { formatStatementValue, type StatementScale } from '../../../domain/trackers/statementFormat';
 import { AppText, Card } from '../../common';
+import { ColumnScroller } from '../ColumnScroller';
 
 interface StatementTableProps extends Pick<Statement, 'periods' | 'lines'> {
   /** Says what the dates are, such as "Year ended". */
@@ -60,7 +61,7 @@ export function StatementTable({ periods, lines, periodLabel, scale }: Statement
           </View>
         ))}
       </View>
-      <ScrollView horizontal focusable contentContainerStyle={styles.periods}>
+      <ColumnScroller>
         {periods.map(({ end }, periodIndex) => (
           <View key={end} style={styles.period}>
             <View style={[cellStyle, styles.headerCell, styles.valueCell]}>
@@ -74,7 +75,7 @@ export function StatementTable({ periods, lines, periodLabel, scale }: Statement
             {lines.map(line => renderValue(line, periodIndex, formatMarketDate(end)))}
           </View>
         ))}
-      </ScrollView>
+      </ColumnScroller>
     </Card>
   );
 }
@@ -82,7 +83,6 @@ export function StatementTable({ periods, lines, periodLabel, scale }: Statement
 const useStyles = createThemedStyles(colors => ({
   table: { flexDirection: 'row' },
   labelColumn: { width: '39%', maxWidth: 220, borderRightWidth: 1, borderColor: colors.border },
-  periods: { flexGrow: 1 },
   period: { flexGrow: 1 },
   cell: { justifyContent: 'center', paddingHorizontal: spacing.md, borderTopWidth: 1, borderColor: colors.border },
   headerCell: { borderTopWidth: 0 },

@@ -81,6 +81,6 @@ const useStyles = createThemedStyles(colors => ({
   highlighted: { backgroundColor: colors.primaryTint },
   names: { flex: 1 },
   // A right-to-left name stays under its symbol.
-  name: { textAlign: 'left' },
+  name: { alignSelf: 'flex-start', maxWidth: '100%' },
   figures: { minWidth: 84, alignItems: 'flex-end' },
 }));
