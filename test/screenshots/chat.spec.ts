@@ -1,7 +1,7 @@
 import { connectProvider, enableOnDeviceAi, expect, test } from '../e2e/aiFixtures';
 import type { Device } from '../e2e/Device';
 import { addResearchNotebook } from '../e2e/researchNotebook';
-import { captureReadStates, captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
+import { captureReadStates, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
 
 async function askQuestion(device: Device, question: string) {
   await device.getField('Ask your notes').fill(question);
@@ -49,13 +49,14 @@ test('chat answers', async ({ device, aiStub }) => {
   await expect(device.getButton('What is missing?')).toBeVisible();
   await captureScreenAtAllWidths(device, 'chat/answer');
   await device.pressButton('Read');
-  await captureScreen(device, 'chat/passages');
+  await captureWhenShown(device, 'Read for this answer', 'chat/passages');
+  await device.pressButton('Close');
 
   await device.pressButton('New chat');
   await askQuestion(device, 'أين يتم تخزين الطاقة؟');
   await captureWhenShown(device, 'What is missing?', 'chat/arabic');
   await device.pressButton('New chat');
-  await askQuestion(device, 'Which sourdough recipe uses rye flour?');
+  await askQuestion(device, 'Which sourdough recipe takes rye flour?');
   await captureWhenShown(device, 'don’t hold an answer', 'chat/no-answer');
   await connectProvider(device, aiStub, 'openai', 'invalid-key');
   await askQuestion(device, '我为什么喜欢机器学习？');

@@ -61,7 +61,6 @@ test('database board and calendar', async ({ device, page }) => {
   await page.mouse.move(150, 600, { steps: 5 });
   await captureScreen(device, 'databases/board-reordering');
   await page.mouse.up();
-  await captureScreen(device, 'databases/board-dropped');
   await captureAfter(device, ['Actions for Draft the briefing'], 'Move to another column', 'row-menu');
   await captureAfter(device, ['Rename'], 'Rename row', 'row-rename');
   await captureAfter(device, ['Close', 'Add row'], 'New row', 'row-new');
@@ -89,6 +88,7 @@ test('database view settings and properties', async ({ device, page }) => {
   await page.getByRole('radio', { name: 'None' }).click();
   await captureAfter(device, ['Visible properties'], 'Edit properties', 'view-visibility');
   await captureAfter(device, ['Done', 'Add sort', 'Status', 'Add sort', 'Title', 'Add sort'], 'up to 3', 'sort-limit');
+  await expect(device.getText('up to 3')).toBeHidden();
   await captureScreenAtAllWidths(device, 'databases/view-sheet');
   await captureAfter(device, ['Rename, export or delete'], 'Delete view', 'view-menu');
   await captureAfter(device, ['Rename'], 'Rename view', 'view-rename');
@@ -118,6 +118,9 @@ test('database wizard and empty states', async ({ device }) => {
   await captureScreenAtAllWidths(device, 'databases/wizard');
   await device.getText('day first').scrollIntoViewIfNeeded();
   await captureScreen(device, 'databases/wizard-question');
+  await device.getText('day first').click();
+  await captureAfter(device, ['Back'], 'Discard your changes?', 'wizard-discard');
+  await captureAfter(device, ['Keep editing', 'Create database'], '5 rows', 'wizard-result');
 
   await device.openScreen('ConvertDatabase', { pageId: (await device.addPage({ title: 'Suppliers' })).pageId });
   await captureAfter(device, [], 'an empty database', 'wizard-empty');
@@ -181,6 +184,17 @@ test('database filters of each type', async ({ device, page }) => {
   await captureAfter(device, ['Done', 'Add filter', 'Visited'], 'Filter by Visited', 'filter-checkbox');
   await captureAfter(device, ['Done'], 'Unfinished', 'filter-unfinished');
   await captureAfter(device, ['Close'], 'hide every row', 'table-filtered-out');
+  await page.getByRole('checkbox', { name: 'Stage is Contacted' }).click();
+  await captureAfter(device, [], 'Filter by Stage', 'filter-from-chip');
+  await captureAfter(device, [/^Remove$/], '1 of 2 rows', 'table-filtered');
+  await selectTab(device, 'Board');
+  await captureAfter(device, ['View settings', 'Add sort'], 'Sort by', 'sort-new');
+  await device.pressButton(/^Price$/);
+  await device.pressButton('Close');
+  await liftCard(device, 'Northvolt');
+  await page.mouse.move(150, 600, { steps: 5 });
+  await page.mouse.up();
+  await captureAfter(device, [], 'Remove sort', 'board-sorted');
 });
 
 test('database loading and errors', async ({ device }) => {
@@ -222,6 +236,7 @@ test('database failed saves, offline and in the trash', async ({ device }) => {
   await device.getField('Price of Northvolt').fill('52');
   await device.page.keyboard.press('Enter');
   await captureAfter(device, [], 'Not saved', 'cell-failed-save');
+  await expect(device.getText('free space')).toBeHidden();
   await device.pressButton('New row');
   await device.getField('Title').fill('Cellforce');
   await captureAfter(device, [/^Add$/], 'free space', 'row-new-failed-save');

@@ -26,5 +26,7 @@ test('synthesis and knowledge gaps', async ({ device }) => {
   await expect(device.getButton('Page actions')).toBeVisible();
   await captureScreen(device, 'synthesis/page');
   await device.openScreen('Synthesis');
+  await expect(device.getText('Links to missing pages')).toBeVisible();
+  await expect(device.getText('Often mentioned')).toBeHidden();
   await captureWhenShown(device, 'Recent', 'synthesis/recent');
 });

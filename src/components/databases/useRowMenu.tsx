@@ -8,7 +8,7 @@ import { useRunOperation } from '../../hooks/core/useRunOperation';
 import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { openPage } from '../../navigation/navigator';
 import { moveRow } from '../../services/databases/rows';
-import { restorePage, trashPage } from '../../services/pages/trash';
+import { trashPage } from '../../services/pages/trash';
 import { updatePage } from '../../services/pages/updatePage';
 import { MenuSheet, TextPromptSheet, type MenuItem } from '../common';
 import { CellEditorSheet } from './cells/CellEditorSheet';
@@ -41,13 +41,6 @@ export function useRowMenu(
     [workspace],
   );
 
-  function trashRow(rowId: string): void {
-    runUndoable('Moved to the trash', async () => {
-      await trashPage(workspace, rowId);
-      return () => restorePage(workspace, rowId);
-    });
-  }
-
   /** Rows have a manual order only in a view without sorts. */
   function getReorderItems(row: DatabaseRow): (MenuItem | false)[] {
     const isRow = ({ id }: DatabaseRow): boolean => id === row.id;
@@ -72,7 +65,12 @@ export function useRowMenu(
       },
       ...getReorderItems(row),
       { title: 'Rename', icon: 'pencil-outline', onPress: () => setOpenSheet({ name: 'rename', row }) },
-      { title: 'Move to trash', icon: 'trash-can-outline', isDestructive: true, onPress: () => trashRow(row.id) },
+      {
+        title: 'Move to trash',
+        icon: 'trash-can-outline',
+        isDestructive: true,
+        onPress: () => runUndoable('Moved to the trash', () => trashPage(workspace, row.id)),
+      },
     ];
   }
 

@@ -1,3 +1,4 @@
+import { foldText } from '../search/searchTerms';
 import type { CellValue, DatabaseRow, PropertyDefinition, SortKey, StoredRow } from './databaseTypes';
 import { getOptionLookup, listSelectedOptions } from './options';
 import { hasOptions, TITLE_PROPERTY } from './properties';
@@ -7,11 +8,7 @@ const DIGIT_RUN_LENGTH = 15;
 
 /** Ignores case and accents, and pads digits so that "Item 2" precedes "Item 10". */
 export function getTextSortKey(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .replace(/\d+/g, digits => digits.padStart(DIGIT_RUN_LENGTH, '0'));
+  return foldText(text).replace(/\d+/g, digits => digits.padStart(DIGIT_RUN_LENGTH, '0'));
 }
 
 function getSortKey(value: CellValue, { type, options }: PropertyDefinition): SortKey {

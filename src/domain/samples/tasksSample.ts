@@ -115,7 +115,6 @@ function buildTaskChanges(today: string): RecordChange[] {
     {
       table: { sorts, aggregates: [{ propertyId: getPropertyId('Hours'), operation: 'sum' }] },
       board: {
-        sorts,
         groupBy: getPropertyId('Status'),
         hiddenPropertyIds: ['Hours', 'Link', 'Note'].map(getPropertyId),
       },

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { AppText, Button, QueryBoundary, Screen } from '../../components/common';
+import { AppText, Button, DiscardGuard, QueryBoundary, Screen } from '../../components/common';
 import { ConversionPreview } from '../../components/databases/columns/ConversionPreview';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { getColumnsError, type ColumnDraft } from '../../domain/databases/columns/columnDrafts';
@@ -31,6 +31,8 @@ export function ConvertDatabaseScreen({ route, navigation }: RouteProps<'Convert
     onError: showErrorToast,
   });
 
+  const isConverting = confirmation.isPending || confirmation.isSuccess;
+
   function setColumns(columns: ColumnDraft[]): void {
     if (conversion) setEditedConversion({ ...conversion, columns });
   }
@@ -45,7 +47,7 @@ export function ConvertDatabaseScreen({ route, navigation }: RouteProps<'Convert
       <Button
         label="Create database"
         disabled={errorMessage !== undefined}
-        isLoading={confirmation.isPending || confirmation.isSuccess}
+        isLoading={isConverting}
         onPress={() => confirmation.mutate(conversion)}
       />
     </>
@@ -55,6 +57,7 @@ export function ConvertDatabaseScreen({ route, navigation }: RouteProps<'Convert
       <QueryBoundary query={proposalQuery}>
         {proposal => <ConversionPreview conversion={editedConversion ?? proposal} onChangeColumns={setColumns} />}
       </QueryBoundary>
+      <DiscardGuard hasChanges={editedConversion !== null && !isConverting} />
     </Screen>
   );
 }

@@ -1,22 +1,26 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Banner, ErrorState, IconButton, ListSkeleton, Screen, SearchField } from '../../components/common';
+import { AppText, ErrorState, IconButton, Screen, SearchField } from '../../components/common';
+import { DatabaseSkeleton } from '../../components/databases/DatabaseSkeleton';
 import { DatabaseViews } from '../../components/databases/DatabaseViews';
+import { TrashedDatabase } from '../../components/databases/TrashedDatabase';
 import { PageIconTile } from '../../components/pages/PageIconTile';
 import { usePageMenu } from '../../components/pages/usePageMenu';
+import { SyncBanner } from '../../components/sync/SyncBanner';
 import { spacing } from '../../constants/theme';
 import { getPageTitle } from '../../domain/pages/pageText';
 import type { Page } from '../../domain/records/recordTypes';
-import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { useIsConnected } from '../../hooks/core/useIsConnected';
 import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { useDatabaseModel } from '../../hooks/databases/useDatabaseModel';
 import { usePagePath } from '../../hooks/pages/usePageQueries';
 import { goBack, openScreen } from '../../navigation/navigator';
 import { convertToPage } from '../../services/databases/convertPage';
-import { restorePage } from '../../services/pages/trash';
+
+const MAX_LARGE_TITLE_LENGTH = 22;
 
 export function DatabaseScreen({ page }: { page: Page }): ReactElement {
-  const runOperation = useRunOperation();
+  const isConnected = useIsConnected();
   const runUndoable = useRunUndoable();
   const { model, content, error } = useDatabaseModel(page.id);
   const isTrashed = usePagePath(page.id).data?.some(({ deletedAt }) => deletedAt !== null);
@@ -50,6 +54,7 @@ export function DatabaseScreen({ page }: { page: Page }): ReactElement {
     ],
   });
 
+  const titleVariant = page.title.length > MAX_LARGE_TITLE_LENGTH ? 'sheetTitle' : 'screenTitle';
   const headerProps =
     searchText === null
       ? {
@@ -73,33 +78,24 @@ export function DatabaseScreen({ page }: { page: Page }): ReactElement {
         };
 
   function renderContent(): ReactElement {
+    if (content && isTrashed) return <TrashedDatabase content={content} />;
     if (content) return <DatabaseViews model={model} content={content} searchText={deferredSearchText} />;
     if (error) return <ErrorState error={error} onRetry={() => void model.refresh()} />;
-    return (
-      <View style={styles.padded}>
-        <ListSkeleton rowCount={8} />
-      </View>
-    );
+    return <DatabaseSkeleton />;
   }
 
   return (
     <Screen {...headerProps} background="surface" isScrollable={false} hasGutter={false} maxWidth="100%">
       <View style={styles.fill}>
-        <View style={styles.titleRow}>
-          <PageIconTile page={page} size={36} />
-          <AppText role="heading" variant="screenTitle" numberOfLines={2} style={styles.fill}>
-            {getPageTitle(page)}
-          </AppText>
-        </View>
-        {isTrashed && (
-          <View style={styles.padded}>
-            <Banner
-              icon="trash-can-outline"
-              message="This database is in the trash."
-              action={{ label: 'Restore', onPress: () => runOperation(workspace => restorePage(workspace, page.id)) }}
-            />
+        <View style={styles.header}>
+          <View style={styles.titleRow}>
+            <PageIconTile page={page} size={36} />
+            <AppText role="heading" variant={titleVariant} numberOfLines={2} style={styles.fill}>
+              {getPageTitle(page)}
+            </AppText>
           </View>
-        )}
+          {!isConnected && !isTrashed && <SyncBanner />}
+        </View>
         {renderContent()}
       </View>
       {menuSheet}
@@ -109,12 +105,6 @@ export function DatabaseScreen({ page }: { page: Page }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.xs,
-  },
-  padded: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  header: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -41,22 +41,22 @@ export function CalendarDay({ date, marking = {}, onPress }: CalendarDayProps): 
         >
           {date?.day}
         </AppText>
-      </View>
-      <View style={styles.dots}>
-        {dots.map((dot, index) => (
-          <View key={index} style={[styles.dot, { backgroundColor: dot.color }]} />
-        ))}
+        <View style={styles.dots}>
+          {dots.map(({ color }, index) => (
+            <View key={index} style={[styles.dot, !isSelected && { backgroundColor: color }]} />
+          ))}
+        </View>
       </View>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  day: { alignSelf: 'stretch', height: 48, alignItems: 'center', gap: 3, paddingTop: 2 },
-  circle: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  day: { alignSelf: 'stretch', height: 48, alignItems: 'center', justifyContent: 'center' },
+  circle: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
   emphasized: { fontFamily: fonts.semibold },
-  dots: { flexDirection: 'row', gap: 2 },
-  dot: { width: 5, height: 5, borderRadius: radius.round },
+  dots: { position: 'absolute', bottom: 5, flexDirection: 'row', gap: 2 },
+  dot: { width: 4.5, height: 4.5, borderRadius: radius.round, backgroundColor: colors.onPrimary },
 }));

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import dayjs from 'dayjs';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing, type Colors } from '../../../constants/theme';
+import { spacing, type Colors } from '../../../constants/theme';
 import { useColors } from '../../../context/ThemeContext';
 import { getCellValue } from '../../../domain/databases/buildRow';
 import type { DatabaseRow, PropertyDefinition, SelectOption } from '../../../domain/databases/databaseTypes';
@@ -62,6 +62,7 @@ export function CalendarView({ schema, view, result, today, onAddRow, onOpenRowM
     [result.groups, colorProperty, colors],
   );
   const rows = listGroupRows(result.groups, selectedDay);
+  const undatedCount = listGroupRows(result.groups, null).length;
   const itemProps = { itemCount: rows.length + 1, dividerInset: PLAIN_ICON_INSET };
 
   const header = (
@@ -69,11 +70,13 @@ export function CalendarView({ schema, view, result, today, onAddRow, onOpenRowM
       <MonthCalendar selectedDay={selectedDay} today={today} markings={markings} onSelect={setSelectedDay} />
       <View style={styles.dayTitle}>
         <GroupLabel>{selectedDay ? dayjs(selectedDay).format('dddd, D MMMM') : 'Rows without a date'}</GroupLabel>
-        <Chip
-          label={`No date · ${listGroupRows(result.groups, null).length}`}
-          isSelected={selectedDay === null}
-          onPress={() => setSelectedDay(selectedDay === null ? today : null)}
-        />
+        {(undatedCount > 0 || selectedDay === null) && (
+          <Chip
+            label={`No date · ${undatedCount}`}
+            isSelected={selectedDay === null}
+            onPress={() => setSelectedDay(selectedDay === null ? today : null)}
+          />
+        )}
       </View>
     </View>
   );
@@ -137,7 +140,7 @@ export function CalendarView({ schema, view, result, today, onAddRow, onOpenRowM
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: sizes.textColumn },
+  column: { flex: 1 },
   header: { marginHorizontal: -spacing.gutter },
   dayTitle: {
     flexDirection: 'row',

@@ -6,12 +6,13 @@ import { AppText } from '../../common';
 export interface CellWarningProps {
   text: string;
   reason: string;
+  isEndAligned?: boolean;
 }
 
 /** Text that is kept in a cell without being its value. */
-export function CellWarning({ text, reason }: CellWarningProps): ReactElement {
+export function CellWarning({ text, reason, isEndAligned }: CellWarningProps): ReactElement {
   return (
-    <View style={styles.warning}>
+    <View style={[styles.warning, isEndAligned && styles.endAligned]}>
       <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
         {text}
       </AppText>
@@ -24,4 +25,5 @@ export function CellWarning({ text, reason }: CellWarningProps): ReactElement {
 
 const styles = StyleSheet.create({
   warning: { flexShrink: 1, marginVertical: -spacing.xs },
+  endAligned: { alignItems: 'flex-end' },
 });

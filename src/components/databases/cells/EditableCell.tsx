@@ -102,6 +102,7 @@ export function EditableCell({
     );
   }
 
+  const isEndAligned = layout === 'table' && property.type === 'number';
   const valueLabel = formatCellLabel(value, property, today) || 'empty';
   const linkAddress = property.type === 'url' && typeof value === 'string' ? getLinkAddress(value) : null;
   return (
@@ -109,9 +110,9 @@ export function EditableCell({
       <Touchable
         aria-label={`${label}: ${warning ? `${warning.text}, ${warning.reason}` : valueLabel}`}
         onPress={() => setEditedCell({ ...address, editor: chooseEditor(property, unsavedValue ?? value) })}
-        style={[styles.target, layout === 'table' && property.type === 'number' && styles.endAligned]}
+        style={[styles.target, isEndAligned && styles.endAligned]}
       >
-        {warning && <CellWarning {...warning} />}
+        {warning && <CellWarning {...warning} isEndAligned={isEndAligned} />}
         {!warning && value !== null && (
           <CellContent property={property} value={value} today={today} wraps={layout === 'page'} />
         )}

@@ -14,7 +14,7 @@ import type { EditedCell } from '../cells/EditableCell';
 import { NewPropertySheet } from '../properties/NewPropertySheet';
 import type { ViewProps } from '../viewProps';
 import { ColumnMenuSheet, TotalMenuSheet } from './ColumnMenus';
-import { computeTableLayout, getRevealingScrollX } from './tableColumns';
+import { computeTableLayout, getRevealingScrollX, listColumnOffsets } from './tableColumns';
 import { TableFooter } from './TableFooter';
 import { TableGroupHeader } from './TableGroupHeader';
 import { TableHeader } from './TableHeader';
@@ -141,6 +141,8 @@ export function TableView(props: TableViewProps): ReactElement {
         horizontal
         bounces={false}
         overScrollMode="never"
+        snapToOffsets={listColumnOffsets(geometry)}
+        decelerationRate="fast"
         keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}
         // A screen beneath another one can be laid out at zero width.

@@ -1,5 +1,5 @@
 import { buildProperty } from '../../../../test/support/databases';
-import { getRevealingScrollX } from './tableColumns';
+import { computeTableLayout, getRevealingScrollX } from './tableColumns';
 
 const columns = [buildProperty('date'), buildProperty('text'), buildProperty('url')].map(property => ({
   property,
@@ -13,4 +13,13 @@ it.each([
   ['under the pinned title', 200, 150],
 ])('reveals a column that is %s', (_position, scrollX, expected) => {
   expect(getRevealingScrollX(layout, 'text', scrollX)).toBe(expected);
+});
+
+it('fits a whole column beside the pinned title at 320 points and double text size', () => {
+  const {
+    titleWidth,
+    columns: [urlColumn],
+  } = computeTableLayout([buildProperty('url')], 320, 2);
+
+  expect(titleWidth + urlColumn.width).toBeLessThanOrEqual(320);
 });

@@ -45,18 +45,26 @@ export function computeTableLayout(
   viewportWidth: number,
   fontScale: number,
 ): TableLayout {
-  const columns = properties.map(property => ({ property, width: getColumnWidth(property) * clamp(fontScale, 1, 2) }));
-  const columnsWidth = sumBy(columns, column => column.width) + ADD_COLUMN_WIDTH;
   const scrollingTitleWidth = Math.min(Math.round(viewportWidth * TITLE_WIDTH_FRACTION), MAX_SCROLLING_TITLE_WIDTH);
+  const columns = properties.map(property => ({
+    property,
+    width: Math.min(getColumnWidth(property) * clamp(fontScale, 1, 2), viewportWidth - scrollingTitleWidth),
+  }));
+  const columnsWidth = sumBy(columns, column => column.width) + ADD_COLUMN_WIDTH;
   const titleWidth = Math.max(scrollingTitleWidth, viewportWidth - columnsWidth);
   return { titleWidth, columns, viewportWidth, totalWidth: titleWidth + columnsWidth };
+}
+
+/** Returns the scroll positions at which a column starts at the pinned title, so that 148 is never cut to 48. */
+export function listColumnOffsets({ columns }: TableLayout): number[] {
+  return columns.map((_, index) => sumBy(columns.slice(0, index), column => column.width));
 }
 
 /** Returns the scroll position nearest to `scrollX` that shows a whole column beside the pinned title, or its start. */
 export function getRevealingScrollX(layout: TableLayout, propertyId: string, scrollX: number): number {
   const { columns, titleWidth, viewportWidth } = layout;
   const index = columns.findIndex(({ property }) => property.id === propertyId);
-  const startX = sumBy(columns.slice(0, index), column => column.width);
+  const startX = listColumnOffsets(layout)[index] ?? 0;
   const endX = startX + (columns[index]?.width ?? 0);
   return Math.min(startX, Math.max(scrollX, titleWidth + endX - viewportWidth));
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import type { PropertyDefinition, ViewSort } from '../../../domain/databases/databaseTypes';
 import { findProperty } from '../../../domain/databases/properties';
@@ -16,12 +16,18 @@ interface SortListProps {
   onAdd(): void;
 }
 
+/** Below this width, in points at the default text size, the direction moves under the property's name. */
+const MIN_SINGLE_LINE_WIDTH = 360;
+
 export function SortList({ sorts, properties, onChange, onAdd }: SortListProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleLine = width / fontScale >= MIN_SINGLE_LINE_WIDTH;
   const isAtLimit = sorts.length >= MAX_SORT_COUNT;
 
   function renderSort(sort: ViewSort, index: number): ReactElement | null {
     const property = findProperty(properties, sort.propertyId);
     if (!property) return null;
+    const directionLabel = sortDirectionLabels[property.type][sort.dir];
     const otherSorts = sorts.filter(other => other !== sort);
     const insertSort = (newSort: ViewSort, newIndex: number): void =>
       onChange([...otherSorts.slice(0, newIndex), newSort, ...otherSorts.slice(newIndex)]);
@@ -52,10 +58,13 @@ export function SortList({ sorts, properties, onChange, onAdd }: SortListProps):
         key={property.id}
         title={property.name}
         leading={<Icon name={propertyTypeIcons[property.type]} />}
+        subtitle={isSingleLine ? undefined : directionLabel}
         trailing={
-          <View style={styles.direction}>
-            <Badge label={sortDirectionLabels[property.type][sort.dir]} />
-          </View>
+          isSingleLine && (
+            <View style={styles.direction}>
+              <Badge label={directionLabel} />
+            </View>
+          )
         }
         control={controls}
         onPress={() => insertSort({ ...sort, dir: sort.dir === 'asc' ? 'desc' : 'asc' }, index)}

@@ -12,7 +12,7 @@ import {
 import type { DatabaseView } from '../../../domain/records/recordTypes';
 import { useViewDraft } from '../../../hooks/databases/useViewDraft';
 import { openScreen } from '../../../navigation/navigator';
-import { Button, Icon, ListGroup, ListRow, Sheet, Toggle, useSheet } from '../../common';
+import { Button, ButtonRow, Icon, ListGroup, ListRow, Sheet, Toggle, useSheet } from '../../common';
 import { PLAIN_ICON_INSET } from '../AddItemRow';
 import { FilterEditor } from './FilterEditor';
 import { FilterList } from './FilterList';
@@ -58,6 +58,10 @@ export function ViewSheet({
     changeView(({ filters }) => ({
       filters: filters.map((filter, index) => (index === filterIndex ? { ...filter, ...fields } : filter)),
     }));
+  }
+
+  function removeFilter(filterIndex: number): void {
+    changeView(({ filters }) => ({ filters: filters.filter((_, index) => index !== filterIndex) }));
   }
 
   function addSort(propertyId: string): void {
@@ -200,7 +204,16 @@ export function ViewSheet({
     if (panel.name === 'overview') return null;
     if (panel.name === 'newFilter' || panel.name === 'newSort')
       return <Button label="Cancel" variant="secondary" onPress={showOverview} />;
-    return <Button label="Done" onPress={panel === initialPanel ? sheet.close : showOverview} />;
+    const closePanel = (): void => (panel === initialPanel ? sheet.close() : showOverview());
+    const doneButton = <Button label="Done" onPress={closePanel} />;
+    if (panel.name !== 'filter' || panel !== initialPanel) return doneButton;
+    // Opened from a chip, the panel never shows the list in which filters are removed.
+    return (
+      <ButtonRow>
+        <Button label="Remove" variant="secondary" onPress={() => sheet.close(() => removeFilter(panel.filterIndex))} />
+        {doneButton}
+      </ButtonRow>
+    );
   }
 
   const [title, content] = renderPanel();
