@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../constants/theme';
@@ -7,7 +7,7 @@ import { formatCount } from '../../domain/text/formatCount';
 import { useGraphLayout, type GraphLayout } from '../../hooks/graph/useGraphLayout';
 import { useCreatePage } from '../../hooks/pages/useCreatePage';
 import type { GraphFilter } from '../../storage/graph/graphRepository';
-import { Banner, EmptyState, QueryBoundary } from '../common';
+import { Banner, EmptyState, IconButton, QueryBoundary } from '../common';
 import { IndexingBanner } from '../search/IndexingBanner';
 import { GraphCanvas, type GraphCanvasHandle } from './GraphCanvas';
 import { GraphSkeleton } from './GraphSkeleton';
@@ -19,8 +19,10 @@ interface GraphExplorerProps {
   onFocusPage(pageId: string): void;
   /** Clears the tag and the focused page. */
   onShowAll(): void;
-  canvasRef: Ref<GraphCanvasHandle>;
+  canvasRef: RefObject<GraphCanvasHandle | null>;
 }
+
+const ZOOM_STEP = 1.6;
 
 function hasHiddenNeighbors({ edges }: Graph, { id, linkCount, similarCount }: GraphNode): boolean {
   return edges.filter(edge => edge.fromPageId === id || edge.toPageId === id).length < linkCount + similarCount;
@@ -46,6 +48,10 @@ export function GraphExplorer({
   const [selectedId, setSelectedId] = useState(focusPageId ?? null);
   const [expandedPageIds, setExpandedPageIds] = useState<string[]>([]);
   const layoutQuery = useGraphLayout({ ...filter, focusPageId, expandedPageIds });
+
+  function zoomGraph(factor: number): void {
+    canvasRef.current?.zoomGraph(factor);
+  }
 
   function selectNode(graph: Graph, node: GraphNode | undefined): void {
     setSelectedId(node?.id ?? null);
@@ -89,6 +95,10 @@ export function GraphExplorer({
           />
         )}
         <View style={[styles.overlay, { bottom: insets.bottom + spacing.md }]}>
+          <View style={styles.zoomButtons}>
+            <IconButton icon="plus" label="Zoom in" variant="muted" onPress={() => zoomGraph(ZOOM_STEP)} />
+            <IconButton icon="minus" label="Zoom out" variant="muted" onPress={() => zoomGraph(1 / ZOOM_STEP)} />
+          </View>
           <IndexingBanner stage="similarity" />
           {selectedNode ? (
             <NodePreviewCard
@@ -123,5 +133,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
+    pointerEvents: 'box-none',
   },
+  zoomButtons: { alignSelf: 'flex-end', marginRight: -6, marginBottom: -spacing.xs },
 });

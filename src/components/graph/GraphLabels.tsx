@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { LABEL_SIZE, placeLabels, type ProjectedNode } from '../../domain/graph/graphViewport';
+import { LABEL_SIZE, positionLabels, type ProjectedNode } from '../../domain/graph/graphViewport';
 import { getPageTitle } from '../../domain/pages/pageText';
 import { AppText } from '../common';
 
@@ -15,7 +15,7 @@ interface GraphLabelsProps {
 /** Titles for the nodes that have room for one, and a screen reader target for every node. */
 export function GraphLabels({ nodes, selectedId, onActivate }: GraphLabelsProps): ReactElement[] {
   const styles = useStyles();
-  const labelTops = placeLabels(nodes, selectedId);
+  const labelTops = positionLabels(nodes, selectedId);
   return nodes.map(node => (
     <Fragment key={node.id}>
       {labelTops.has(node.id) && (

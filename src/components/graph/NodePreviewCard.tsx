@@ -10,6 +10,8 @@ import { AppText, Badge, Button, Card, IconButton } from '../common';
 import { PageIconTile } from '../pages/PageIconTile';
 
 const CONCEPT_COUNT = 3;
+/** What one line of badges holds on a small phone. */
+const MAX_CONCEPTS_LENGTH = 36;
 
 interface NodePreviewCardProps {
   node: GraphNode;
@@ -19,7 +21,9 @@ interface NodePreviewCardProps {
 
 export function NodePreviewCard({ node, onFocus }: NodePreviewCardProps): ReactElement {
   const { topics = [], entities = [], keywords = [] } = useExtraction(node.id).data ?? {};
-  const concepts = [...topics, ...entities, ...keywords].slice(0, CONCEPT_COUNT);
+  const concepts = [...topics, ...entities, ...keywords]
+    .slice(0, CONCEPT_COUNT)
+    .filter((_, index, labels) => labels.slice(0, index + 1).join('').length <= MAX_CONCEPTS_LENGTH);
   return (
     <Card>
       <View style={styles.heading}>

@@ -96,7 +96,7 @@ function listLabelBoxes(node: ProjectedNode): Box[] {
 }
 
 /** Returns the top of each label that has room, by page id. The selected node and the largest nodes go first. */
-export function placeLabels(nodes: readonly ProjectedNode[], selectedId: string | null): Map<string, number> {
+export function positionLabels(nodes: readonly ProjectedNode[], selectedId: string | null): Map<string, number> {
   const nodeBoxes = nodes.map(getNodeBox);
   const occupiedBoxes: Box[] = [];
   const labelTops = new Map<string, number>();

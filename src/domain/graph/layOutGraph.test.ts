@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { countEdgeCrossings, runLayout } from '../../../test/support/graphLayout';
 import type { GraphNode } from './graphTypes';
-import { findNodeAt, fitCamera, isInViewport, placeLabels, projectNodes } from './graphViewport';
+import { findNodeAt, fitCamera, isInViewport, positionLabels, projectNodes } from './graphViewport';
 
 const nodeIds = range(30).map(String);
 const ringEdges = range(30).map(index => ({ fromPageId: String(index), toPageId: String((index + 7) % 30) }));
@@ -53,10 +53,10 @@ describe('the viewport', () => {
   });
 
   it('puts a label above its node when the space below is taken', () => {
-    expect(placeLabels(closeNodes, 'small').get('large')).toBeLessThan(100);
+    expect(positionLabels(closeNodes, 'small').get('large')).toBeLessThan(100);
   });
 
   it('omits a label that would cover a larger node or its label', () => {
-    expect([...placeLabels(closeNodes, null).keys()]).toEqual(['large']);
+    expect([...positionLabels(closeNodes, null).keys()]).toEqual(['large']);
   });
 });

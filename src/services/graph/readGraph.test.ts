@@ -77,3 +77,9 @@ it('starts a large notebook with its best-connected pages', async () => {
   expect(titles).toHaveLength(INITIAL_NODE_COUNT);
   expect(titles.filter(Boolean)).toEqual(['Cars', 'Poems']);
 });
+
+it('has no neighbourhood for a trashed page', async () => {
+  await trashPage(workspace, poemsId);
+
+  expect((await describeGraph({ focusPageId: poemsId })).titles).toEqual([]);
+});

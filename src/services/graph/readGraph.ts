@@ -37,7 +37,9 @@ function listHiddenNeighborIds(edges: readonly GraphEdge[], shownIds: readonly s
 /** A large notebook starts from its hubs and their neighbours, because the hubs alone may have no links between them. */
 async function selectInitialPageIds(database: SqlDatabase, request: GraphRequest): Promise<string[]> {
   const { focusPageId } = request;
-  const rankedIds = focusPageId ? [focusPageId] : await listBestConnectedPageIds(database, request, INITIAL_NODE_COUNT);
+  const rankedIds = focusPageId
+    ? (await listPageLabels(database, [focusPageId])).map(page => page.id)
+    : await listBestConnectedPageIds(database, request, INITIAL_NODE_COUNT);
   const hubIds = rankedIds.slice(0, HUB_COUNT);
   const neighborIds = listHiddenNeighborIds(await listNeighborEdges(database, hubIds, request), hubIds);
   return uniq([...hubIds, ...neighborIds, ...rankedIds]).slice(0, INITIAL_NODE_COUNT);

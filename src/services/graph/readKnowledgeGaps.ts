@@ -1,4 +1,4 @@
-import { differenceBy, upperFirst } from 'es-toolkit';
+import { differenceBy, uniqBy, upperFirst } from 'es-toolkit';
 import type { SqlDatabase } from '../../platform/storage';
 import {
   listFrequentConcepts,
@@ -65,7 +65,8 @@ function getPairKey({ pageId, similarPageId }: PagePair): string {
 
 export async function readKnowledgeGaps({ database }: Workspace): Promise<KnowledgeGaps> {
   const missingTargets = await listMissingTargets(database, MAX_GAPS_PER_KIND);
-  const unlinkedPairs = await listUnlinkedSimilarPages(database, MAX_GAPS_PER_KIND);
+  const similarPairs = await listUnlinkedSimilarPages(database, MAX_GAPS_PER_KIND);
+  const unlinkedPairs = uniqBy(similarPairs, ({ pageId }) => pageId);
   const isolatedPages = differenceBy(await listIsolatedPages(database, MAX_GAPS_PER_KIND), unlinkedPairs, getPairKey);
   return {
     missingTargets,
