@@ -52,7 +52,7 @@ export function AnswerView({ answer, isStreaming }: { answer: ChatAnswer; isStre
           Stopped before the end
         </AppText>
       )}
-      {!isStreaming && citedSources.length > 0 && <SourceList isNumbered sources={citedSources} />}
+      {!isStreaming && citedSources.length > 0 && <SourceList isNumbered sources={citedSources} onOpen={openPassage} />}
     </View>
   );
 }

@@ -5,7 +5,8 @@ import { radius, sizes, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { NoteSource } from '../../domain/chat/chatMessages';
 import { formatCount } from '../../domain/text/formatCount';
-import { AppText, Icon, Touchable } from '../common';
+import { useOpenPassage } from '../../hooks/search/useOpenPassage';
+import { AppText, Icon, Sheet, Touchable, useSheet } from '../common';
 import { StepStatusIcon } from '../jobs/StepsCard';
 import { SourceList } from './SourceList';
 
@@ -20,16 +21,26 @@ function describeRetrieval({ sources, isReading }: RetrievalSummaryProps): strin
   return `${isReading ? 'Reading' : 'Read'} ${formatCount(sources.length, 'passage')} in ${formatCount(pageCount, 'page')}`;
 }
 
-/** Counts the passages that the model was given, and expands to list them. */
+function PassagesSheet({ sources, onClose }: { sources: readonly NoteSource[]; onClose(): void }): ReactElement {
+  const sheet = useSheet(onClose);
+  const openPassage = useOpenPassage();
+  return (
+    <Sheet sheet={sheet} title="Read for this answer">
+      <SourceList sources={sources} onOpen={source => sheet.close(() => openPassage(source))} />
+    </Sheet>
+  );
+}
+
+/** Counts the passages that the model was given, and opens their list. */
 export function RetrievalSummary(props: RetrievalSummaryProps): ReactElement {
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isShowingSources, setIsShowingSources] = useState(false);
   return (
     <>
       <Touchable
         aria-label={describeRetrieval(props)}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        disabled={props.sources.length === 0}
+        onPress={() => setIsShowingSources(true)}
         style={styles.target}
       >
         <View style={styles.pill}>
@@ -37,10 +48,10 @@ export function RetrievalSummary(props: RetrievalSummaryProps): ReactElement {
           <AppText variant="control" color="textSecondary" style={styles.label}>
             {describeRetrieval(props)}
           </AppText>
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
+          {props.sources.length > 0 && <Icon name="chevron-down" size={16} />}
         </View>
       </Touchable>
-      {isExpanded && props.sources.length > 0 && <SourceList sources={props.sources} />}
+      {isShowingSources && <PassagesSheet sources={props.sources} onClose={() => setIsShowingSources(false)} />}
     </>
   );
 }

@@ -1,32 +1,42 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { NoteSource } from '../../domain/chat/chatMessages';
-import { useOpenPassage } from '../../hooks/search/useOpenPassage';
 import { Badge, ListGroup, ListRow } from '../common';
 
-const NUMBERED_TITLE_INSET = 48;
+const NUMBERED_TITLE_INSET = 50;
 
-/** Passages that each open their block. */
 export function SourceList({
   sources,
   isNumbered,
+  onOpen,
 }: {
   sources: readonly NoteSource[];
   isNumbered?: boolean;
+  onOpen(source: NoteSource): void;
 }): ReactElement {
-  const openPassage = useOpenPassage();
   return (
     <ListGroup dividerInset={isNumbered ? NUMBERED_TITLE_INSET : spacing.lg}>
       {sources.map((source, index) => (
         <ListRow
           key={index}
-          leading={isNumbered && <Badge label={String(index + 1)} />}
+          leading={
+            isNumbered && (
+              <View style={styles.number}>
+                <Badge label={String(index + 1)} />
+              </View>
+            )
+          }
           title={source.pageTitle}
           subtitle={source.pdfPageNumber === null ? `“${source.excerpt}”` : `PDF · page ${source.pdfPageNumber}`}
           lineCount={1}
-          onPress={() => openPassage(source)}
+          onPress={() => onOpen(source)}
         />
       ))}
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  number: { minWidth: 24 },
+});

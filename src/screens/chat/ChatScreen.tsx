@@ -4,6 +4,7 @@ import { ChatComposer } from '../../components/chat/ChatComposer';
 import { ChatHistorySheet } from '../../components/chat/ChatHistorySheet';
 import { ChatMessageList } from '../../components/chat/ChatMessageList';
 import { ChatSettingsChips } from '../../components/chat/ChatSettingsChips';
+import { ChatSkeleton } from '../../components/chat/ChatSkeleton';
 import { ChatWelcome } from '../../components/chat/ChatWelcome';
 import { Chip, ChipRow, IconButton, QueryBoundary, Screen } from '../../components/common';
 import { MakeFlashcardsChip } from '../../components/flashcards/MakeFlashcardsChip';
@@ -79,6 +80,7 @@ function ThreadScreen(props: OpenThread & { onOpenThread(threadId: string): void
     >
       <QueryBoundary
         query={messagesQuery}
+        loadingState={<ChatSkeleton />}
         emptyState={
           <RequireAiSource message="Ask a question and get an answer from your own notes, with its sources.">
             <ChatWelcome isScoped={settings.scopePageId !== null || settings.scopeTag !== null} onAsk={askSuggestion} />
