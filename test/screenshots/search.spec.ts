@@ -62,7 +62,7 @@ test('search settings', async ({ device, aiStub }) => {
   await addResearchNotebook(device);
   await connectProvider(device, aiStub, 'openai');
   await device.openScreen('SearchSettings');
-  await device.page.getByRole('switch', { name: 'Provider embeddings' }).click();
+  await device.page.getByRole('switch', { name: 'Sharper search by meaning' }).click();
   await device.getButton('Send my pages').hover();
   await captureScreen(device, 'search/settings-opt-in');
   await device.pressButton('Send my pages');

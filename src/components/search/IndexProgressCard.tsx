@@ -39,12 +39,7 @@ export function IndexProgressCard({
           subtitle={`${formatCount(pageCount, 'page')} indexed`}
         />
       )}
-      <ListRow
-        icon="refresh"
-        title="Rebuild index"
-        subtitle="Use this if a page is missing from search"
-        onPress={onRebuild}
-      />
+      <ListRow icon="refresh" title="Rebuild index" subtitle="If a page is missing from search" onPress={onRebuild} />
     </ListGroup>
   );
 }

@@ -6,7 +6,7 @@ import { AiErrorBanner } from '../ai/AiErrorBanner';
 import { ConfirmSheet, ListGroup, ListRow, Toggle } from '../common';
 import { ProgressRow } from './ProgressRow';
 
-const TOGGLE_LABEL = 'Provider embeddings';
+const TOGGLE_LABEL = 'Sharper search by meaning';
 
 export function ProviderEmbeddingsGroup(): ReactElement {
   const { label, capabilities } = useAiSource();
@@ -17,12 +17,12 @@ export function ProviderEmbeddingsGroup(): ReactElement {
 
   return (
     <>
-      <ListGroup footnote="Search by meaning becomes more precise and works in more languages. The text of every page, and what you search for, is sent to your provider.">
+      <ListGroup footnote="Your provider’s embeddings are more precise and cover more languages. The text of every page, and what you search for, is sent to it.">
         <ListRow
           icon="cloud-search-outline"
           tone="violet"
           title={TOGGLE_LABEL}
-          subtitle={capabilities.embeddings ? `Uses ${label}` : 'Needs a provider with an embedding model'}
+          subtitle={capabilities.embeddings ? `Uses ${label}` : 'Needs a provider such as OpenAI'}
           control={
             <Toggle
               label={TOGGLE_LABEL}

@@ -18,6 +18,12 @@ interface TagPickerSheetProps {
   onClose(): void;
 }
 
+function getFootnote(tagCount: number, matchCount: number): string | undefined {
+  if (tagCount === 0) return 'No tags yet. Type # and a word on any page to make one.';
+  if (matchCount === 0) return 'No tag matches. Check the spelling.';
+  return matchCount > MAX_LISTED_TAGS ? 'These are your most used tags. Search to find others.' : undefined;
+}
+
 export function TagPickerSheet({ tags, selectedTag, onSelect, onClose }: TagPickerSheetProps): ReactElement {
   const sheet = useSheet(onClose);
   const [searchText, setSearchText] = useState('');
@@ -37,12 +43,7 @@ export function TagPickerSheet({ tags, selectedTag, onSelect, onClose }: TagPick
       isTall={hasSearch}
       header={hasSearch && <SearchField placeholder="Search tags" value={searchText} onChangeText={setSearchText} />}
     >
-      <ListGroup
-        dividerInset={spacing.lg}
-        footnote={
-          matchingTags.length > MAX_LISTED_TAGS ? 'These are your most used tags. Search to find others.' : undefined
-        }
-      >
+      <ListGroup dividerInset={spacing.lg} footnote={getFootnote(tags.length, matchingTags.length)}>
         <ListRow title="All pages" isChecked={selectedTag === null} onPress={() => selectTag(null)} />
         {sortBy(matchingTags.slice(0, MAX_LISTED_TAGS), ['tag']).map(({ tag, pageCount }) => (
           <ListRow

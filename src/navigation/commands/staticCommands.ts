@@ -96,6 +96,22 @@ export const staticCommands: Command[] = [
     run: () => openScreen('Graph'),
   },
   {
+    id: 'synthesis.open',
+    title: 'Synthesis',
+    icon: 'set-merge',
+    group: 'Go to',
+    keywords: 'concept page knowledge gaps',
+    run: () => openScreen('Synthesis'),
+  },
+  {
+    id: 'roles.open',
+    title: 'Roles',
+    icon: 'drama-masks',
+    group: 'Go to',
+    keywords: 'ai persona',
+    run: () => openScreen('Roles'),
+  },
+  {
     id: 'scanner.open',
     title: 'Scanner',
     icon: 'line-scan',

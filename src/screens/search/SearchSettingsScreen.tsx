@@ -44,7 +44,7 @@ export function SearchSettingsScreen(): ReactElement {
       {isConfirmingRebuild && (
         <ConfirmSheet
           title="Rebuild the search index?"
-          message="Your pages don’t change, and search keeps working meanwhile. If provider embeddings are on, every page is sent again."
+          message="Your pages don’t change, and search keeps working meanwhile. If sharper search is on, every page is sent to your provider again."
           confirmLabel="Rebuild"
           onConfirm={() => runOperation(rebuildIndex)}
           onClose={() => setIsConfirmingRebuild(false)}
