@@ -19,12 +19,12 @@ function canJoinGroup({ sources: [firstSource], contentLength }: SourceGroup, so
   return (
     source.kind === firstSource.kind &&
     source.pdfPageNumber === firstSource.pdfPageNumber &&
-    !/^h\d$/.test(source.format) &&
+    !/^(?:h\d|pdfPage)$/.test(source.format) &&
     contentLength + source.content.length <= MAX_GROUP_LENGTH
   );
 }
 
-/** Groups a page's `sources` without parsing them. A heading starts a new group. */
+/** Groups a page's `sources` without parsing them. A heading or a PDF page starts a new group. */
 export function groupSources(sources: readonly TextSource[]): SourceGroup[] {
   const groups: SourceGroup[] = [];
   for (const source of sources) {
@@ -42,7 +42,7 @@ export function groupSources(sources: readonly TextSource[]): SourceGroup[] {
 }
 
 function parseSource({ format, content, blockId }: TextSource): Pick<PassageDraft, 'text' | 'links' | 'tags'> {
-  if (format === 'plain') return { text: content, links: [], tags: [] };
+  if (format === 'plain' || format === 'pdfPage') return { text: content, links: [], tags: [] };
   if (format === 'tags') {
     const tags: string[] = JSON.parse(content);
     return { text: tags.map(tag => `#${tag}`).join(' '), links: [], tags };

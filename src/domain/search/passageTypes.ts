@@ -6,8 +6,11 @@ export type PassageKind = 'title' | 'text' | 'todo' | 'pdf';
 /** One piece of a page's text: its title, its tags, a block, a footnote, a cell, a transcript or a highlight. */
 export interface TextSource {
   kind: PassageKind;
-  /** For a block type, `content` is the block's JSON. For `tags`, it is a JSON array. */
-  format: BlockType | 'plain' | 'tags';
+  /**
+   * For a block type, `content` is the block's JSON. For `tags`, it is a JSON array. For `pdfPage`, it is empty, so
+   * that an edit beside a long PDF does not read the PDF's text again.
+   */
+  format: BlockType | 'plain' | 'tags' | 'pdfPage';
   content: string;
   /** Changes whenever `content` does. */
   version: string;

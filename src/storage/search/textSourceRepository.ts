@@ -43,7 +43,7 @@ const TEXT_SOURCES = `
     UNION ALL SELECT 7, page_id, id, 'pdf', 'plain', text, id || updated_at,
         (SELECT id FROM page_blocks WHERE page_id = highlights.page_id AND media_id = highlights.media_id), NULL, page_number
       FROM highlights WHERE page_id IN page_ids AND deleted_at IS NULL
-    UNION ALL SELECT 8, page_id, format('%s %06d', id, page_number), 'pdf', 'plain', text,
+    UNION ALL SELECT 8, page_id, format('%s %06d', id, page_number), 'pdf', 'pdfPage', '',
         concat(id, media_id, page_number), id, NULL, page_number
       FROM page_blocks CROSS JOIN pdf_page_texts USING (media_id) WHERE type = 'pdf'
   )
@@ -59,7 +59,16 @@ export async function listTextSources(
   return groupBy(sources, ({ pageId }) => pageId);
 }
 
-/** Counts the leading `pageIds` whose blocks and PDFs together hold at most `maxByteCount` bytes. */
+/** Returns a `pdfPage` source as a plain one with its text. */
+export async function loadPdfPageSource(database: SqlDatabase, source: TextSource): Promise<TextSource> {
+  const [row] = await database.query<{ text: string }>(
+    'SELECT text FROM blocks CROSS JOIN pdf_page_texts USING (media_id) WHERE id = ? AND page_number = ?',
+    [source.blockId, source.pdfPageNumber],
+  );
+  return { ...source, format: 'plain', content: row?.text ?? '' };
+}
+
+/** Counts the leading `pageIds` whose blocks together hold at most `maxByteCount` bytes. */
 export async function countPagesWithinSize(
   database: SqlDatabase,
   pageIds: readonly string[],
@@ -67,10 +76,8 @@ export async function countPagesWithinSize(
 ): Promise<number> {
   const [row] = await database.query<{ pageCount: number }>(
     `SELECT count(*) AS pageCount FROM (
-       SELECT total((
-         SELECT total(octet_length(content)) + total(octet_length(text))
-         FROM blocks LEFT JOIN pdf_page_texts USING (media_id) WHERE page_id = page.value AND deleted_at IS NULL
-       )) OVER (ORDER BY page.key) AS byte_count
+       SELECT total((SELECT sum(octet_length(content)) FROM blocks WHERE page_id = page.value AND deleted_at IS NULL))
+         OVER (ORDER BY page.key) AS byte_count
        FROM json_each(?) AS page
      ) WHERE byte_count <= ?`,
     [JSON.stringify(pageIds), maxByteCount],

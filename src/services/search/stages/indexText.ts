@@ -3,7 +3,7 @@ import { buildPassages, groupSources, type SourceGroup } from '../../../domain/s
 import type { PassageDraft } from '../../../domain/search/passageTypes';
 import { buildAdvanceStatement, type QueuedPage } from '../../../storage/search/indexQueue';
 import { buildPassageStatements, listSourceKeys, type PassageUpdate } from '../../../storage/search/passageWrites';
-import { countPagesWithinSize, listTextSources } from '../../../storage/search/textSourceRepository';
+import { countPagesWithinSize, listTextSources, loadPdfPageSource } from '../../../storage/search/textSourceRepository';
 import type { Workspace } from '../../workspace/Workspace';
 
 const MAX_SLICE_CONTENT_LENGTH = 40_000;
@@ -16,6 +16,11 @@ function parseGroup({ platform }: Workspace, pageId: string, group: SourceGroup)
     platform.logError(`Build passages of page ${pageId}`, error);
     return [];
   }
+}
+
+async function loadPdfPageGroup({ database }: Workspace, { key, sources }: SourceGroup): Promise<SourceGroup> {
+  const source = await loadPdfPageSource(database, sources[0]);
+  return { key, sources: [source], contentLength: source.content.length };
 }
 
 /** Updates passages, keywords, links and tags. Only the source groups that changed are parsed. */
@@ -42,8 +47,9 @@ export async function indexText(workspace: Workspace, queuedPages: readonly Queu
     const newPassages: PassageDraft[] = [];
     for (const group of groups.values()) {
       if (contentLength >= MAX_SLICE_CONTENT_LENGTH) break;
-      newPassages.push(...parseGroup(workspace, pageId, group));
-      contentLength += group.contentLength;
+      const loadedGroup = group.sources[0].format === 'pdfPage' ? await loadPdfPageGroup(workspace, group) : group;
+      newPassages.push(...parseGroup(workspace, pageId, loadedGroup));
+      contentLength += loadedGroup.contentLength;
       groups.delete(group.key);
     }
     updates.push({ ...page, staleSourceKeys, newPassages, isComplete: groups.size === 0 });
