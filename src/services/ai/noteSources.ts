@@ -32,7 +32,9 @@ export function buildCitedPage(
   fields: NewRecordFields<'page'>,
   { text, sources, pageId }: { text: string; sources: readonly NoteSource[]; pageId?: string },
 ): ReturnType<typeof buildMarkdownPage> {
-  const { text: body, citedSources } = resolveCitations(text, sources, formatFootnoteMarker);
+  const { text: citedText, citedSources } = resolveCitations(text, sources, formatFootnoteMarker);
+  // After a space, a marker could wrap onto a line of its own.
+  const body = citedText.replace(/ (?=\[\^\d+\])/g, '');
   const footnotes = citedSources.map(({ pageTitle, excerpt }, index) =>
     formatFootnoteDefinition(index + 1, { text: escapeInline(`${pageTitle}: “${excerpt}”`), sourceUrl: null }),
   );

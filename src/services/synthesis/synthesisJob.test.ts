@@ -19,7 +19,7 @@ it('turns citations into footnotes and drops invented ones', async () => {
 
   const markdown = await readPageMarkdown(workspace, String(job.resultPageId));
 
-  expect(markdown).toContain('They harm [^1] a lot.');
+  expect(markdown).toContain('They harm[^1] a lot.');
   expect(markdown).toContain('[^1]: Lab: “Dendrites short cells.”');
 });
 
