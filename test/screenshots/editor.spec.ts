@@ -184,6 +184,7 @@ test('every block kind', async ({ device }) => {
   await captureScreen(device, 'editor/kinds');
   await device.page.setViewportSize({ width: 390, height: 844 });
   await captureSheet(device, 'Supplier call', 'editor/schedule');
+  await captureScreen(device, 'editor/scrolled');
   await captureSheet(device, 'Change embed', 'editor/embed');
   await device.getText('A missing page').click();
   await captureWhenShown(device, 'No page has this title yet.', 'editor/missing-link');

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { AiTask } from '../../hooks/ai/useAiTask';
-import { ProgressCard } from '../common';
+import { CancellableProgress } from '../common';
 import { AiErrorBanner } from './AiErrorBanner';
 
 /** Shows a running task's progress with Cancel, or its failure with the fix. */
@@ -9,6 +9,10 @@ export function AiTaskStatus({ task, label }: { task: AiTask; label: string }): 
   if (state.status === 'failed') return <AiErrorBanner error={state.error} onRetry={task.startTask} />;
   if (state.status !== 'running') return null;
   return (
-    <ProgressCard label={label} fraction={state.progress > 0 ? state.progress : null} onCancel={task.cancelTask} />
+    <CancellableProgress
+      label={label}
+      fraction={state.progress > 0 ? state.progress : null}
+      onCancel={task.cancelTask}
+    />
   );
 }

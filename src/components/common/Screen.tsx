@@ -2,11 +2,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing } from '../../constants/theme';
+import { sizes, spacing, typography } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton, type FloatingButtonProps } from './FloatingButton';
-import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { CollapsedTitle, ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export interface ScreenProps extends ScreenHeaderProps {
   /** `large` puts the title above the content; `inline` puts it in the header. */
@@ -50,6 +50,8 @@ export function Screen(props: ScreenProps): ReactElement {
   const backgroundColor = useColors()[background];
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isTitleCollapsed, setIsTitleCollapsed] = useState(false);
+  if (isTitleCollapsed && !isScrollable) setIsTitleCollapsed(false);
   const columnStyle = [styles.column, { maxWidth }, hasGutter && styles.gutter];
 
   const largeTitle = titleStyle === 'large' && title !== undefined && (
@@ -82,7 +84,7 @@ export function Screen(props: ScreenProps): ReactElement {
     <View style={[styles.fill, { backgroundColor }]}>
       <ScreenHeader
         leading={leading}
-        center={center}
+        center={center ?? (largeTitle && isTitleCollapsed && <CollapsedTitle title={title} />)}
         actions={actions}
         {...(titleStyle === 'inline' && { title, subtitle })}
       />
@@ -92,6 +94,7 @@ export function Screen(props: ScreenProps): ReactElement {
             bottomOffset={footerHeight + spacing.xl}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onScroll={event => setIsTitleCollapsed(event.nativeEvent.contentOffset.y > typography.screenTitle.fontSize)}
             style={styles.fill}
             contentContainerStyle={styles.grow}
           >

@@ -21,6 +21,17 @@ export function BackButton({ onPress = goBack }: { onPress?(): void }): ReactEle
   return <IconButton icon="chevron-left" label="Back" size={28} onPress={onPress} />;
 }
 
+/** Repeats a large title that has scrolled out of view. Screen readers still have the large one. */
+export function CollapsedTitle({ title }: { title: string }): ReactElement {
+  return (
+    <View aria-hidden>
+      <AppText variant="section" numberOfLines={1}>
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
 /** The bar under the status bar. It includes the top safe-area inset. */
 export function ScreenHeader({ title, subtitle, leading, center, actions }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();

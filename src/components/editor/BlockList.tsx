@@ -4,6 +4,7 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { spacing } from '../../constants/theme';
+import { useEditor } from '../../context/EditorContext';
 import { useBlockDrag } from '../../hooks/editor/useBlockDrag';
 import { useBlockScrolling } from '../../hooks/editor/useBlockScrolling';
 import { useEditorState } from '../../hooks/editor/useEditorState';
@@ -12,6 +13,8 @@ import { BlockRow } from './BlockRow';
 import { DragOverlay } from './DragOverlay';
 
 const FIXED_POSITION = { disabled: true };
+/** The scroll offset at which the title's first line leaves the viewport. */
+const TITLE_END_OFFSET = 96;
 
 /** Keeps the caret above the keyboard, the toolbar and its suggestions. */
 function CaretAwareScrollView(props: ScrollViewProps): ReactElement {
@@ -29,11 +32,17 @@ function getRowKey(row: EditorRow): string {
 }
 
 export function BlockList({ header, footer }: { header: ReactElement; footer: ReactElement }): ReactElement {
+  const { session } = useEditor();
   const listRef = useRef<FlashListRef<EditorRow>>(null);
   const [isListReady, setIsListReady] = useState(false);
   const rows = useEditorState(state => state.rows);
   const drag = useBlockDrag(listRef);
   useBlockScrolling(listRef, isListReady);
+
+  function trackTitleVisibility(scrollOffset: number): void {
+    const isTitleCollapsed = scrollOffset > TITLE_END_OFFSET;
+    if (isTitleCollapsed !== session.state.getState().isTitleCollapsed) session.state.setState({ isTitleCollapsed });
+  }
 
   return (
     <GestureDetector gesture={drag.gesture} touchAction="pan-y">
@@ -49,6 +58,7 @@ export function BlockList({ header, footer }: { header: ReactElement; footer: Re
           maintainVisibleContentPosition={FIXED_POSITION}
           keyboardShouldPersistTaps="always"
           keyboardDismissMode="interactive"
+          onScroll={event => trackTitleVisibility(event.nativeEvent.contentOffset.y)}
           onLoad={() => setIsListReady(true)}
         />
         <DragOverlay drag={drag} />

@@ -8,7 +8,7 @@ import { renderInWorkspace } from '../../../test/support/renderInWorkspace';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { TextBlockFrame } from '../../components/markdown/TextBlockFrame';
 import { createRecord } from '../../domain/records/recordChanges';
-import type { Page } from '../../domain/records/recordTypes';
+import type { Block, Page } from '../../domain/records/recordTypes';
 import { getWorkspaceQueryClient } from '../../services/workspace/queryClient';
 import { listPageBlocks } from '../../storage/pages/blockRepository';
 import { EditorScreen } from './EditorScreen';
@@ -26,9 +26,9 @@ jest.mock('react-native-gesture-handler', () => ({
   GestureDetector: ({ children }: { children: unknown }) => children,
 }));
 
-async function renderEditor(texts: string[], pageFields: Partial<Page> = {}) {
+async function renderEditor(blocks: (string | Partial<Block>)[], pageFields: Partial<Page> = {}) {
   const workspace = await openTestWorkspace();
-  const ids = await addPage(workspace, pageFields, texts);
+  const ids = await addPage(workspace, pageFields, blocks);
   renderInWorkspace(workspace, <EditorScreen page={buildRecord('page', { ...pageFields, id: ids.pageId })} />);
   await screen.findByLabelText('Continue writing');
   await act(async () => {
@@ -118,6 +118,18 @@ describe('slash menu', () => {
 
     await waitFor(async () => expect(await readBlockTexts(workspace, pageId)).toEqual(['one /usr', 'two']));
   });
+});
+
+it.each([
+  [264, false],
+  [660, true],
+])('has Turn into on a toolbar of width %d: %s', async (width, isExpected) => {
+  await renderEditor([{ type: 'todo', content: { text: 'one' } }]);
+  await pressWord('one');
+
+  fireEvent(screen.getByLabelText('Block actions'), 'layout', { nativeEvent: { layout: { width } } });
+
+  expect(screen.queryByLabelText('Turn into') !== null).toBe(isExpected);
 });
 
 it('ends editing on the hardware back button', async () => {

@@ -33,6 +33,8 @@ export interface EditorState {
   /** The block that the block menu has just added. Its view opens its picker once. */
   addedBlockId: string | null;
   isTitleFocused: boolean;
+  /** True while the title is scrolled out of view. */
+  isTitleCollapsed: boolean;
   isSheetOpen: boolean;
   toolbarHeight: number;
   canUndo: boolean;
@@ -56,6 +58,7 @@ export const initialEditorState: EditorState = {
   highlightedBlockId: null,
   addedBlockId: null,
   isTitleFocused: false,
+  isTitleCollapsed: false,
   isSheetOpen: false,
   toolbarHeight: 0,
   canUndo: false,

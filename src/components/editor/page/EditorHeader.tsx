@@ -9,7 +9,7 @@ import { useArrowKeys } from '../../../hooks/editor/useArrowKeys';
 import { useEditorState } from '../../../hooks/editor/useEditorState';
 import { useEndEditing } from '../../../hooks/editor/useEndEditing';
 import { goBack, openPage } from '../../../navigation/navigator';
-import { AppText, IconButton, MenuSheet, ScreenHeader, Touchable } from '../../common';
+import { AppText, CollapsedTitle, IconButton, MenuSheet, ScreenHeader, Touchable } from '../../common';
 import { PageIconTile } from '../../pages/PageIconTile';
 import { usePageMenu } from '../../pages/usePageMenu';
 import { DetailLeadingButton } from '../../shell/DetailLeadingButton';
@@ -43,6 +43,7 @@ export function EditorHeader({ page, ancestors }: { page: Page; ancestors: reado
   const [headerActions, menuActions] = partition(pageActions, action => action.isInHeader === true);
   // While typing, the toolbar has Undo.
   const showsUndo = useEditorState(({ canUndo, caret }) => canUndo && !caret) && !isReadOnly;
+  const isTitleCollapsed = useEditorState(state => state.isTitleCollapsed);
   const { openMenu, menuSheet } = usePageMenu({
     Menu: PageMenuSheet,
     onTrashed: goBack,
@@ -69,7 +70,11 @@ export function EditorHeader({ page, ancestors }: { page: Page; ancestors: reado
   );
   return (
     <>
-      <ScreenHeader leading={<DetailLeadingButton />} center={<Breadcrumb ancestors={ancestors} />} actions={actions} />
+      <ScreenHeader
+        leading={<DetailLeadingButton />}
+        center={isTitleCollapsed ? <CollapsedTitle title={getPageTitle(page)} /> : <Breadcrumb ancestors={ancestors} />}
+        actions={actions}
+      />
       {menuSheet}
     </>
   );

@@ -34,14 +34,15 @@ function SuggestionList({ items, suggestion, onDismiss }: SuggestionsProps & { i
 function PageSuggestions({ suggestion, onDismiss }: SuggestionsProps): ReactElement | null {
   const { runCommand } = useEditor();
   const title = suggestion.query.trim();
-  const { data: pages = [] } = usePageSuggestions(title);
+  const { data: pages = [], isPending } = usePageSuggestions(title);
   const items = pages.map((page): MenuItem => ({
     leading: <PageIconTile page={page} />,
     title: getPageTitle(page),
     subtitle: page.path,
     onPress: () => runCommand(session => insertPageLink(session, suggestion, page)),
   }));
-  if (title !== '' && !pages.some(page => page.isExactMatch)) {
+  // Before the first results, Enter would create a duplicate of a page that exists.
+  if (!isPending && title !== '' && !pages.some(page => page.isExactMatch)) {
     items.push({
       title: `Create “${title}”`,
       icon: 'plus',

@@ -7,14 +7,14 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { ProgressBar } from './ProgressBar';
 
-interface ProgressCardProps {
+interface CancellableProgressProps {
   label: string;
   /** From 0 to 1, or null for no bar. */
   fraction: number | null;
   onCancel(): void;
 }
 
-export function ProgressCard({ label, fraction, onCancel }: ProgressCardProps): ReactElement {
+export function CancellableProgress({ label, fraction, onCancel }: CancellableProgressProps): ReactElement {
   return (
     <Card style={styles.card}>
       <ActivityIndicator aria-hidden color={useColors().primary} />
