@@ -70,11 +70,12 @@ test('page, toolbar and sheets', async ({ device }) => {
   await captureSheet(device, 'Block actions', 'editor/block-actions');
   await captureSheet(device, 'Turn into', 'editor/turn-into');
   await captureSheet(device, 'Due date', 'editor/due-date');
+  await device.pressButton('Formatting');
   await device.pressButton('Link to a page');
   await device.page.keyboard.type('De');
   await expect(device.getButton('Create “De”')).toBeVisible();
-  await device.pressButton('Formatting');
   await captureScreen(device, 'editor/link-suggestions');
+  await device.page.getByLabel('Suggestions').getByText('Dendrite growth').click();
   await captureSheet(device, 'Web link', 'editor/web-link');
   await device.pressButton('Hide keyboard');
 

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { createRecord } from '../../src/domain/records/recordChanges';
 import { expect, test } from '../e2e/fixtures';
 import { captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
@@ -61,4 +62,15 @@ test('offline queue', async ({ device }) => {
   await captureSheet(device, 'Discard', 'settings/queue-discard');
   await device.openDestination('Settings');
   await captureSheet(device, 'Sign out', 'settings/sign-out-unsent');
+});
+
+test('a long queue while it is sent', async ({ device }) => {
+  await device.setSwitch('Airplane mode', true);
+  for (const index of range(60)) await device.addPage({ title: `Field note ${index + 1}` });
+  const unblockRequests = await blockRequests(device, /queue\/replay/);
+  await device.setSwitch('Airplane mode', false);
+  await device.openScreen('Queue');
+  await expect(device.page.getByRole('progressbar', { name: 'Sync progress' })).toBeVisible();
+  await captureScreen(device, 'settings/queue-sending');
+  unblockRequests();
 });
