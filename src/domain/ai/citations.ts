@@ -11,6 +11,10 @@ export interface CitedText<Source> {
 const CODE_OR_MARKER_PATTERN = /```[\s\S]*?(?:```|$)|`[^`\n]*`|( ?)\[\^?(\d{1,3}(?: *[,;] *\d{1,3})*)\](?!\()/g;
 const IMAGE_PATTERN = /!\[([^\]\n]*)\]\([^)\n]*\)/g;
 
+function parseNumberList(numberList: string): number[] {
+  return uniq(numberList.split(/[,;]/).map(Number));
+}
+
 /** Renumbers the markers in `text`, which count from 1 into `sources`, and removes each that points at no source. */
 export function resolveCitations<Source>(
   text: string,
@@ -28,10 +32,25 @@ export function resolveCitations<Source>(
 
   const resolvedText = text.replace(CODE_OR_MARKER_PATTERN, (match, space?: string, numberList?: string) => {
     if (numberList === undefined) return match;
-    const markers = uniq(numberList.split(/[,;]/).map(Number)).map(renumberMarker).join('');
+    const markers = parseNumberList(numberList).map(renumberMarker).join('');
     return markers && space + markers;
   });
   return { text: resolvedText, citedSources };
+}
+
+/** Returns the parts of `text` that cite source `sourceNumber`: each runs from the line start or previous marker. */
+export function listClaims(text: string, sourceNumber: number): string[] {
+  const claims: string[] = [];
+  let claim = '';
+  let startIndex = 0;
+  for (const { 0: marker, 2: numberList, index } of text.matchAll(CODE_OR_MARKER_PATTERN)) {
+    if (numberList === undefined) continue;
+    // Adjacent markers share one claim.
+    claim = text.slice(startIndex, index).split('\n').at(-1) || claim;
+    startIndex = index + marker.length;
+    if (parseNumberList(numberList).includes(sourceNumber)) claims.push(claim);
+  }
+  return claims;
 }
 
 export function removeCitations(text: string): string {

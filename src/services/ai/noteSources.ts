@@ -1,28 +1,30 @@
-import { keyBy, uniqBy } from 'es-toolkit';
-import { resolveCitations } from '../../domain/ai/citations';
-import { getBlockPlainText } from '../../domain/blocks/blockText';
+import { orderBy, uniqBy } from 'es-toolkit';
+import { listClaims, resolveCitations } from '../../domain/ai/citations';
 import type { NoteSource } from '../../domain/chat/chatMessages';
 import { chooseLinkTarget, formatFootnoteMarker, formatPageLink, type Bindings } from '../../domain/inline/bindings';
 import { escapeInline } from '../../domain/inline/parseInline';
 import { formatFootnoteDefinition } from '../../domain/markdown/footnoteSyntax';
 import type { NewRecordFields } from '../../domain/records/recordDefaults';
+import { countMatchedWords } from '../../domain/search/findMatches';
+import { listQuestionTerms } from '../../domain/search/matchExpressions';
 import { truncateToLine } from '../../domain/text/truncateToLine';
-import { findRecords } from '../../storage/replica/recordQueries';
 import { buildMarkdownPage } from '../pages/markdownPages';
 import type { RetrievedPassage } from '../search/retrievePassages';
 import type { Workspace } from '../workspace/Workspace';
 
-export type SourcePassage = NoteSource & { text: string };
-
 const EXCERPT_LENGTH = 180;
 
-/** Adds to each passage an excerpt of the block that its citation opens. */
-export async function addExcerpts({ database }: Workspace, passages: RetrievedPassage[]): Promise<SourcePassage[]> {
-  const blockIds = passages.flatMap(({ blockId }) => blockId ?? []);
-  const blocksById = keyBy(await findRecords(database, 'block', blockIds), ({ id }) => id);
-  return passages.map(({ isRelevant, ...passage }) => {
-    const block = blocksById[passage.blockId ?? ''];
-    return { ...passage, excerpt: truncateToLine(block ? getBlockPlainText(block) : passage.text, EXCERPT_LENGTH) };
+/** Points each source at the block that best supports what `output` cites it for, or else at the query's best match. */
+export function buildNoteSources(passages: readonly RetrievedPassage[], output: string): NoteSource[] {
+  return passages.map((passage, index) => {
+    const { pageId, pageTitle, pdfPageNumber, segments } = passage;
+    const claimTerms = listQuestionTerms(listClaims(output, index + 1).join(' '));
+    const [{ blockId, text } = passage] = orderBy(
+      segments,
+      [segment => countMatchedWords(segment.text, claimTerms), segment => segment.blockId === passage.blockId],
+      ['desc', 'desc'],
+    );
+    return { pageId, pageTitle, pdfPageNumber, blockId, excerpt: truncateToLine(text, EXCERPT_LENGTH) };
   });
 }
 

@@ -37,13 +37,22 @@ async function openChat() {
 
 it('cites the block that matches the question', async () => {
   const { ai, page, askQuestion } = await openChat();
-  ai.respondTo(chatPrompt, 'Along boundaries [1].');
+  ai.respondTo(chatPrompt, 'In between [1].');
 
   const answer = await askQuestion('Where do dendrites grow?');
 
   expect(answer?.citedSources).toMatchObject([
     { pageId: page.pageId, blockId: page.blockIds[1], excerpt: DENDRITE_TEXT },
   ]);
+});
+
+it('cites the block that supports the claim, when another one matches the question', async () => {
+  const { ai, page, askQuestion } = await openChat();
+  ai.respondTo(chatPrompt, 'Dendrites grow along grain boundaries.\nThe notes come from the lab [1].');
+
+  const answer = await askQuestion('Who saw dendrites grow?');
+
+  expect(answer?.citedSources).toMatchObject([{ blockId: page.blockIds[0], excerpt: 'Notes from the lab.' }]);
 });
 
 it('removes a citation that points at no retrieved passage', async () => {

@@ -6,11 +6,11 @@ import { formatPassages, selectPassages } from '../../agent/formatPassages';
 import { chatPrompt, NO_ANSWER_MARKER } from '../../agent/prompts/chatPrompt';
 import { approximateTokenCount, getInputTokenBudget, takeWithinBudget } from '../../agent/tokenBudget';
 import { removeCitations, removeImages, resolveCitations } from '../../domain/ai/citations';
-import type { ChatAnswer, ChatSettings } from '../../domain/chat/chatMessages';
+import type { ChatAnswer, ChatSettings, NoteSource } from '../../domain/chat/chatMessages';
 import type { ChatMessage } from '../../domain/records/recordTypes';
 import { findRole } from '../../storage/roles/roleRepository';
 import { getAiClient } from '../ai/getAiClient';
-import { addExcerpts } from '../ai/noteSources';
+import { buildNoteSources } from '../ai/noteSources';
 import { retrievePassages, type RetrievedPassage } from '../search/retrievePassages';
 import type { Workspace } from '../workspace/Workspace';
 
@@ -63,21 +63,26 @@ export async function generateChatAnswer(workspace: Workspace, request: AnswerRe
   const tokenBudget = getInputTokenBudget(client) - approximateTokenCount(question + roleInstructions);
   const history = buildHistory(earlierMessages, tokenBudget * MAX_HISTORY_SHARE);
   const historyTokens = sumBy(history, ({ content }) => approximateTokenCount(content));
-  const readSources = await addExcerpts(workspace, selectPassages(retrievedPassages, tokenBudget - historyTokens));
-  if (readSources.length === 0) throw new AiError('input_too_long');
+  const passages = selectPassages(retrievedPassages, tokenBudget - historyTokens);
+  if (passages.length === 0) throw new AiError('input_too_long');
 
-  function buildAnswer(output: string, outcome: ChatAnswer['outcome']): ChatAnswer {
+  // Matching claims to blocks waits for the whole answer, instead of running for each token.
+  const initialSources = buildNoteSources(passages, '');
+
+  function buildAnswer(output: string, outcome: ChatAnswer['outcome'], readSources: NoteSource[]): ChatAnswer {
     return { outcome, readSources, ...resolveCitations(removeImages(output), readSources) };
   }
   function reportText(text: string): void {
-    onProgress(buildAnswer(NO_ANSWER_MARKER.startsWith(text.trim()) ? '' : text, 'partial'));
+    onProgress(buildAnswer(NO_ANSWER_MARKER.startsWith(text.trim()) ? '' : text, 'partial', initialSources));
   }
 
   reportText('');
-  const variables = { roleInstructions, question, passages: formatPassages(readSources) };
+  const variables = { roleInstructions, question, passages: formatPassages(passages) };
   const output = await generateText(client, chatPrompt, variables, { history, signal, onText: reportText });
-  const answer = buildAnswer(output, 'complete');
+  const answer = buildAnswer(output, 'complete', buildNoteSources(passages, output));
   // A small model may ignore the marker instruction and answer from memory.
   const isUngrounded = answer.citedSources.length === 0 && !retrievedPassages.some(({ isRelevant }) => isRelevant);
-  return isUngrounded || output.includes(NO_ANSWER_MARKER) ? { ...notFoundAnswer, readSources } : answer;
+  return isUngrounded || output.includes(NO_ANSWER_MARKER)
+    ? { ...notFoundAnswer, readSources: initialSources }
+    : answer;
 }

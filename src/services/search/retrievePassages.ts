@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import { getPageTitle } from '../../domain/pages/pageText';
 import { listQuestionTerms } from '../../domain/search/matchExpressions';
-import { findBestSegment } from '../../domain/search/snippets';
+import { findBestSegment, listSegments, type PassageSegment } from '../../domain/search/snippets';
 import type { SqlDatabase } from '../../platform/storage';
 import { isScopeRestricted, type PageScope } from '../../storage/search/pageScope';
 import { findPageLabelsById } from '../../storage/search/pageSearchRepository';
@@ -25,6 +25,7 @@ export interface RetrievedPassage {
   /** The block of the passage that matches the query best. */
   blockId: string | null;
   text: string;
+  segments: PassageSegment[];
   pdfPageNumber: number | null;
   isRelevant: boolean;
 }
@@ -75,6 +76,7 @@ export async function retrievePassages(
       pageTitle: getPageTitle(page),
       blockId: findBestSegment(passage, terms).blockId,
       text: passage.text,
+      segments: listSegments(passage),
       pdfPageNumber: passage.pdfPageNumber,
       isRelevant,
     }));

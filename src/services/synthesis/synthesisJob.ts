@@ -8,7 +8,7 @@ import { removeImages, resolveCitations } from '../../domain/ai/citations';
 import { noteSourceSchema } from '../../domain/chat/chatMessages';
 import { UserFacingError } from '../../domain/errors';
 import { deriveResultPageId } from '../../domain/jobs/deriveResultPageId';
-import { addExcerpts, buildCitedPage } from '../ai/noteSources';
+import { buildCitedPage, buildNoteSources } from '../ai/noteSources';
 import { defineJob, type JobContext } from '../jobs/JobDefinition';
 import { retrievePassages } from '../search/retrievePassages';
 
@@ -26,14 +26,14 @@ async function writeDraft(context: JobContext, concept: string): Promise<z.infer
 
   const relevantPassages = retrieval.passages.filter(({ isRelevant }) => isRelevant);
   const tokenBudget = getInputTokenBudget(client) - approximateTokenCount(concept);
-  const sources = await addExcerpts(workspace, selectPassages(relevantPassages, tokenBudget));
+  const passages = selectPassages(relevantPassages, tokenBudget);
   const output = await generateText(
     client,
     synthesisPrompt,
-    { concept, passages: formatPassages(sources) },
+    { concept, passages: formatPassages(passages) },
     { signal },
   );
-  const draft = resolveCitations(removeImages(output), sources);
+  const draft = resolveCitations(removeImages(output), buildNoteSources(passages, output));
   if (draft.citedSources.length === 0) throw new AiError('invalid_output');
   return draftSchema.parse(draft);
 }
