@@ -40,7 +40,9 @@ export const DEFAULT_HIT_LIMIT = 20;
 
 export function buildSearchHit(page: PageLabel, passage: Passage | undefined, words: readonly string[]): SearchHit {
   if (!passage) return { page, blockId: null, snippet: '', pdfPageNumber: null };
-  const { blockId, text } = findBestSegment(passage, words);
+  const { blockId, text: segmentText } = findBestSegment(passage, words);
+  // Without a match the first segment is chosen, and it is often only a heading.
+  const text = countMatchedWords(segmentText, words) > 0 ? segmentText : passage.text;
   const matchedText = passage.kind === 'title' ? text.slice(page.title.trim().length).trim() : text;
   return { page, blockId, snippet: buildSnippet(matchedText, words), pdfPageNumber: passage.pdfPageNumber };
 }
