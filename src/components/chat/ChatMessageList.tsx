@@ -39,7 +39,7 @@ export function ChatMessageList({ messages, activity, onAnswerAgain }: ChatMessa
     scrollState.questionCount = questionCount;
   }
 
-  function renderMessage(message: ChatMessage, index: number): ReactElement | null {
+  function renderChatTurn(message: ChatMessage, index: number): ReactElement | null {
     if (message.role === 'user') return <QuestionBubble key={message.id} text={message.text} />;
     if (isAnswering && message === lastMessage) return null;
     return (
@@ -64,7 +64,7 @@ export function ChatMessageList({ messages, activity, onAnswerAgain }: ChatMessa
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      {messages.map(renderMessage)}
+      {messages.map(renderChatTurn)}
       {isAnswering && activity.partialAnswer && <AnswerView isStreaming answer={activity.partialAnswer} />}
       {isAnswering && !activity.partialAnswer && <RetrievalSummary isReading sources={[]} />}
       {activity?.status === 'failed' && <AiErrorBanner error={activity.error} />}

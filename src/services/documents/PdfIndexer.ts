@@ -10,7 +10,7 @@ import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import { EngineConnection } from './EngineConnection';
 import { createPdfFileMethods } from './pdfFileMethods';
 
-/** The search index reads a page's whole text after each edit. This is about 400 printed pages. */
+/** Bounds one PDF's share of the search index, at about 400 printed pages. */
 export const MAX_INDEXED_TEXT_LENGTH = 1_000_000;
 
 export function getPdfPreviewQueryKey(mediaId: string): string[] {

@@ -200,7 +200,7 @@ export function ViewSheet({
     }
   }
 
-  function renderFooter(): ReactNode {
+  function renderPanelButtons(): ReactNode {
     if (panel.name === 'overview') return null;
     if (panel.name === 'newFilter' || panel.name === 'newSort')
       return <Button label="Cancel" variant="secondary" onPress={showOverview} />;
@@ -218,7 +218,7 @@ export function ViewSheet({
 
   const [title, content] = renderPanel();
   return (
-    <Sheet sheet={sheet} title={title} footer={renderFooter()}>
+    <Sheet sheet={sheet} title={title} footer={renderPanelButtons()}>
       {content}
     </Sheet>
   );
