@@ -1,5 +1,6 @@
 import { openTestWorkspace } from '../../test/support/openTestWorkspace';
 import { addPage, editBlockText, readBlockTexts } from '../../test/support/records';
+import { getUserMessage } from '../domain/errors';
 import { updateRecord } from '../domain/records/recordChanges';
 import { findRecord } from './replica/recordQueries';
 
@@ -37,6 +38,14 @@ function failNextReplicaWrite({ database }) {
 }
 
 describe('recovery', () => {
+  it('tells the user that an edit was not saved when the queue cannot be written', async () => {
+    const { workspace, renamePage } = await openSyncedPage();
+    const queueStorage = workspace.platform.openKeyValueStore(`queue-${workspace.storageKey}`);
+    jest.spyOn(queueStorage, 'setMany').mockRejectedValueOnce(new Error('disk full'));
+
+    expect(await renamePage('Renamed').catch(getUserMessage)).toMatch(/^This wasn’t saved/);
+  });
+
   it('applies at start-up an action that reached only the queue', async () => {
     const { workspace, pageId, blockId } = await openSyncedPage();
     failNextReplicaWrite(workspace);

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { chunk } from 'es-toolkit';
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { QueueWriteError } from '../../domain/errors';
 import type { Action, QueuedAction } from '../../domain/sync/actionTypes';
 import { describeAction, type ActionDescription } from '../../domain/sync/describeAction';
 import { getBlockEditKey, mergeBlockEdits } from '../../domain/sync/mergeBlockEdits';
@@ -83,7 +84,9 @@ export class ActionQueue {
         payloads[getPayloadKey(action.counter)] = json;
         return buildEntry(action, json.length);
       });
-      await this.write(entries, payloads);
+      await this.write(entries, payloads).catch((cause: unknown) => {
+        throw new QueueWriteError(cause);
+      });
       this.lastCounter = firstCounter + queuedActions.length - 1;
       this.mergeableCounter = this.lastCounter;
       return queuedActions;

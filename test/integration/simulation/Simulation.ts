@@ -79,7 +79,7 @@ export class Simulation {
       await runOperation();
     } catch (error) {
       // The user sees these two as a failed operation. Any other error is a defect.
-      if (!(error instanceof UserFacingError || error instanceof StorageFault)) throw error;
+      if (!(error instanceof UserFacingError || (error.cause ?? error) instanceof StorageFault)) throw error;
     }
   }
 
