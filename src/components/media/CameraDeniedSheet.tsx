@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { usePermissionGrant } from '../../hooks/core/usePermissionGrant';
 import { PermissionDeniedState, Sheet, useSheet } from '../common';
 
 interface CameraDeniedSheetProps {
@@ -8,6 +9,7 @@ interface CameraDeniedSheetProps {
 
 export function CameraDeniedSheet({ onChooseFromLibrary, onClose }: CameraDeniedSheetProps): ReactElement {
   const sheet = useSheet(onClose);
+  usePermissionGrant('camera', sheet.close);
   return (
     <Sheet sheet={sheet} title="Camera">
       <PermissionDeniedState

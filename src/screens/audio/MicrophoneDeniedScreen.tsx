@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { PermissionDeniedState, Screen } from '../../components/common';
+import { usePermissionGrant } from '../../hooks/core/usePermissionGrant';
 import { goBack } from '../../navigation/navigator';
 
 export function MicrophoneDeniedScreen(): ReactElement {
+  usePermissionGrant('microphone', useNavigation().goBack);
   return (
     <Screen titleStyle="inline" title="Record">
       <PermissionDeniedState
