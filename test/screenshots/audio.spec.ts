@@ -165,6 +165,7 @@ test('recording failures', async ({ device, aiStub }) => {
   await device.setSwitch('Deny permissions', true);
   await device.pressButton('Save again');
   await captureWhenShown(device, 'Speech recognition is off', 'audio/speech-denied');
+  await device.pressButton('Open settings');
 
   await connectProvider(device, aiStub, 'openai');
   await device.setSwitch('Airplane mode', true);

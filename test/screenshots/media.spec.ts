@@ -55,10 +55,11 @@ test('media blocks', async ({ device, openSecondDevice }) => {
   await tablet.setSwitch('Airplane mode', true);
   await tablet.pressButton(/cost survey/);
   await captureWhenShown(tablet, 'back online', 'media/offline');
-  const download = new Promise<Route>(resolve => void tablet.page.route('**/media/*', resolve, { times: 1 }));
+  const heldRoutes: Route[] = [];
+  await tablet.page.route('**/media/*', route => heldRoutes.push(route), { times: 1 });
   await tablet.setSwitch('Airplane mode', false);
   await captureWhenShown(tablet, 'Downloading', 'media/downloading');
-  await (await download).continue();
+  await heldRoutes[0]?.continue();
   await expect(tablet.getButton('Page 1 of')).toBeVisible();
   await tablet.pressButton('Back');
   await expect(tablet.getButton('Read the PDF')).toBeVisible();
