@@ -66,8 +66,14 @@ test('offline queue', async ({ device }) => {
 
 test('a long queue while it is sent', async ({ device }) => {
   await device.setSwitch('Airplane mode', true);
-  for (const index of range(60)) await device.addPage({ title: `Field note ${index + 1}` });
+  for (const index of range(12))
+    await device.addPage(
+      { title: `Field note ${index + 1}` },
+      range(250).map(number => `Reading ${number + 1}`),
+    );
   const unblockRequests = await blockRequests(device, /queue\/replay/);
+  // Progress is known after the first request.
+  await device.page.route(/queue\/replay/, route => route.continue(), { times: 1 });
   await device.setSwitch('Airplane mode', false);
   await device.openScreen('Queue');
   await expect(device.page.getByRole('progressbar', { name: 'Sync progress' })).toBeVisible();

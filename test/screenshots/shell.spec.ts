@@ -172,4 +172,5 @@ test('a render error and a notebook that does not open', async ({ device, appErr
   );
   await device.launch();
   await captureWhenShown(device, 'Your notebook didn’t open', 'home/launch-error');
+  expect(appErrors.splice(0)).toEqual([expect.stringContaining('newer version')]);
 });

@@ -16,7 +16,9 @@ interface CardListItemProps {
 export function CardListItem({ index, itemCount, dividerInset, children }: CardListItemProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.item, index === 0 && styles.first, index === itemCount - 1 && styles.last]}>
+    <View
+      style={[styles.item, index === 0 && styles.first, index === itemCount - 1 ? styles.last : styles.overlapping]}
+    >
       {index > 0 && dividerInset !== null && <Divider inset={dividerInset} />}
       {children}
     </View>
@@ -31,6 +33,8 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  // FlashList positions rows at fractional offsets, which would leave gaps between them.
+  overlapping: { paddingBottom: 1, marginBottom: -1 },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));

@@ -131,6 +131,8 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
+    // In dark mode, a dimmed surface has the sheet's own colour.
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   resizeProbe: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   indicator: { width: 36, height: 5, marginTop: spacing.sm, backgroundColor: colors.border },

@@ -5,13 +5,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A Pressable that dims while it is pressed or disabled. Its role defaults to `button`. */
+/** A Pressable that dims while it is pressed, or disabled and not busy. Its role defaults to `button`. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+  const isUnavailable = pressableProps.disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
       {...pressableProps}
-      style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isUnavailable && styles.disabled]}
     />
   );
 }

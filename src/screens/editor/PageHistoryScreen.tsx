@@ -43,12 +43,7 @@ export function PageHistoryScreen({ route }: RouteProps<'PageHistory'>): ReactEl
   }
 
   return (
-    <Screen
-      title="Page history"
-      subtitle={page ? getPageTitle(page) : undefined}
-      titleStyle="inline"
-      isScrollable={false}
-    >
+    <Screen title="Page history" subtitle={page ? getPageTitle(page) : undefined} isScrollable={false}>
       {revisionsQuery.isError && (
         <Banner
           icon="cloud-off-outline"
