@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { briefFieldsSchema, type BriefFields } from '../../domain/writing/briefFields';
+import { useFormRecovery } from '../../hooks/core/useFormRecovery';
 import { useServerForm } from '../../hooks/core/useServerForm';
 import { useRole } from '../../hooks/roles/useRoles';
-import { useFormRecovery } from '../../hooks/core/useFormRecovery';
 import { Button, DiscardGuard, FormError, FormTextField, ListGroup, ListRow, Screen } from '../common';
 import { RolePickerSheet } from '../roles/RolePickerSheet';
 import { ModeField } from './ModeField';
