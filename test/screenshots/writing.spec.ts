@@ -22,7 +22,9 @@ async function captureJobResult(device: Device, text: string | RegExp, name: str
 }
 
 test('a new project, from its brief to its outline', async ({ device, aiStub }) => {
+  await device.synchronize();
   await captureReadStates(device, 'writing/list', () => device.openDestination('Writing'));
+  await device.synchronize();
   await captureJobResult(device, 'Turn your notes into chapters', 'writing/list-empty');
   await device.pressButton('New project');
   await expect(device.getText('Depth')).toBeVisible();
@@ -58,6 +60,7 @@ test('the sample project, from an overnight run to the finished text', async ({ 
   await createProject(device, 'Field guide to heat pumps');
   await device.openDestination('Writing');
   await device.pressButton('The Long Night');
+  await expect(device.getText('Samples added')).toBeHidden();
   await captureJobResult(device, /^4 AI calls/, 'writing/project-ready');
 
   await device.setSwitch('Slow AI', true);

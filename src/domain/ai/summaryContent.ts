@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { deriveId } from '../records/recordIds';
 import type { FieldValues } from '../records/recordTypes';
 
-export const generatedSummarySchema = z.object({ text: z.string(), sourceFingerprint: z.string() });
+const generatedSummarySchema = z.object({ text: z.string(), sourceFingerprint: z.string() });
 
 export type GeneratedSummary = z.infer<typeof generatedSummarySchema>;
 

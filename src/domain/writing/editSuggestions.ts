@@ -4,7 +4,7 @@ import { contentFormats } from '../blocks/blockContent';
 import { getBlockText } from '../pages/pageText';
 import type { Block, WritingProject } from '../records/recordTypes';
 
-export const editSuggestionsSchema = z.array(textEditSchema.extend({ id: z.string(), blockId: z.string() }));
+const editSuggestionsSchema = z.array(textEditSchema.extend({ id: z.string(), blockId: z.string() }));
 
 export type EditSuggestion = z.infer<typeof editSuggestionsSchema>[number];
 

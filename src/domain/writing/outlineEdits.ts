@@ -5,7 +5,7 @@ import type { OutlineChapter } from './outline';
 // The outline syncs as one field, so the later of two concurrent saves overwrites the other. Each typed chapter is
 // therefore also an `outlineEdit` record, which is deleted only by a user who had that text on screen.
 
-export function getEditedChapter({ chapterId, title, plan }: OutlineEdit): OutlineChapter {
+function getEditedChapter({ chapterId, title, plan }: OutlineEdit): OutlineChapter {
   return { id: chapterId, title, plan };
 }
 
