@@ -189,7 +189,9 @@ test('Summarizer', async ({ device }) => {
   await device.openScreen('Page', { pageId });
   await expect(device.getText('My own summary')).toBeVisible();
   await device.pressButton('Refresh summary');
-  await captureWhenShown(device, 'Keep mine', 'summary/suggestion');
+  await expect(device.getText('Keep mine')).toBeVisible();
+  await expect(device.getButton('Refresh summary')).toBeVisible();
+  await captureScreen(device, 'summary/suggestion');
   await device.openScreen('AiSettings');
   await device.pressButton('Turn AI off');
   await device.pressButton('Back');
