@@ -38,6 +38,16 @@ function failNextReplicaWrite({ database }) {
 }
 
 describe('recovery', () => {
+  it('accepts later edits after refusing a value that the replica cannot store', async () => {
+    const { workspace, pageId, renamePage, readPage } = await openSyncedPage();
+    const invalidMove = updateRecord('page', pageId, { order: NaN });
+    await expect(workspace.store.commitAction('page.move', [invalidMove])).rejects.toThrow('"order"');
+
+    await renamePage('Renamed');
+
+    expect(await readPage()).toMatchObject({ title: 'Renamed' });
+  });
+
   it('tells the user that an edit was not saved when the queue cannot be written', async () => {
     const { workspace, renamePage } = await openSyncedPage();
     const queueStorage = workspace.platform.openKeyValueStore(`queue-${workspace.storageKey}`);

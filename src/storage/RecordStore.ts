@@ -151,6 +151,8 @@ export class RecordStore {
   }
 
   private async enqueueAndApply(kind: string, mutations: Mutation[], storedRecords: RecordMap): Promise<RecordEntry[]> {
+    // A queued action that the replica refuses would block every later write.
+    await this.replica.assertStorable(mutations);
     const actions = await this.queue.append(buildActions(kind, mutations, this.getTime()));
     this.mayHaveUnappliedActions = true;
     const records = await this.replica.applyActions(actions, storedRecords);

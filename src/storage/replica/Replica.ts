@@ -4,6 +4,7 @@ import type { EntityName, SyncedRecord } from '../../domain/records/recordTypes'
 import type { PulledChange, QueuedAction } from '../../domain/sync/actionTypes';
 import { overlayPendingFields } from '../../domain/sync/overlayPendingFields';
 import type { SqlDatabase, SqlStatement } from '../../platform/storage';
+import { findInvalidField } from './findInvalidField';
 import {
   buildPendingDeleteStatement,
   buildPendingInsertStatements,
@@ -58,6 +59,14 @@ export class Replica {
   listRecords(entity: EntityName, afterId: string, limit: number): Promise<SyncedRecord[]> {
     const sql = `SELECT * FROM ${recordTables[entity].name} WHERE id > ? ORDER BY id LIMIT ?`;
     return queryRecords(this.database, entity, sql, [afterId, limit]);
+  }
+
+  async assertStorable(entries: readonly RecordEntry[]): Promise<void> {
+    for (const [entity, entityEntries] of groupByEntity(entries)) {
+      const records = entityEntries.map(({ record }) => record);
+      const field = await findInvalidField(this.database, entity, records);
+      if (field !== null) throw new Error(`Field "${field}" of entity "${entity}" has a value of the wrong type`);
+    }
   }
 
   /** Applies the changed fields of `actions` on top of `storedRecords`, and returns the resulting records. */

@@ -149,4 +149,13 @@ describe('restoreBackup', () => {
 
     expect(await listAllRecords(workspace, 'page')).toEqual([]);
   });
+
+  it.each([{ title: null }, { order: 'first' }, { tags: 'work' }])('refuses a page edited to have %j', async fields => {
+    const entries = unzipSync(storedBackup);
+    const pagesPath = parseManifest(strFromU8(entries[MANIFEST_PATH])).parts.find(part => part.entity === 'page').path;
+    const pages = JSON.parse(strFromU8(entries[pagesPath])).map(page => ({ ...page, ...fields }));
+    const bytes = buildZip({ ...entries, [pagesPath]: JSON.stringify(pages) });
+
+    await expect(restoreBackupBytes(await openTestWorkspace(), bytes)).rejects.toThrow(`damaged: “${pagesPath}”`);
+  });
 });

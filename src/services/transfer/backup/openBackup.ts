@@ -14,6 +14,7 @@ import {
 import { decodeText } from '../../../domain/transfer/decodeText';
 import type { SourceFile } from '../../../domain/transfer/importTypes';
 import type { LocalFile } from '../../../platform/files';
+import { findInvalidField } from '../../../storage/replica/findInvalidField';
 import { recordTables } from '../../../storage/replica/recordTables';
 import type { Workspace } from '../../workspace/Workspace';
 import { processInSlices, type TransferContext, type TransferReport } from '../TransferContext';
@@ -46,7 +47,7 @@ export async function readBackupPart(
 
 /** Reads every record of the backup in `pickedFile`, so that a damaged one is refused before anything is written. */
 export async function openBackup(
-  { platform }: Workspace,
+  { database, platform }: Workspace,
   pickedFile: LocalFile,
   context: TransferContext = {},
 ): Promise<OpenedBackup> {
@@ -66,6 +67,7 @@ export async function openBackup(
 
   await processInSlices(context, 'Checking the backup', backup.manifest.parts, async part => {
     const records = await readBackupPart(backup, part);
+    if (await findInvalidField(database, part.entity, records)) throw new DamagedBackupError(part.path);
     addBackupCounts(backup.counts, part.entity, records);
     if (part.entity !== 'media') return;
     for (const { id, fileName, mime } of records.filter(({ deletedAt }) => !deletedAt)) {
