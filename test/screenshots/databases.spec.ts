@@ -268,5 +268,5 @@ test('database with 1,200 rows', async ({ device }) => {
   await selectTab(device, 'Board');
   await captureAfter(device, [], /^1,?080$/, 'board-large');
   await selectTab(device, 'Calendar');
-  await captureAfter(device, [], 'No date', 'calendar-large');
+  await captureAfter(device, [], /^Cell test 21$/, 'calendar-large');
 });

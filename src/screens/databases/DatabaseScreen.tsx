@@ -60,7 +60,9 @@ export function DatabaseScreen({ page }: { page: Page }): ReactElement {
       ? {
           actions: (
             <>
-              <IconButton icon="magnify" label="Search this database" onPress={() => setSearchText('')} />
+              {!isTrashed && (
+                <IconButton icon="magnify" label="Search this database" onPress={() => setSearchText('')} />
+              )}
               <IconButton icon="dots-horizontal" label="Page actions" onPress={() => openMenu(page)} />
             </>
           ),

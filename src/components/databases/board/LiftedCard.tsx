@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { radius, shadows } from '../../../constants/theme';
+import { createThemedStyles } from '../../../context/ThemeContext';
 import { BoardCard, type BoardCardProps } from './BoardCard';
 import { CARD_INSET, COLUMN_WIDTH } from './boardGeometry';
 import type { CardPosition } from './BoardViewport';
@@ -11,6 +11,7 @@ type LiftedCardProps = BoardCardProps & CardPosition & { pointer: SharedValue<Dr
 
 /** The copy of a card that follows the pointer. */
 export function LiftedCard({ left, top, pointer, ...cardProps }: LiftedCardProps): ReactElement {
+  const styles = useStyles();
   const translationStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: pointer.value.translationX },
@@ -26,12 +27,14 @@ export function LiftedCard({ left, top, pointer, ...cardProps }: LiftedCardProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   card: {
     position: 'absolute',
     width: COLUMN_WIDTH - 2 * CARD_INSET,
-    borderRadius: radius.field,
+    borderRadius: radius.field + 1,
+    borderWidth: 1,
+    borderColor: colors.primary,
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },
-});
+}));
