@@ -11,6 +11,8 @@ import { SourceList } from './SourceList';
 
 /** Nested text has no padding on iOS or Android, so no-break spaces stand in for it. */
 const MARKER_PADDING = '\u00a0\u00a0';
+/** Keeps the padding beside its number in right-to-left text. */
+const LEFT_TO_RIGHT_MARK = '\u200e';
 
 export function AnswerView({ answer, isStreaming }: { answer: ChatAnswer; isStreaming: boolean }): ReactElement {
   const styles = useStyles();
@@ -29,7 +31,7 @@ export function AnswerView({ answer, isStreaming }: { answer: ChatAnswer; isStre
         onPress={() => openPassage(source)}
         style={styles.marker}
       >
-        {MARKER_PADDING + label + MARKER_PADDING}
+        {LEFT_TO_RIGHT_MARK + MARKER_PADDING + label + MARKER_PADDING + LEFT_TO_RIGHT_MARK}
       </AppText>
     );
   }
