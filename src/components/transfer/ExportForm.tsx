@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTransfer } from '../../hooks/transfer/useTransfer';
 import { openScreen } from '../../navigation/navigator';
-import type { ExportFormat } from '../../services/transfer/export/exportFiles';
+import type { OutputFormat } from '../../services/transfer/export/exportFiles';
 import type { ExportScope } from '../../services/transfer/export/exportMarkdown';
 import { Button, Screen } from '../common';
 import { ExportScopeList } from './ExportScopeList';
@@ -10,7 +10,7 @@ import { exportFormats } from './transferFormats';
 
 interface ExportFormProps {
   header: ReactNode;
-  initialFormat: ExportFormat;
+  initialFormat: OutputFormat;
   initialPageId: string | null;
 }
 

@@ -1,7 +1,7 @@
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 import type { ImportFormat } from '../../domain/transfer/importTypes';
-import type { ExportFormat } from '../../services/transfer/export/exportFiles';
+import type { OutputFormat } from '../../services/transfer/export/exportFiles';
 import type { TransferKind } from '../../services/transfer/TransferSession';
 
 export interface FormatOption<Value extends string> {
@@ -51,7 +51,7 @@ export const importFormats: FormatOption<ImportFormat>[] = [
   },
 ];
 
-export const exportFormats: FormatOption<ExportFormat>[] = [
+export const exportFormats: FormatOption<OutputFormat>[] = [
   {
     value: 'markdown',
     label: 'Markdown',

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { ChartSize } from '../../../domain/trackers/chartGeometry';
-import { LineChart } from './LineChart';
+import { PriceLine } from './PriceLine';
 
 interface ScrubbableChartProps extends ChartSize {
   values: readonly number[];
@@ -55,7 +55,7 @@ export function ScrubbableChart({
           scrubToIndex(currentIndex + (nativeEvent.actionName === 'increment' ? accessibilityStep : -accessibilityStep))
         }
       >
-        <LineChart values={values} markedIndex={scrubbedIndex} {...size} />
+        <PriceLine values={values} markedIndex={scrubbedIndex} {...size} />
       </View>
     </GestureDetector>
   );

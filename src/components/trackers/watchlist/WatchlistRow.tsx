@@ -11,7 +11,7 @@ import { useDetailRoute } from '../../../hooks/core/useDetailRoute';
 import { useQuote } from '../../../hooks/trackers/useTrackerQueries';
 import { openDetail } from '../../../navigation/navigator';
 import { AppText, Badge, Skeleton, Touchable } from '../../common';
-import { LineChart } from '../charts/LineChart';
+import { PriceLine } from '../charts/PriceLine';
 import { directionTones } from '../directionTones';
 import { LetterTile } from '../LetterTile';
 import { LIFT_DELAY_MS } from './ReorderableRow';
@@ -54,7 +54,7 @@ export function WatchlistRow({ security, isNarrow, onOpenMenu }: WatchlistRowPro
       </View>
       {quote && (
         <>
-          <LineChart isSparkline values={quote.sparkline} width={52} height={26} />
+          <PriceLine isSparkline values={quote.sparkline} width={52} height={26} />
           <View style={styles.figures}>
             <AppText variant="rowTitle" isNumeric>
               {formatPrice(quote.price)}

@@ -5,7 +5,7 @@ import { getMediaFile } from '../../media/getMediaFile';
 import type { Workspace } from '../../workspace/Workspace';
 import { createTransferPath, runOrSkip, type TransferReport } from '../TransferContext';
 
-export type ExportFormat = 'markdown' | 'backup';
+export type OutputFormat = 'markdown' | 'backup';
 
 export interface ExportReport extends TransferReport {
   file: LocalFile;

@@ -6,7 +6,7 @@ import { getLineCoordinates, type ChartSize } from '../../../domain/trackers/cha
 import { getPriceDirection } from '../../../domain/trackers/formatNumbers';
 import { directionTones } from '../directionTones';
 
-interface LineChartProps extends ChartSize {
+interface PriceLineProps extends ChartSize {
   values: readonly number[];
   /** Draws a thinner line and no area. */
   isSparkline?: boolean;
@@ -16,7 +16,7 @@ interface LineChartProps extends ChartSize {
 const MARKER_RADIUS = 5;
 
 /** A line that is green when it ends above its start, and red when it ends below. */
-export function LineChart({ values, width, height, isSparkline, markedIndex = null }: LineChartProps): ReactElement {
+export function PriceLine({ values, width, height, isSparkline, markedIndex = null }: PriceLineProps): ReactElement {
   const colors = useColors();
   const gradientId = useId();
   const color = colors[directionTones[getPriceDirection(values[0] ?? 0, values.at(-1) ?? 0)]];
