@@ -71,12 +71,14 @@ test('a long queue while it is sent', async ({ device }) => {
       { title: `Field note ${index + 1}` },
       range(250).map(number => `Reading ${number + 1}`),
     );
-  const unblockRequests = await blockRequests(device, /queue\/replay/);
-  // Progress is known after the first request.
-  await device.page.route(/queue\/replay/, route => route.continue(), { times: 1 });
+  const unblockUploads = await blockRequests(device, /queue\/replay/);
+  const unblockDownloads = await blockRequests(device, /\/changes\?/);
+  // A download's progress is known after its first response.
+  await device.page.route(/\/changes\?/, route => route.continue(), { times: 1 });
   await device.setSwitch('Airplane mode', false);
   await device.openScreen('Queue');
-  await expect(device.page.getByRole('progressbar', { name: 'Sync progress' })).toBeVisible();
-  await captureScreen(device, 'settings/queue-sending');
-  unblockRequests();
+  await captureWhenShown(device, '12 items to send', 'settings/queue-sending');
+  unblockUploads();
+  await captureWhenShown(device, 'Downloading', 'settings/queue-downloading');
+  unblockDownloads();
 });
