@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import dayjs from 'dayjs';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type Colors } from '../../../constants/theme';
+import { sizes, spacing, type Colors } from '../../../constants/theme';
 import { useColors } from '../../../context/ThemeContext';
 import { getCellValue } from '../../../domain/databases/buildRow';
 import type { DatabaseRow, PropertyDefinition, SelectOption } from '../../../domain/databases/databaseTypes';
@@ -143,6 +143,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   header: { marginHorizontal: -spacing.gutter },
   dayTitle: {
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
