@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { formatRelativeTime } from '../../domain/dates/formatDates';
 import { useChatThreads } from '../../hooks/chat/useChat';
-import { showUndoToast } from '../../hooks/core/toasts';
-import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { deleteChatThread } from '../../services/chat/chatCommands';
 import { EmptyState, IconButton, ListGroup, ListRow, QueryBoundary, SearchField, Sheet, useSheet } from '../common';
 
@@ -14,15 +13,12 @@ interface ChatHistorySheetProps {
 
 export function ChatHistorySheet({ currentThreadId, onSelect, onClose }: ChatHistorySheetProps): ReactElement {
   const sheet = useSheet(onClose);
-  const runOperation = useRunOperation();
+  const runUndoable = useRunUndoable();
   const [searchText, setSearchText] = useState('');
   const threadsQuery = useChatThreads(searchText.trim());
 
   function deleteThread(threadId: string): void {
-    runOperation(async workspace => {
-      const restoreThread = await deleteChatThread(workspace, threadId);
-      showUndoToast('Chat deleted', () => runOperation(restoreThread));
-    });
+    runUndoable('Chat deleted', workspace => deleteChatThread(workspace, threadId));
   }
 
   const emptyText =

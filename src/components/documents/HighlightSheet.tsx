@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Highlight } from '../../domain/records/recordTypes';
-import { showUndoToast } from '../../hooks/core/toasts';
 import { useCopyText } from '../../hooks/core/useCopyText';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
-import { deleteHighlight, restoreHighlight, setHighlightColor } from '../../services/documents/highlights';
+import { useRunUndoable } from '../../hooks/core/useRunUndoable';
+import { deleteHighlight, setHighlightColor } from '../../services/documents/highlights';
 import { AppText, Button, ButtonRow, Card, Sheet, useSheet } from '../common';
 import { HighlightSwatches } from './HighlightSwatches';
 
@@ -11,12 +11,10 @@ export function HighlightSheet({ highlight, onClose }: { highlight: Highlight; o
   const sheet = useSheet(onClose);
   const copyText = useCopyText();
   const runOperation = useRunOperation();
+  const runUndoable = useRunUndoable();
 
   function removeHighlight(): void {
-    runOperation(async workspace => {
-      await deleteHighlight(workspace, highlight.id);
-      showUndoToast('Highlight removed', () => runOperation(() => restoreHighlight(workspace, highlight.id)));
-    });
+    runUndoable('Highlight removed', workspace => deleteHighlight(workspace, highlight.id));
   }
 
   const footer = (

@@ -3,10 +3,9 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { isJobActive } from '../../domain/jobs/jobStatus';
 import { useAiSource } from '../../hooks/ai/useAiSource';
 import { useCommands } from '../../hooks/commands/useCommands';
-import { showUndoToast } from '../../hooks/core/toasts';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { goBack, openPage, openScreen } from '../../navigation/navigator';
-import { restorePage } from '../../services/pages/trash';
 import { updateProject } from '../../services/writing/projectCommands';
 import { startWritingTask, trashProject } from '../../services/writing/projectRuns';
 import type { ChapterDetail, ProjectDetail } from '../../services/writing/readProjectDetail';
@@ -26,6 +25,7 @@ interface ProjectMenu {
 export function useProjectMenu({ project, chapters, job, proposal, suggestionCount }: ProjectDetail): ProjectMenu {
   const workspace = useWorkspace();
   const runOperation = useRunOperation();
+  const runUndoable = useRunUndoable();
   const [openSheet, setOpenSheet] = useState<'menu' | 'chapters' | null>(null);
   const [redoChapter, setRedoChapter] = useState<ChapterDetail | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -34,11 +34,8 @@ export function useProjectMenu({ project, chapters, job, proposal, suggestionCou
   const canRevise = useAiSource().isConfigured && isIdle && writtenChapters.length > 0;
 
   function deleteProject(): void {
-    runOperation(async () => {
-      await trashProject(workspace, project);
-      goBack();
-      showUndoToast('Project moved to the trash', () => runOperation(() => restorePage(workspace, project.pageId)));
-    });
+    goBack();
+    runUndoable('Project moved to the trash', () => trashProject(workspace, project));
   }
 
   const candidateActions: (ProjectAction | false)[] = [

@@ -11,19 +11,20 @@ import type { Topic } from '../../domain/records/recordTypes';
 import { formatCount } from '../../domain/text/formatCount';
 import type { NewsItem } from '../../domain/trackers/marketTypes';
 import { getTopicTitle, listUnreadItems } from '../../domain/trackers/topics';
-import { showUndoToast } from '../../hooks/core/toasts';
 import { useRunOperation } from '../../hooks/core/useRunOperation';
+import { useRunUndoable } from '../../hooks/core/useRunUndoable';
 import { useMarketData } from '../../hooks/trackers/useMarketData';
 import { useMarketRefresh } from '../../hooks/trackers/useMarketRefresh';
 import { useTopic } from '../../hooks/trackers/useTrackerQueries';
 import { goBack, openScreen } from '../../navigation/navigator';
 import type { RouteProps } from '../../navigation/routeTypes';
-import { deleteTopic, markItemsRead, restoreTopic } from '../../services/trackers/topics';
+import { deleteTopic, markItemsRead } from '../../services/trackers/topics';
 
 function TopicFeedScreen({ topic }: { topic: Topic }): ReactElement {
   const feedData = useMarketData(buildTopicFeedRequest(topic));
   const refreshProps = useMarketRefresh();
   const runOperation = useRunOperation();
+  const runUndoable = useRunUndoable();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const items = feedData.data?.items ?? [];
   const unreadItems = listUnreadItems(topic, items);
@@ -36,10 +37,7 @@ function TopicFeedScreen({ topic }: { topic: Topic }): ReactElement {
 
   function deleteWithUndo(): void {
     goBack();
-    runOperation(async workspace => {
-      await deleteTopic(workspace, topic.id);
-      showUndoToast('Topic deleted', () => runOperation(() => restoreTopic(workspace, topic.id)));
-    });
+    runUndoable('Topic deleted', workspace => deleteTopic(workspace, topic.id));
   }
 
   return (

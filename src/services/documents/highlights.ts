@@ -2,17 +2,12 @@ import type { PdfSource } from '../../domain/blocks/buildParagraphDrafts';
 import type { PageSelection } from '../../domain/documents/pdfProtocol';
 import { escapeInline } from '../../domain/inline/parseInline';
 import { ORDER_STEP } from '../../domain/records/orderKeys';
-import {
-  createRecord,
-  deleteRecord,
-  restoreRecord,
-  updateRecord,
-  type RecordChange,
-} from '../../domain/records/recordChanges';
+import { createRecord, deleteRecord, updateRecord, type RecordChange } from '../../domain/records/recordChanges';
 import { deriveId } from '../../domain/records/recordIds';
 import type { Highlight } from '../../domain/records/recordTypes';
 import { listHighlights } from '../../storage/media/highlightRepository';
 import { findRecords } from '../../storage/replica/recordQueries';
+import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
 import { ensureExtractPage, getExtractPageId } from './extractPages';
 import type { PdfReference } from './importPdf';
@@ -34,12 +29,8 @@ export function setHighlightColor({ store }: Workspace, highlightId: string, col
   return store.commitAction('highlight.recolor', [updateRecord('highlight', highlightId, { color })]);
 }
 
-export function deleteHighlight({ store }: Workspace, highlightId: string): Promise<void> {
-  return store.commitAction('highlight.delete', [deleteRecord('highlight', highlightId)]);
-}
-
-export function restoreHighlight({ store }: Workspace, highlightId: string): Promise<void> {
-  return store.commitAction('highlight.restore', [restoreRecord('highlight', highlightId)]);
+export function deleteHighlight(workspace: Workspace, highlightId: string): Promise<UndoOperation> {
+  return commitUndoable(workspace, 'highlight.delete', [deleteRecord('highlight', highlightId)]);
 }
 
 function buildQuote(pageId: string, { id, mediaId, pageNumber, text, rectangles }: Highlight): RecordChange {

@@ -1,7 +1,8 @@
 import { uniq } from 'es-toolkit';
-import { createRecord, deleteRecord, restoreRecord, updateRecord } from '../../domain/records/recordChanges';
+import { createRecord, deleteRecord, updateRecord } from '../../domain/records/recordChanges';
 import { parseKeywords, type TopicFormValues } from '../../domain/trackers/topics';
 import { findRecord } from '../../storage/replica/recordQueries';
+import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
 
 /** A feed has at most 100 items, so older marks refer to items that have left it. */
@@ -19,12 +20,8 @@ export async function saveTopic({ store }: Workspace, values: TopicFormValues, t
   return change.id;
 }
 
-export async function deleteTopic({ store }: Workspace, topicId: string): Promise<void> {
-  await store.commitAction('topic.delete', [deleteRecord('topic', topicId)]);
-}
-
-export async function restoreTopic({ store }: Workspace, topicId: string): Promise<void> {
-  await store.commitAction('topic.restore', [restoreRecord('topic', topicId)]);
+export function deleteTopic(workspace: Workspace, topicId: string): Promise<UndoOperation> {
+  return commitUndoable(workspace, 'topic.delete', [deleteRecord('topic', topicId)]);
 }
 
 /** Marks by id and not by time, because a slow source can deliver an older item later. */

@@ -1,9 +1,10 @@
 import { buildReorderChanges } from '../../domain/records/buildReorderChanges';
 import { ORDER_STEP } from '../../domain/records/orderKeys';
-import { deleteRecord, restoreRecord, upsertRecord } from '../../domain/records/recordChanges';
+import { deleteRecord, upsertRecord } from '../../domain/records/recordChanges';
 import type { SecurityReference } from '../../domain/trackers/marketTypes';
 import { getTrackedId, isSameSecurity, toSecurityReference } from '../../domain/trackers/securities';
 import { listTracked } from '../../storage/trackers/trackerRepository';
+import { commitUndoable, type UndoOperation } from '../workspace/commitUndoable';
 import type { Workspace } from '../workspace/Workspace';
 
 /** Adds `security` at the end of the watchlist. One that was removed earlier keeps its notes page. */
@@ -20,12 +21,8 @@ export async function trackSecurity({ database, store }: Workspace, security: Se
   ]);
 }
 
-export async function removeTracked({ store }: Workspace, trackedId: string): Promise<void> {
-  await store.commitAction('tracked.remove', [deleteRecord('tracked', trackedId)]);
-}
-
-export async function restoreTracked({ store }: Workspace, trackedId: string): Promise<void> {
-  await store.commitAction('tracked.restore', [restoreRecord('tracked', trackedId)]);
+export function removeTracked(workspace: Workspace, trackedId: string): Promise<UndoOperation> {
+  return commitUndoable(workspace, 'tracked.remove', [deleteRecord('tracked', trackedId)]);
 }
 
 /** Moves `trackedId` to the position of `targetId`. Ids, unlike indexes, also hold in a filtered list. */

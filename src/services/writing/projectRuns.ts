@@ -9,6 +9,7 @@ import { readWritingInput, type WritingTask } from '../../domain/writing/writing
 import { listJobs } from '../../storage/jobs/jobRepository';
 import { cancelJob, retryJob, setJobOvernight, startJob } from '../jobs/jobCommands';
 import { trashPage } from '../pages/trash';
+import type { UndoOperation } from '../workspace/commitUndoable';
 import { defineWorkspaceService, type Workspace } from '../workspace/Workspace';
 import { readProject, updateProject } from './projectCommands';
 
@@ -58,7 +59,7 @@ export function startWritingTask(
 }
 
 /** Stops the project's run, and moves its page with the chapters to the trash. */
-export async function trashProject(workspace: Workspace, { jobId, pageId }: Project): Promise<void> {
+export async function trashProject(workspace: Workspace, { jobId, pageId }: Project): Promise<UndoOperation> {
   if (jobId) await cancelJob(workspace, jobId);
-  await trashPage(workspace, pageId);
+  return trashPage(workspace, pageId);
 }

@@ -1,10 +1,10 @@
 import type { Tracked } from '../../../domain/records/recordTypes';
 import type { SecurityReference } from '../../../domain/trackers/marketTypes';
-import { showUndoToast } from '../../../hooks/core/toasts';
 import { useRunOperation } from '../../../hooks/core/useRunOperation';
+import { useRunUndoable } from '../../../hooks/core/useRunUndoable';
 import { openPage } from '../../../navigation/navigator';
 import { ensureNotesPage } from '../../../services/trackers/securityPages';
-import { removeTracked, restoreTracked } from '../../../services/trackers/watchlist';
+import { removeTracked } from '../../../services/trackers/watchlist';
 import type { MenuItem } from '../../common';
 
 interface SecurityActions {
@@ -14,6 +14,7 @@ interface SecurityActions {
 
 export function useSecurityActions(): SecurityActions {
   const runOperation = useRunOperation();
+  const runUndoable = useRunUndoable();
   return {
     buildNotesItem: security => ({
       title: 'Open notes',
@@ -24,11 +25,7 @@ export function useSecurityActions(): SecurityActions {
       title: 'Remove from watchlist',
       icon: 'minus-circle-outline',
       isDestructive: true,
-      onPress: () =>
-        runOperation(async workspace => {
-          await removeTracked(workspace, id);
-          showUndoToast(`${symbol} removed`, () => runOperation(() => restoreTracked(workspace, id)));
-        }),
+      onPress: () => runUndoable(`${symbol} removed`, workspace => removeTracked(workspace, id)),
     }),
   };
 }
