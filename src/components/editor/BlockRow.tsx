@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { useEditor } from '../../context/EditorContext';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { isRightToLeftBlock } from '../../domain/blocks/textDirection';
 import { useBlock, useEditorState } from '../../hooks/editor/useEditorState';
 import { toggleSelection } from '../../services/editor/blockCommands';
 import { getIndentWidth } from '../markdown/TextBlockFrame';
@@ -27,6 +28,7 @@ export const BlockRow = memo(function BlockRow({ rowKey, blockId, listNumber }: 
   const isHighlighted = useEditorState(({ highlightedBlockId }) => highlightedBlockId === blockId);
   if (!block) return null;
   const kind = blockKinds[block.type];
+  const indentSide = isRightToLeftBlock(block) ? 'marginRight' : 'marginLeft';
 
   return (
     <View style={pageColumnStyle}>
@@ -34,7 +36,7 @@ export const BlockRow = memo(function BlockRow({ rowKey, blockId, listNumber }: 
         collapsable={false}
         style={[styles.row, (isSelected || isHighlighted) && styles.selected, isDragged && styles.dragged]}
       >
-        <View collapsable={false} style={{ marginLeft: getIndentWidth(block.indentLevel) }}>
+        <View collapsable={false} style={{ [indentSide]: getIndentWidth(block.indentLevel) }}>
           {kind.View ? (
             <kind.View key={blockId} block={block} />
           ) : (
