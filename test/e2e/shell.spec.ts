@@ -68,3 +68,17 @@ test('a trashed page returns to the tree when it is restored', async ({ device }
 
   await expect(device.getButton('Old ideas')).toBeVisible();
 });
+
+test('a typed title survives a tap outside the rename sheet', async ({ device }) => {
+  await device.addPage({ title: 'Old ideas' });
+  await device.openDestination('Pages');
+  await device.pressButton('Actions for Old ideas');
+  await device.pressButton('Rename');
+  await device.getField('Title').fill('New ideas');
+
+  await device.page.mouse.click(195, 30);
+  await device.page.waitForTimeout(500);
+  await device.pressButton('Save');
+
+  await expect(device.getButton('New ideas')).toBeVisible();
+});

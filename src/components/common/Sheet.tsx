@@ -46,6 +46,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Gives the sheet a fixed height, for content whose length changes as the user types. */
   isTall?: boolean;
+  /** Only the sheet's buttons close it then, so that a swipe, Back or a tap on the backdrop discards nothing. */
+  hasUnsavedText?: boolean;
   children?: ReactNode;
 }
 
@@ -73,7 +75,7 @@ function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** A bottom sheet that opens when it mounts. */
-export function Sheet({ sheet, title, header, footer, isTall, children }: SheetProps): ReactElement {
+export function Sheet({ sheet, title, header, footer, isTall, hasUnsavedText, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const { ref } = sheet;
   // The library positions the sheet only when the sheet's own size changes, so each window resize changes it by a point.
@@ -84,6 +86,11 @@ export function Sheet({ sheet, title, header, footer, isTall, children }: SheetP
     const timer = setTimeout(() => setResizeCount(count => count + 1), RESIZE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [windowHeight]);
+  // The library's pan gesture keeps the callbacks of the first render.
+  const hasUnsavedTextRef = useRef(hasUnsavedText);
+  useEffect(() => {
+    hasUnsavedTextRef.current = hasUnsavedText;
+  });
   const overlay = (
     <>
       <View style={styles.resizeProbe} onLayout={event => setWindowHeight(event.nativeEvent.layout.height)} />
@@ -100,6 +107,7 @@ export function Sheet({ sheet, title, header, footer, isTall, children }: SheetP
       ref={ref}
       onOpen={restoreKeyboard}
       onClose={sheet.handleClosed}
+      onRequestClose={() => !hasUnsavedTextRef.current}
       gestureEnabled
       drawUnderStatusBar={false}
       disableElevation

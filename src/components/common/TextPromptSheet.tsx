@@ -37,6 +37,7 @@ export function TextPromptSheet({
     <Sheet
       sheet={sheet}
       title={title}
+      hasUnsavedText={!isEmpty && text !== initialText}
       footer={<Button label={submitLabel} disabled={isEmpty} isLoading={isSubmitted} onPress={submitText} />}
     >
       <TextField

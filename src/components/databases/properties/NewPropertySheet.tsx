@@ -24,6 +24,7 @@ export function NewPropertySheet({ schema, onClose }: { schema: DatabaseSchema; 
   return (
     <Sheet
       sheet={sheet}
+      hasUnsavedText={name !== ''}
       title="New property"
       footer={<Button label="Add" isLoading={creation.isPending || creation.isSuccess} onPress={creation.mutate} />}
     >

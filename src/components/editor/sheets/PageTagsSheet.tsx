@@ -35,7 +35,7 @@ export function PageTagsSheet({ pageId, onClose }: { pageId: string; onClose(): 
     <Button label="Done" onPress={sheet.close} />
   );
   return (
-    <Sheet sheet={sheet} title="Tags" footer={footer}>
+    <Sheet sheet={sheet} title="Tags" hasUnsavedText={text !== ''} footer={footer}>
       <TextField
         label="New tag"
         hint="A slash nests tags, as in work/reports."
