@@ -144,6 +144,7 @@ const styles = StyleSheet.create({
   header: { marginHorizontal: -spacing.gutter },
   dayTitle: {
     minHeight: sizes.touchTarget,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
