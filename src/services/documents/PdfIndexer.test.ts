@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { openTestWorkspace, type TestWorkspace } from '../../../test/support/openTestWorkspace';
 import { searchTitles } from '../../../test/support/searchIndex';
 import { waitUntil } from '../../../test/support/waitUntil';
@@ -6,9 +7,10 @@ import { deleteRecord } from '../../domain/records/recordChanges';
 import { findPdfPreview } from '../../storage/media/pdfIndexRepository';
 import { listPdfs } from '../../storage/media/pdfRepository';
 import { searchPages } from '../search/searchPages';
+import { getWorkspaceQueryClient } from '../workspace/queryClient';
 import { EngineStoppedError } from './EngineConnection';
 import { importPdf, type PdfReference } from './importPdf';
-import { getPdfIndexer, MAX_INDEXED_TEXT_LENGTH } from './PdfIndexer';
+import { getPdfIndexer, getPdfPreviewQueryKey, MAX_INDEXED_TEXT_LENGTH } from './PdfIndexer';
 
 let workspace: TestWorkspace;
 let pdf: PdfReference;
@@ -38,6 +40,22 @@ it('stores the thumbnail and the page count', async () => {
   await indexPdfs();
 
   expect(await findPdfPreview(workspace.database, pdf.mediaId)).toEqual({ pageCount: 2, thumbnailBase64: 'thumbnail' });
+});
+
+it('refreshes a preview whose first read is still in flight', async () => {
+  stubEngine(['first']);
+  const queryFn = jest
+    .fn(() => findPdfPreview(workspace.database, pdf.mediaId))
+    .mockReturnValueOnce(new Promise(() => {}));
+  const observer = new QueryObserver(getWorkspaceQueryClient(workspace), {
+    queryKey: getPdfPreviewQueryKey(pdf.mediaId),
+    queryFn,
+  });
+  observer.subscribe(() => {});
+
+  await indexPdfs();
+
+  expect(observer.getCurrentResult().data).toMatchObject({ pageCount: 1 });
 });
 
 it('makes a page that is already indexed searchable by its PDF’s text', async () => {

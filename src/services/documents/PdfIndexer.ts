@@ -59,7 +59,8 @@ class PdfIndexer {
     const pageCount = result.status === 'opened' ? result.pageCount : 0;
     const thumbnailBase64 = pageCount > 0 ? await engine.call('renderThumbnail') : null;
     await savePdfPreview(workspace.database, mediaId, { pageCount, thumbnailBase64 });
-    await getWorkspaceQueryClient(workspace).invalidateQueries({ queryKey: getPdfPreviewQueryKey(mediaId) });
+    // An invalidation would reuse a first read that is in flight, which predates the write.
+    await getWorkspaceQueryClient(workspace).resetQueries({ queryKey: getPdfPreviewQueryKey(mediaId) });
     await savePdfPageTexts(workspace.database, mediaId, await this.readPageTexts(pageCount));
     getIndexScheduler(workspace).requestRun();
   }
