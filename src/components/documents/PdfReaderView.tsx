@@ -110,10 +110,11 @@ export function PdfReaderView({ pdf, file, initialPageNumber }: PdfReaderViewPro
                 disabled: runningTask !== null,
                 onPress: extractText,
               },
-              highlights.length > 0 && {
+              {
                 title: 'Extract highlights',
                 subtitle: 'Quotes with their page numbers',
                 icon: 'format-quote-close',
+                disabled: highlights.length === 0,
                 onPress: openQuotes,
               },
               { title: 'Open its page', icon: 'file-document-outline', onPress: () => openPage(pdf.pageId) },
