@@ -28,6 +28,14 @@ it('changes all the content fields of a block together', () => {
   expect(new Set(mutation.changedFields)).toEqual(new Set(BLOCK_CONTENT_FIELDS));
 });
 
+it('restores a deleted block that gets new content', () => {
+  const tombstone = { ...block, deletedAt: block.updatedAt };
+
+  const mutation = buildMutation(updateRecord('block', block.id, { content: { text: 'new' } }), tombstone, NOW_MS);
+
+  expect(mutation.record.deletedAt).toBeNull();
+});
+
 it('prefers the baseContentVersion of the change to the stored version', () => {
   const change = { ...updateRecord('block', block.id, { content: { text: 'new' } }), baseContentVersion: 'version-0' };
 

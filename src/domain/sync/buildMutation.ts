@@ -38,6 +38,9 @@ export function buildMutation(
   const { entity } = change;
   const baseRecord = storedRecord ?? buildInitialRecord(change);
   const changedValues = getChangedValues(change.fields, storedRecord);
+  // Page history keeps nothing that is written to a tombstone, so new content restores a block that was deleted meanwhile.
+  if (entity === 'block' && baseRecord.deletedAt && 'content' in changedValues && !change.fields.deletedAt)
+    changedValues.deletedAt = null;
   let changedFields = Object.keys(changedValues);
   if (changedFields.length === 0) return storedRecord ? null : { entity, record: baseRecord };
 
