@@ -70,6 +70,13 @@ test('recorder and voice note', async ({ device }) => {
   await captureWhenShown(device, 'are on that page', 'audio/voice-note-saved');
 });
 
+test('recording near the limit', async ({ device }) => {
+  await device.pressButton('Record a voice note');
+  await waitForMicrophoneInput(device);
+  await device.runDeviceAction('Record 110 minutes');
+  await captureWhenShown(device, 'stops and saves at 2 hours', 'audio/recorder-near-limit');
+});
+
 test('recording a meeting', async ({ device }) => {
   await device.openScreen('Meetings');
   await captureWhenShown(device, 'No meetings yet', 'audio/meetings-empty');

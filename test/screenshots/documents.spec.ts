@@ -1,4 +1,4 @@
-import { enableOnDeviceAi } from '../e2e/aiFixtures';
+import { connectProvider, enableOnDeviceAi, expect, test } from '../e2e/aiFixtures';
 import { generateEncryptedPdf, generateImageOnlyPdf, generateTextPdf } from '../e2e/documentFiles';
 import {
   chooseFiles,
@@ -8,11 +8,10 @@ import {
   OCR_TIMEOUT_MS,
   selectPdfLine,
 } from '../e2e/documentSteps';
-import { expect, test } from '../e2e/fixtures';
 import { captureReadStates, captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
 import { LONG_TITLE, RIGHT_TO_LEFT_TITLE } from './captureTitles';
 
-test('scanner', async ({ device }) => {
+test('scanner', async ({ device, aiStub }) => {
   const photo = await generatePhotoFile(device, { isTilted: true });
   await device.openScreen('Scanner');
   await captureScreen(device, 'scanner/empty');
@@ -51,6 +50,9 @@ test('scanner', async ({ device }) => {
 
   await expect(device.getButton('Save as page')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
   await captureScreen(device, 'scanner/text-without-ai');
+  await connectProvider(device, aiStub, 'openai', 'invalid-key');
+  await device.pressButton('Clean up with AI');
+  await captureWhenShown(device, 'Key refused by provider', 'scanner/cleanup-error');
   await enableOnDeviceAi(device);
   await device.getField('Recognised text').fill('The garnet ce1ls failed | after f0rty cycles.');
   await device.setSwitch('Slow AI', true);

@@ -6,7 +6,7 @@ import { generatePaddedPdf } from '../e2e/documentFiles';
 import { chooseFiles, generatePhotoFile } from '../e2e/documentSteps';
 import { expect, test } from '../e2e/fixtures';
 import { generateAudioFile, generateVideoFile } from '../e2e/mediaFiles';
-import { captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
+import { captureReadStates, captureScreen, captureScreenAtAllWidths, captureWhenShown } from './captureScreen';
 
 async function addImage(device: Device, file: Parameters<typeof chooseFiles>[2]) {
   await device.pressButton('Add an image');
@@ -86,7 +86,7 @@ test('media blocks', async ({ device, openSecondDevice }) => {
   ]);
   await captureScreen(tablet, 'media/waveform');
 
-  await tablet.pressButton('View image');
+  await captureReadStates(tablet, 'media/image-viewer', () => tablet.pressButton('View image'));
   await captureScreen(tablet, 'media/image-viewer');
   await tablet.page.mouse.dblclick(150, 320, { delay: 40 });
   await captureScreen(tablet, 'media/image-viewer-zoomed');

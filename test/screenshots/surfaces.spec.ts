@@ -72,3 +72,18 @@ test('reminders and shortcuts', async ({ device }) => {
   await device.page.keyboard.press('Control+/');
   await captureScreenAtAllWidths(device, 'surfaces/shortcuts');
 });
+
+test('reminders on Android without exact alarms', async ({ device }) => {
+  await device.setSwitch('Exact alarms', false);
+  await device.openScreen('Reminders');
+  await device.page.getByRole('switch', { name: 'Remind me of due todos' }).click();
+  await captureWhenShown(device, 'Alerts can be late', 'surfaces/reminders-inexact');
+});
+
+test('reminders on iOS', async ({ device }) => {
+  await device.setSwitch('Apple Watch', true);
+  await device.launch();
+  await expect(device.getField('Capture a thought')).toBeVisible();
+  await device.openScreen('Reminders');
+  await captureWhenShown(device, 'Sheaf on your wrist', 'surfaces/reminders-ios');
+});

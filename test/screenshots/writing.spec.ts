@@ -112,6 +112,9 @@ test('the sample project, from an overnight run to the finished text', async ({ 
   await device.pressButton('Edit brief');
   await device.getText('Sub-pages and nested tags').scrollIntoViewIfNeeded();
   await captureScreen(device, 'writing/brief-sources');
+  await device.pressButton('Add a page');
+  await captureJobResult(device, 'Add a source', 'writing/brief-source-picker');
+  await device.pressButton('Close');
   await device.pressButton('Role');
   await captureJobResult(device, 'Storyteller', 'roles/picker');
   await device.pressButton('Close');
@@ -171,6 +174,9 @@ test('a large project with a conflict, a deleted chapter and an outdated suggest
   await expect(device.getText('Outline edited on two devices')).toBeHidden();
   await waitForToastToHide(device);
   await captureScreen(device, 'writing/project-large');
+  await device.openScreen('WritingProposal', { projectId: project.id });
+  await captureJobResult(device, 'Nothing to review', 'writing/proposal-empty');
+  await device.pressButton('Back to project');
   await device.commitChanges([deleteRecord('page', pageId)]);
   await captureJobResult(device, 'This project was deleted', 'writing/project-deleted');
 });

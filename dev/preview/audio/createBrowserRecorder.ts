@@ -62,6 +62,10 @@ class BrowserRecorder implements ActiveRecorder {
     if (this.stream.active && this.status !== 'paused') this.resume();
   }
 
+  skipAhead(durationSec: number): void {
+    this.durationSec += durationSec;
+  }
+
   async rotateChunk(): Promise<void> {
     const { recorder, written } = this.chunk;
     if (recorder.state !== 'recording') return;
@@ -109,6 +113,7 @@ export function createBrowserRecorder(): AudioRecorder {
   const phoneCall = addDeviceSwitch('Phone call', false);
   phoneCall.subscribe(() => recorder?.handleCallChange());
   addDeviceAction('Close audio chunk', () => recorder?.rotateChunk());
+  addDeviceAction('Record 110 minutes', () => recorder?.skipAhead(110 * 60));
 
   return {
     chunkMime: CHUNK_MIME,

@@ -1,6 +1,6 @@
 import type { SurfacesPlatform } from '../../../src/platform/surfacesPlatform';
 import { createFakeSurfacesPlatform } from '../../../test/fakes/surfaces/createFakeSurfacesPlatform';
-import { addDeviceAction } from '../deviceControls';
+import { addDeviceAction, addDeviceSwitch } from '../deviceControls';
 import { addCalendarActions } from './addCalendarActions';
 import { addInboundActions } from './addInboundActions';
 import { forwardBrowserKeys } from './forwardBrowserKeys';
@@ -13,5 +13,11 @@ export function createPreviewSurfacesPlatform(): SurfacesPlatform {
   addDeviceAction('Open link', (url = prompt('Link to open', 'sheaf://capture?text=Hello')) => {
     if (typeof url === 'string') platform.links.emitUrl(url);
   });
-  return platform;
+
+  const exactAlarms = addDeviceSwitch('Exact alarms', true);
+  platform.notifications.canScheduleExactly = async () => exactAlarms.getState();
+  platform.notifications.openExactAlarmSettings = async () => exactAlarms.setState(true);
+  // The watch kind is read at launch, so the switch takes effect after a reload.
+  const hasAppleWatch = addDeviceSwitch('Apple Watch', false).getState();
+  return { ...platform, watchKind: hasAppleWatch ? 'appleWatch' : 'wearOs' };
 }
