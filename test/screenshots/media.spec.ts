@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { createRecord } from '../../src/domain/records/recordChanges';
+import { createId } from '../../src/domain/records/recordIds';
 import type { Device } from '../e2e/Device';
 import { generatePaddedPdf } from '../e2e/documentFiles';
 import { chooseFiles, generatePhotoFile } from '../e2e/documentSteps';
@@ -86,10 +87,16 @@ test('media blocks', async ({ device, openSecondDevice }) => {
   ]);
   await captureScreen(tablet, 'media/waveform');
 
-  await captureReadStates(tablet, 'media/image-viewer', () => tablet.pressButton('View image'));
+  await tablet.pressButton('View image');
   await captureScreen(tablet, 'media/image-viewer');
   await tablet.page.mouse.dblclick(150, 320, { delay: 40 });
   await captureScreen(tablet, 'media/image-viewer-zoomed');
+});
+
+test('image viewer before its file is read', async ({ device }) => {
+  await captureReadStates(device, 'media/image-viewer', () =>
+    device.openScreen('ImageViewer', { mediaId: createId() }),
+  );
 });
 
 test('failed upload', async ({ device }) => {
