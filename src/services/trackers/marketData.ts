@@ -12,16 +12,16 @@ export async function hasSampleSources(workspace: Workspace): Promise<boolean> {
   return (await readCachedMarketData(workspace, buildSourcesRequest()))?.isSample ?? false;
 }
 
-/** Asks the server, and keeps the response for offline use. */
+/** Caches the server's response before returning it, so that whatever the user has seen is available offline. */
 export async function fetchMarketData<Data>(
   workspace: Workspace,
   request: MarketRequest<Data>,
   signal?: AbortSignal,
 ): Promise<Data> {
   const data = await sendMarketRequest(workspace.api, request, signal);
-  workspace.runInBackground('Caching a market response', () =>
-    getResponseCache(workspace).writeResponse(request.path, data),
-  );
+  await getResponseCache(workspace)
+    .writeResponse(request.path, data)
+    .catch((error: unknown) => workspace.platform.logError('Cache a market response', error));
   return data;
 }
 
