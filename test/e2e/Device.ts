@@ -17,6 +17,12 @@ export class Device {
     await this.page.addStyleTag({ content: '#controls { display: none !important; }' });
   }
 
+  /** Launches the signed-in app again. The read waits for started writes, which a navigation would abort. */
+  async restart() {
+    await this.page.evaluate(() => window.sheaf.getWorkspace().preferences.getAllKeys());
+    await this.launch();
+  }
+
   /** Launches the app and signs in without the onboarding screens. */
   async signIn(login: Login, { isNewAccount }: { isNewAccount: boolean }) {
     await this.launch();

@@ -99,7 +99,7 @@ test('the coach applies only accepted suggestions, and keeps the text over a res
   await device.pressButton('Dismiss');
   await device.pressButton('Accept');
   await expect(device.getText('No suggestions left')).toBeVisible();
-  await device.launch();
+  await device.restart();
   await expect(device.getField('Capture a thought')).toBeVisible();
   await device.openScreen('Coach');
 

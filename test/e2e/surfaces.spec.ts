@@ -26,7 +26,7 @@ test('the focus timer survives a restart and then offers a break', async ({ devi
   await device.pressButton('Start focusing');
   await expect(device.getButton('Pause')).toBeVisible();
 
-  await device.launch();
+  await device.restart();
   await device.pressButton('Focus Session 1 of 4');
   await setClockAhead(device, 26);
 

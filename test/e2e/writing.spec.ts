@@ -70,7 +70,7 @@ test('an unsaved brief survives a restart of the app', async ({ device }) => {
   await device.openScreen('WritingBrief');
   await device.getField('Topic').fill('A thought that took an hour');
 
-  await device.launch();
+  await device.restart();
   await expect(device.getField('Capture a thought')).toBeVisible();
   await device.openScreen('WritingBrief');
 
